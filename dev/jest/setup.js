@@ -1,0 +1,28 @@
+const { configure } = require('@testing-library/react-native');
+
+// Hermes lacks these APIs, so code that uses one must fail under Node too.
+const INTL_APIS_MISSING_IN_HERMES = [
+  'DisplayNames',
+  'ListFormat',
+  'Locale',
+  'PluralRules',
+  'RelativeTimeFormat',
+  'Segmenter',
+];
+for (const name of INTL_APIS_MISSING_IN_HERMES) {
+  delete Intl[name];
+}
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('react-native-localize', () => require('react-native-localize/mock'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+configure({ asyncUtilTimeout: 10_000 });
