@@ -1,0 +1,31 @@
+import iconFontUrl from '@react-native-vector-icons/ionicons/fonts/Ionicons.ttf?url';
+import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
+import canvasKitUrl from 'canvaskit-wasm/bin/full/canvaskit.wasm?url';
+import { createRoot } from 'react-dom/client';
+
+import type { Services } from '../../src/services/types';
+import { createFakeServices } from '../services/createFakeServices';
+import { iframeAuthBrowser } from './iframeAuthBrowser';
+import { localTokenStorage } from './localTokenStorage';
+
+const services: Services = {
+  ...createFakeServices(),
+  authBrowser: iframeAuthBrowser,
+  tokenStorage: localTokenStorage,
+};
+
+async function startPreview(): Promise<void> {
+  const iconFont = new FontFace('Ionicons', `url(${iconFontUrl})`);
+  document.fonts.add(iconFont);
+  await Promise.all([
+    iconFont.load(),
+    LoadSkiaWeb({ locateFile: () => canvasKitUrl }),
+  ]);
+  // Skia's modules read CanvasKit when imported, so App loads after it.
+  const { App } = await import('../../src/app/App');
+  createRoot(document.getElementById('root')!).render(
+    <App services={services} config={{ apiUrl: `${location.origin}/api` }} />,
+  );
+}
+
+void startPreview();

@@ -1,0 +1,63 @@
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+}
+
+body {
+  overflow: hidden;
+}
+
+#root {
+  display: flex;
+}
+
+/* A phone has no scrollbar gutter and draws no outline on a focused field. */
+* {
+  scrollbar-width: none;
+}
+
+input,
+textarea {
+  outline: none;
+}
+
+.preview-overlay {
+  position: fixed;
+  inset: 0;
+  z-index: 10000;
+  display: flex;
+  flex-direction: column;
+  padding-top: env(safe-area-inset-top);
+  background: #f3f4f6;
+}
+
+.preview-overlay > button {
+  align-self: flex-start;
+  min-height: 44px;
+  padding: 0 16px;
+  border: 0;
+  background: none;
+  color: #1d4ed8;
+  font: 17px system-ui;
+}
+
+.preview-overlay > iframe {
+  flex: 1;
+  border: 0;
+  background: #fff;
+}
+
+.preview-mail {
+  position: fixed;
+  top: calc(env(safe-area-inset-top) + 8px);
+  right: 8px;
+  z-index: 10000;
+  max-width: calc(100% - 80px);
+  padding: 12px 16px;
+  border-radius: 14px;
+  background: #111827;
+  color: #fff;
+  font: 14px system-ui;
+}

@@ -1,0 +1,11 @@
+import type { Services } from '../../src/services/types';
+import { createFakeTokenStorage } from './fakeTokenStorage';
+
+/** In-memory services. The preview replaces those that need a visible UI. */
+export function createFakeServices(): Services {
+  return {
+    authBrowser: { openAuthSession: async () => ({ type: 'cancelled' }) },
+    splash: { hide: async () => {} },
+    tokenStorage: createFakeTokenStorage(),
+  };
+}
