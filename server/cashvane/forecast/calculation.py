@@ -1,0 +1,94 @@
+"""Computes the recurring items and the forecast of one ledger."""
+
+from collections import defaultdict
+from collections.abc import Iterable
+from dataclasses import dataclass
+from datetime import date, timedelta
+from decimal import Decimal
+from enum import StrEnum
+from uuid import UUID
+
+from cashvane.forecast.card_matching import attribute_card_payments
+from cashvane.forecast.dismissals import KeyedItem, apply_dismissals
+from cashvane.forecast.ledger import ZERO, EntryKind, Ledger, LedgerAccount
+from cashvane.forecast.projection import Projection, project_cash
+from cashvane.forecast.recurring import detect_recurring_items
+
+# Covers three occurrences of a quarterly item until the fourth counts as stopped.
+LOOKBACK_DAYS = 310
+# With less history, monthly bills have not yet occurred three times.
+MIN_HISTORY_DAYS = 84
+# An account whose data is older is not projected; its balance is held constant.
+MAX_DATA_AGE_DAYS = 45
+
+
+class ForecastStatus(StrEnum):
+    READY = "ready"
+    NO_ACCOUNTS = "no_accounts"
+    NOT_ENOUGH_HISTORY = "not_enough_history"
+    OUT_OF_DATE = "out_of_date"
+
+
+@dataclass(frozen=True, slots=True)
+class Forecast:
+    status: ForecastStatus
+    items: list[KeyedItem]
+    # None unless status is READY.
+    projection: Projection | None
+
+
+def compute_forecast(ledger: Ledger, dismissed_keys: Iterable[str], today: date) -> Forecast:
+    status = _get_status(ledger, today)
+    current_ledger = _drop_outdated_accounts(ledger, today)
+    current_ledger = attribute_card_payments(current_ledger)
+    detection = detect_recurring_items(current_ledger)
+    keyed_items = apply_dismissals(detection.items, dismissed_keys)
+    if status is not ForecastStatus.READY:
+        return Forecast(status, keyed_items, projection=None)
+
+    projection = project_cash(
+        current_ledger,
+        items=[keyed.item for keyed in keyed_items if not keyed.is_dismissed],
+        everyday_entries=detection.remaining_entries,
+        opening_cash=sum((account.balance for account in _list_cash_accounts(ledger)), ZERO),
+        today=today,
+    )
+    return Forecast(status, keyed_items, projection)
+
+
+def _list_cash_accounts(ledger: Ledger) -> list[LedgerAccount]:
+    return [account for account in ledger.accounts if not account.is_card]
+
+
+def _is_outdated(account: LedgerAccount, today: date) -> bool:
+    return (today - account.data_end).days > MAX_DATA_AGE_DAYS
+
+
+def _get_status(ledger: Ledger, today: date) -> ForecastStatus:
+    """The checking or savings account with the most recent outflow decides the status."""
+    cash_accounts = _list_cash_accounts(ledger)
+    if not cash_accounts:
+        return ForecastStatus.NO_ACCOUNTS
+    start = today - timedelta(MIN_HISTORY_DAYS + MAX_DATA_AGE_DAYS)
+    outflows: dict[UUID, Decimal] = defaultdict(Decimal)
+    for entry in ledger.entries:
+        is_outflow = entry.amount < 0 and entry.kind is not EntryKind.INTERNAL_TRANSFER
+        if is_outflow and entry.posted_date >= start:
+            outflows[entry.account_id] -= entry.amount
+    # Without recent outflow, the account with the longest history decides.
+    main_account = max(
+        cash_accounts,
+        key=lambda account: (outflows[account.id], account.data_end - account.data_start),
+    )
+    if _is_outdated(main_account, today):
+        return ForecastStatus.OUT_OF_DATE
+    if (main_account.data_end - main_account.data_start).days < MIN_HISTORY_DAYS:
+        return ForecastStatus.NOT_ENOUGH_HISTORY
+    return ForecastStatus.READY
+
+
+def _drop_outdated_accounts(ledger: Ledger, today: date) -> Ledger:
+    accounts = [account for account in ledger.accounts if not _is_outdated(account, today)]
+    account_ids = {account.id for account in accounts}
+    entries = [entry for entry in ledger.entries if entry.account_id in account_ids]
+    return Ledger(accounts, entries)

@@ -1,0 +1,53 @@
+"""Identifies recurring items across requests, although their amounts drift.
+
+An item key is "<series digest>-<amount in hundredths>". One counterparty can have several items,
+so a stored key dismisses the item with the same digest whose amount is closest to the key's.
+"""
+
+from collections.abc import Iterable
+from dataclasses import dataclass
+from hashlib import sha256
+
+from cashvane.forecast.recurring import RecurringItem
+
+ITEM_KEY_PATTERN = r"^[0-9a-f]{16}-[0-9]{1,20}$"
+# A dismissal does not apply to an item whose amount differs by more than this factor.
+MAX_AMOUNT_DRIFT_RATIO = 2
+
+
+@dataclass(frozen=True, slots=True)
+class KeyedItem:
+    key: str
+    item: RecurringItem
+    is_dismissed: bool
+
+
+def apply_dismissals(items: list[RecurringItem], dismissed_keys: Iterable[str]) -> list[KeyedItem]:
+    """Return items with their keys. A dismissed item keeps the key that dismissed it."""
+    keyed_items = [KeyedItem(_build_key(item), item, is_dismissed=False) for item in items]
+    for dismissed_key in sorted(dismissed_keys):
+        index = _find_closest_index(keyed_items, dismissed_key)
+        if index is not None:
+            keyed_items[index] = KeyedItem(dismissed_key, items[index], is_dismissed=True)
+    return keyed_items
+
+
+def _build_key(item: RecurringItem) -> str:
+    identity = f"{item.counterparty_key}|{item.amount > 0}|{item.fit.frequency}"
+    return f"{sha256(identity.encode()).hexdigest()[:16]}-{round(abs(item.amount) * 100)}"
+
+
+def _find_closest_index(keyed_items: list[KeyedItem], key: str) -> int | None:
+    digest, amount = _parse_key(key)
+    distance_by_index: dict[int, int] = {}
+    for index, keyed_item in enumerate(keyed_items):
+        item_digest, item_amount = _parse_key(keyed_item.key)
+        smaller, larger = sorted((amount, item_amount))
+        if item_digest == digest and larger <= smaller * MAX_AMOUNT_DRIFT_RATIO:
+            distance_by_index[index] = larger - smaller
+    return min(distance_by_index, key=distance_by_index.__getitem__, default=None)
+
+
+def _parse_key(key: str) -> tuple[str, int]:
+    digest, amount = key.split("-")
+    return digest, int(amount)

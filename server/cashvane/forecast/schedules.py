@@ -1,0 +1,82 @@
+"""Calendar rules that generate the due dates of a recurring item."""
+
+from calendar import SATURDAY, monthrange
+from dataclasses import dataclass
+from datetime import date, timedelta
+from enum import IntEnum, StrEnum
+from functools import lru_cache
+
+LAST_DAY_OF_MONTH = 31
+
+
+class Frequency(StrEnum):
+    WEEKLY = "weekly"
+    BIWEEKLY = "biweekly"
+    SEMIMONTHLY = "semimonthly"
+    MONTHLY = "monthly"
+    QUARTERLY = "quarterly"
+
+
+class WeekendShift(IntEnum):
+    """The direction in which a due date moves when it falls on a weekend."""
+
+    NEXT_WEEKDAY = 1
+    PREVIOUS_WEEKDAY = -1
+    NONE = 0
+
+
+@dataclass(frozen=True, slots=True)
+class IntervalSchedule:
+    """Due every interval_days days, before and after anchor_date."""
+
+    anchor_date: date
+    interval_days: int
+
+    def list_dates(self, start: date, end: date) -> list[date]:
+        """Return the due dates from start to end, both inclusive."""
+        first_offset = (self.anchor_date - start).days % self.interval_days
+        offsets = range(first_offset, (end - start).days + 1, self.interval_days)
+        return [start + timedelta(offset) for offset in offsets]
+
+
+@dataclass(frozen=True, slots=True)
+class MonthlySchedule:
+    """Due on days_of_month (ascending) in every interval_months-th month from anchor_month."""
+
+    days_of_month: tuple[int, ...]
+    weekend_shift: WeekendShift = WeekendShift.NONE
+    interval_months: int = 1
+    anchor_month: int = 1
+
+    def list_dates(self, start: date, end: date) -> list[date]:
+        """Return the due dates from start to end, both inclusive."""
+        # A weekend shift can move a date across a month boundary, hence the adjacent months.
+        month_indexes = range(_get_month_index(start) - 1, _get_month_index(end) + 2)
+        due_dates = (
+            _get_due_date(month_index, day_of_month, self.weekend_shift)
+            for month_index in month_indexes
+            if (month_index + 1 - self.anchor_month) % self.interval_months == 0
+            for day_of_month in self.days_of_month
+        )
+        return [due_date for due_date in due_dates if start <= due_date <= end]
+
+
+Schedule = IntervalSchedule | MonthlySchedule
+
+
+def list_days(start: date, end: date) -> list[date]:
+    """Return every date from start to end, both inclusive."""
+    return [start + timedelta(offset) for offset in range((end - start).days + 1)]
+
+
+def _get_month_index(day: date) -> int:
+    return day.year * 12 + day.month - 1
+
+
+@lru_cache(maxsize=8192)
+def _get_due_date(month_index: int, day_of_month: int, weekend_shift: WeekendShift) -> date:
+    year, month = month_index // 12, month_index % 12 + 1
+    due_date = date(year, month, min(day_of_month, monthrange(year, month)[1]))
+    while weekend_shift is not WeekendShift.NONE and due_date.weekday() >= SATURDAY:
+        due_date += timedelta(weekend_shift)
+    return due_date
