@@ -1,0 +1,114 @@
+"""The search for merchants and trade words in a payee's tokens."""
+
+from collections import Counter
+from collections.abc import Sequence
+from dataclasses import dataclass, replace
+
+from cashvane.classification.descriptors import Descriptor
+from cashvane.classification.phrases import Anchor, Phrase, PhraseIndex, PhraseMatch
+from cashvane.classification.text import compact_text, split_tokens
+
+# Card networks cut a merchant's name at 22 or 25 characters; a trailing space is trimmed.
+CUT_DESCRIPTION_LENGTHS = range(21, 26)
+MIN_MERCHANT_STEM_LENGTH = 10
+MIN_JOINED_MERCHANT_LENGTH = 7
+PARTIAL_NAME_WEIGHT = 0.45
+INEXACT_MERCHANT_WEIGHT = 0.92
+# The weight of an inexact trade word, by the number of letters that matched.
+STEM_WEIGHTS = {2: 0.35, 3: 0.6, 4: 0.85, 5: 0.95}
+EMBEDDED_WEIGHTS = {4: 0.55, 5: 0.75, 6: 0.85, 7: 0.92}
+
+
+@dataclass(frozen=True, slots=True)
+class Payee:
+    """`cut_end` is the index after the token that the bank may have cut, or 0 if there is none."""
+
+    tokens: Sequence[str]
+    compact_name: str
+    cut_end: int
+
+
+def create_payee(descriptor: Descriptor, merchant_key: str) -> Payee:
+    tokens = split_tokens(descriptor.payee_text)
+    compact_name = compact_text(merchant_key)
+    if len(tokens) > 1 and tokens[0] == "the":
+        tokens, compact_name = tokens[1:], compact_name.removeprefix("the")
+    cut_end = 0
+    if tokens and len(descriptor.text) in CUT_DESCRIPTION_LENGTHS and descriptor.text.isascii():
+        cut_end = len(tokens) - 1 if tokens[-1].isdigit() else len(tokens)
+    return Payee(tokens, compact_name, cut_end)
+
+
+def find_merchants(index: PhraseIndex, payee: Payee) -> list[PhraseMatch]:
+    """Return the known merchants in `payee`, in order of position."""
+    matches = [_weigh_anchor(match, payee) for match in index.find_matches(payee.tokens)]
+    if not payee.tokens or any(match.weight == 1 for match in matches):
+        return matches
+    stem = "".join(payee.tokens[: payee.cut_end])
+    if len(stem) >= MIN_MERCHANT_STEM_LENGTH:
+        completions = index.find_completions(stem)
+        if len({phrase.trade.name for phrase in completions}) == 1:
+            return [PhraseMatch(completions[0], 0, payee.cut_end, INEXACT_MERCHANT_WEIGHT)]
+    prefix = index.find_prefix(payee.tokens[0])
+    if prefix and prefix.anchor is Anchor.ANYWHERE:
+        is_distinctive = len(prefix.text) >= MIN_JOINED_MERCHANT_LENGTH
+        weight = INEXACT_MERCHANT_WEIGHT if is_distinctive else PARTIAL_NAME_WEIGHT
+        return [PhraseMatch(prefix, 0, 1, weight)]
+    return matches
+
+
+def find_trade_words(index: PhraseIndex, payee: Payee) -> list[PhraseMatch]:
+    """Return the trade words in `payee`: whole, cut off at its end, or inside a joined word."""
+    matches = index.find_matches(payee.tokens)
+    matched_indexes = {position for match in matches for position in range(match.start, match.end)}
+    if payee.cut_end and (completion := _complete_cut_word(index, payee, matched_indexes)):
+        matches = [match for match in matches if not completion.contains_match(match)]
+        matches.append(completion)
+    for position, token in enumerate(payee.tokens):
+        if position in matched_indexes or len(token) < 6:
+            continue
+        for phrase in (index.find_prefix(token), index.find_suffix(token)):
+            if phrase:
+                weight = _get_weight(EMBEDDED_WEIGHTS, len(phrase.text))
+                matches.append(PhraseMatch(phrase, position, position + 1, weight))
+    return matches
+
+
+def _weigh_anchor(match: PhraseMatch, payee: Payee) -> PhraseMatch:
+    """Weaken a name that is also an ordinary word when other words follow it: "SHELL BEACH"."""
+    if match.phrase.anchor is not Anchor.WHOLE_NAME or payee.compact_name == match.phrase.text:
+        return match
+    next_token = payee.tokens[match.end] if match.end < len(payee.tokens) else ""
+    if next_token.isdigit() and len(next_token) > 2:
+        return match
+    return replace(match, weight=PARTIAL_NAME_WEIGHT)
+
+
+def _complete_cut_word(
+    index: PhraseIndex, payee: Payee, matched_indexes: set[int]
+) -> PhraseMatch | None:
+    end = payee.cut_end
+    if end - 1 in matched_indexes:
+        return None
+    for start in range(max(end - 2, 0), end):
+        stem = "".join(payee.tokens[start:end])
+        word_count = end - start
+        completions = [
+            phrase for phrase in index.find_completions(stem) if phrase.word_count == word_count
+        ]
+        if completions and len(stem) >= min(STEM_WEIGHTS):
+            phrase, share = _select_common_trade(completions)
+            letter_count = len(payee.tokens[end - 1]) + 2 * (word_count - 1)
+            return PhraseMatch(phrase, start, end, share * _get_weight(STEM_WEIGHTS, letter_count))
+    return None
+
+
+def _select_common_trade(phrases: list[Phrase]) -> tuple[Phrase, float]:
+    """Return the shortest phrase of the most frequent general category, and that one's share."""
+    key, count = Counter(phrase.trade.general_key for phrase in phrases).most_common(1)[0]
+    candidates = (phrase for phrase in phrases if phrase.trade.general_key == key)
+    return min(candidates, key=lambda phrase: len(phrase.text)), count / len(phrases)
+
+
+def _get_weight(weights: dict[int, float], letter_count: int) -> float:
+    return weights[min(letter_count, max(weights))]

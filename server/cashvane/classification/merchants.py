@@ -1,0 +1,126 @@
+"""Merchant normalization: a stable key for rules and a clean name for display."""
+
+import re
+from dataclasses import dataclass
+
+from cashvane.classification.descriptors import Descriptor, parse_descriptor
+from cashvane.classification.non_merchants import (
+    has_only_channel_words,
+    is_card_payment,
+    is_money_movement,
+)
+from cashvane.classification.text import HAN_RANGE, fold_text
+
+__all__ = ["Merchant", "extract_merchant", "is_card_payment", "parse_merchant"]
+
+_REGION = (
+    "A[BKLRZ]|BC|C[AOT]|D[CE]|FL|GA|HI|I[ADLN]|K[SY]|LA|M[ABDEINOST]|N[BCDEHJLMSVY]|O[HKNR]|P[AE]"
+    "|QC|RI|S[CDK]|T[NX]|UT|V[AT]|W[AIVY]"
+)
+_MONTH = (
+    "jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?"
+    "|sep(?:t|tember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?"
+)
+# A store number or phone number ends the name when only a location follows it.
+_LOCATION_SUFFIX = re.compile(
+    rf"(?<=\S)(?: +(?:(?i:store|str|no\.?) *)?(?:# ?\d.*|\d[\d-]{{2,}}+ (?:\D+ )?(?:{_REGION})$)"
+    rf"|#\d.*| +\S+\.(?i:com?|ca|net|io)\S* +(?:{_REGION})$)"
+)
+# These merchants put an order code, which may have no digit, after the asterisk.
+_ORDER_CODE = re.compile(
+    r"^(amzn mktp(?: \w\w)?|amazon(?:\.com|\.ca| mktpl| prime| reta)?|airbnb|facebk|lyft|vrbo"
+    r"|audible|prime video|dropbox|canva|expedia) *\*.*|^(amazon)\.\w*\d\w*",
+    re.IGNORECASE,
+)
+_DATES_AND_REFERENCES = re.compile(
+    rf"""
+    \b\d{{1,4}}[/.]\d{{1,2}}(?:[/.]\d{{2,4}})?\b | \b(?!7-11\b)\d{{1,4}}(?:-\d{{1,8}})+\b
+    | (?<=\s)(?:on\ |for\ )?(?:\d{{1,2}}\ ?)?(?:{_MONTH})(?:\ ?\d{{1,4}}\b|$)
+    | \b(?:inv|invoice|ref|order|acct|policy|conf|wk|week|store|no)\b[\s.:\#]*[a-z-]{{0,4}}\d[\w-]*
+    | \b(?:inv|ref|x{{2,}})\d+ | \bq[1-4]\b | \ -\ ?\d+\b | \$[\d,.]+ | \bdes: | \bwww\. | https?://
+    | (?<=\w)\.(?:com|net|org|io|ca|co|us|ai)\b(?:/\S*)?
+    | \d+\s?年度? | [\d一二三四五六七八九十]+月份? | \d+[日期] | 第?[\d一二三四]季度?
+    | \([^()]{{1,20}}(?:店|門市)\) | (?<=[\s-])[^\s-]{{1,10}}(?:分店|門市|门店|旗[艦舰]店|分公司)
+    | (?:股份)?有限(?:[責责]任)?公司 | (?<=[{HAN_RANGE}])\d{{3,}}
+    """,
+    re.IGNORECASE | re.VERBOSE,
+)
+_WORD = re.compile(r"[^\W_]+(?:['’&.+-][^\W_]+)*|&")
+_DIGIT_RUN = re.compile(r"\d+")
+_NAME_WITH_STORE_NUMBER = re.compile(r"([^\W\d]{3}\D*?)-?\d{3,}(?:qps)?", re.IGNORECASE)
+_TRAILING_WORD = re.compile(
+    r"ach|ccd|ppd|web|pos|eft|debit|credit|payments?|pmts?|pymt|purchase|autopay|recurring|refund"
+    r"|return|pending|inc|llc|llp|lp|ltd|limited|corp|corporation|co|ulc|pllc|qps|&|退款|退[貨货]"
+)
+_KEY_SEPARATORS = re.compile(rf"[\W_]+(?=[{HAN_RANGE}])|(?<=[{HAN_RANGE}])[\W_]+")
+_PUNCTUATION = re.compile(r"[\W_]+")
+_ACRONYM = re.compile(
+    r"[^AEIOUY\W]{2,4}|\w&\w|ABC|ACH|ADP|ADT|AT&T|ATM|AWS|CPA|EDD|HVAC|IBM|IKEA|IRS|PG&E|SBA|UPS"
+    r"|US|USA|USPS"
+)
+_LOWERCASE_WORDS = frozenset({"and", "at", "by", "for", "from", "of", "to"})
+_ABBREVIATIONS = frozenset({"DR", "MR", "MRS", "ST"})
+
+
+@dataclass(frozen=True, slots=True)
+class Merchant:
+    """`key` is equal for all of one merchant's descriptions, and None when there is no merchant."""
+
+    key: str | None
+    name: str
+
+
+def parse_merchant(description: str) -> Merchant:
+    """Return the merchant of `description`, without prefixes, store numbers, dates or references."""
+    return extract_merchant(parse_descriptor(description))
+
+
+def extract_merchant(descriptor: Descriptor) -> Merchant:
+    """Return the merchant of an already parsed `descriptor`."""
+    words = [] if is_money_movement(descriptor.text) else _extract_name_words(descriptor.payee_text)
+    name = _format_name(words)
+    if has_only_channel_words(name):
+        return Merchant(key=None, name=_format_name(descriptor.text.split()))
+    key = _PUNCTUATION.sub(" ", _KEY_SEPARATORS.sub("", fold_text(name)))
+    return Merchant(key=key.strip(), name=name)
+
+
+def _extract_name_words(payee_text: str) -> list[str]:
+    text = _ORDER_CODE.sub(r"\1\2", " ".join(payee_text.split()))
+    text = _DATES_AND_REFERENCES.sub(" ", _LOCATION_SUFFIX.sub("", text))
+    words: list[str] = []
+    for word in _WORD.findall(text):
+        if name_part := _remove_reference(word, is_first=not words):
+            words.append(name_part)
+    while len(words) > 1 and _TRAILING_WORD.fullmatch(words[-1].lower()):
+        words.pop()
+    return words
+
+
+def _remove_reference(word: str, *, is_first: bool) -> str:
+    """Return the part of `word` that belongs to a name: all of "7-Eleven", none of "0412"."""
+    digit_runs = _DIGIT_RUN.findall(word)
+    if not digit_runs:
+        return word
+    if store := _NAME_WITH_STORE_NUMBER.fullmatch(word):
+        return store[1]
+    digit_count = sum(map(len, digit_runs))
+    if word.startswith("0"):
+        return ""
+    if is_first:
+        return word if digit_count <= 4 and len(digit_runs) <= 2 else ""
+    is_short = digit_count <= 2 and (len(word) <= 3 or not word.isascii())
+    return word if is_short else ""
+
+
+def _format_name(words: list[str]) -> str:
+    return " ".join(_format_word(word, is_first=index == 0) for index, word in enumerate(words))
+
+
+def _format_word(word: str, *, is_first: bool) -> str:
+    if not is_first and word.lower() in _LOWERCASE_WORDS:
+        return word.lower()
+    is_mixed_case = not word.isupper() and not word.islower()
+    if is_mixed_case or (_ACRONYM.fullmatch(word) and word not in _ABBREVIATIONS):
+        return word
+    return "-".join(part.capitalize() for part in word.split("-"))

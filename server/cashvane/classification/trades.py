@@ -1,0 +1,24 @@
+"""Fine-grained trades, each mapped to one category of the general and restaurant sets."""
+
+from dataclasses import dataclass
+from enum import StrEnum
+
+
+class InflowMeaning(StrEnum):
+    """What money received from a merchant of a trade is."""
+
+    REFUND = "refund"
+    PAYOUT = "payout"
+    PAYOUT_IF_SETTLED = "payout_if_settled"
+
+
+@dataclass(frozen=True, slots=True)
+class Trade:
+    """A limit is the highest confidence that any evidence of the trade reaches in that set."""
+
+    name: str
+    general_key: str
+    restaurant_key: str
+    general_limit: float
+    restaurant_limit: float
+    inflow_meaning: InflowMeaning

@@ -1,0 +1,40 @@
+"""The combination of several pieces of evidence into one category and confidence."""
+
+from collections.abc import Iterable
+from typing import NamedTuple
+
+from cashvane.classification.interface import SuggestionReason
+from cashvane.classification.trades import Trade
+
+# The share of the remaining doubt that a second, agreeing vote removes at full confidence.
+AGREEMENT_WEIGHT = 0.5
+# A vote at or below this confidence is a guess: it neither confirms nor contradicts another.
+GUESS_CONFIDENCE = 0.55
+
+
+class Vote(NamedTuple):
+    trade: Trade
+    category_key: str
+    confidence: float
+    limit: float
+    reason: SuggestionReason
+
+    def limit_confidence(self, limit: float) -> "Vote":
+        return self._replace(confidence=min(self.confidence, limit))
+
+
+def combine_votes(votes: Iterable[Vote]) -> Vote | None:
+    """Return the strongest category: agreement raises its confidence and a rival lowers it.
+
+    Of two equal votes the later wins, because a name ends with its trade: "Garage Cafe".
+    """
+    ranked = sorted(reversed(list(votes)), key=lambda vote: vote.confidence, reverse=True)
+    if not ranked:
+        return None
+    winner, *others = ranked
+    others = [vote for vote in others if vote.confidence > GUESS_CONFIDENCE]
+    support = next((v.confidence for v in others if v.category_key == winner.category_key), 0.0)
+    rival = next((v.confidence for v in others if v.category_key != winner.category_key), 0.0)
+    confidence = winner.confidence + (1 - winner.confidence) * support * AGREEMENT_WEIGHT
+    confidence -= max(rival - GUESS_CONFIDENCE, 0.0)
+    return winner._replace(confidence=min(confidence, winner.limit))
