@@ -1,0 +1,1 @@
+"""A local FDX and OAuth server for development, tests and benchmarks."""

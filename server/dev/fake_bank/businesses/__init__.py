@@ -1,0 +1,1 @@
+"""The activity of the built-in logins, generated from the calendar."""
