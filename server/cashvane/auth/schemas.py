@@ -1,0 +1,27 @@
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import AfterValidator, EmailStr, Field
+
+from cashvane.fields import RequestModel, ResponseModel
+from cashvane.profiles.models import Language
+from cashvane.profiles.schemas import ProfileResponse
+
+EmailAddress = Annotated[EmailStr, Field(max_length=254), AfterValidator(str.lower)]
+
+
+class CodeRequest(RequestModel):
+    email: EmailAddress
+    language: Language = Language.ENGLISH
+
+
+class VerificationRequest(RequestModel):
+    email: EmailAddress
+    code: str = Field(pattern=r"^[0-9]{6}$", min_length=6, max_length=6)
+
+
+class SessionResponse(ResponseModel):
+    token: str
+    user_id: UUID
+    email: str
+    profile: ProfileResponse | None = Field(description="Null until onboarding is finished.")

@@ -1,0 +1,67 @@
+"""Gives a user the system categories of their business type."""
+
+from sqlalchemy.dialects.postgresql import insert
+from sqlmodel import Session, col, exists, update
+
+from cashvane.categories.models import Category, CategoryRule
+from cashvane.categories.suggestions import refresh_suggestions
+from cashvane.categories.taxonomy import (
+    PRIME_COST_GROUP,
+    PRIME_COST_KEYS,
+    get_category_keys,
+    get_category_kind,
+    get_taxonomy,
+)
+from cashvane.classification.interface import Classifier
+from cashvane.events.schemas import Resource
+from cashvane.profiles.models import BusinessType, Profile
+from cashvane.transactions.models import ReviewState, Transaction
+from cashvane.unit_of_work import record_change
+
+
+def add_category_set(session: Session, profile: Profile) -> None:
+    """Insert the system categories that the user does not have."""
+    rows = [
+        Category(
+            user_id=profile.user_id,
+            key=key,
+            kind=get_category_kind(key),
+            taxonomy=get_taxonomy(profile.business_type),
+            group=PRIME_COST_GROUP if key in PRIME_COST_KEYS else None,
+        ).model_dump()
+        for key in get_category_keys(profile.business_type)
+    ]
+    session.exec(insert(Category).values(rows).on_conflict_do_nothing())
+
+
+def switch_category_set(
+    session: Session, classifier: Classifier, profile: Profile, previous_business_type: BusinessType
+) -> None:
+    """Add the new set, archive the old set's unused categories and recompute suggestions."""
+    previous_keys = set(get_category_keys(previous_business_type))
+    current_keys = set(get_category_keys(profile.business_type))
+    if previous_keys == current_keys:
+        return
+    add_category_set(session, profile)
+    user_categories = update(Category).where(
+        col(Category.user_id) == profile.user_id, col(Category.merged_into_id).is_(None)
+    )
+    session.exec(
+        user_categories.where(col(Category.key).in_(current_keys - previous_keys)).values(
+            archived=False
+        )
+    )
+    # An automatic category on an unreviewed row is not a use: it is about to be recomputed.
+    is_used_by_owner = exists().where(
+        col(Transaction.category_id) == Category.id,
+        (col(Transaction.review_state) == ReviewState.REVIEWED)
+        | col(Transaction.category_edited_at).is_not(None),
+    )
+    is_used_by_rule = exists().where(col(CategoryRule.category_id) == Category.id)
+    session.exec(
+        user_categories.where(
+            col(Category.key).in_(previous_keys - current_keys), ~is_used_by_owner, ~is_used_by_rule
+        ).values(archived=True)
+    )
+    refresh_suggestions(session, classifier, profile)
+    record_change(session, profile.user_id, Resource.CATEGORIES)

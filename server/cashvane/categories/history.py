@@ -1,0 +1,46 @@
+"""Suggestions from how the owner has already reviewed a merchant."""
+
+from collections import Counter, defaultdict
+from collections.abc import Collection
+from uuid import UUID
+
+from sqlmodel import Session, col, func, not_, select
+
+from cashvane.transactions.models import ReviewState, Transaction
+
+# (merchant_key, is_inflow) -> reviewed row count per category id.
+ReviewHistory = dict[tuple[str, bool], Counter[UUID]]
+
+MAX_HISTORY_CONFIDENCE = 0.98
+# Counted as dissenting reviews: 1 agreeing review gives 0.71, 2 give 0.83, and 2 of 3 give 0.59.
+PRIOR_DISSENT_COUNT = 0.4
+
+
+def load_review_history(
+    session: Session, user_id: UUID, merchant_keys: Collection[str] | None
+) -> ReviewHistory:
+    is_inflow = col(Transaction.amount) > 0
+    statement = (
+        select(Transaction.merchant_key, is_inflow, Transaction.category_id, func.count())
+        .where(
+            Transaction.user_id == user_id,
+            Transaction.review_state == ReviewState.REVIEWED,
+            not_(Transaction.is_transfer),
+        )
+        .group_by(col(Transaction.merchant_key), is_inflow, col(Transaction.category_id))
+        .order_by(func.max(Transaction.review_edited_at).desc())
+    )
+    if merchant_keys is not None:
+        statement = statement.where(col(Transaction.merchant_key).in_(merchant_keys))
+    history: ReviewHistory = defaultdict(Counter)
+    for merchant_key, row_is_inflow, category_id, row_count in session.exec(statement):
+        if merchant_key and category_id:
+            history[merchant_key, row_is_inflow][category_id] = row_count
+    return dict(history)
+
+
+def select_usual_category(review_counts: Counter[UUID]) -> tuple[UUID, float]:
+    """Return the most reviewed category and its confidence. A tie goes to the latest review."""
+    [(category_id, row_count)] = review_counts.most_common(1)
+    confidence = row_count / (review_counts.total() + PRIOR_DISSENT_COUNT)
+    return category_id, round(min(confidence, MAX_HISTORY_CONFIDENCE), 2)

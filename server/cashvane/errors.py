@@ -1,0 +1,55 @@
+"""The API's single error shape. The app translates `code`; `message` is for developers."""
+
+from enum import StrEnum
+
+from pydantic import BaseModel
+
+
+class ErrorCode(StrEnum):
+    INVALID_REQUEST = "invalid_request"
+    REQUEST_TOO_LARGE = "request_too_large"
+    NOT_FOUND = "not_found"
+    UNAUTHENTICATED = "unauthenticated"
+    ONBOARDING_REQUIRED = "onboarding_required"
+    SERVICE_UNAVAILABLE = "service_unavailable"
+    INTERNAL_ERROR = "internal_error"
+
+    CODE_INVALID = "code_invalid"
+    CODE_EXPIRED = "code_expired"
+    TOO_MANY_ATTEMPTS = "too_many_attempts"
+    TOO_MANY_REQUESTS = "too_many_requests"
+    MAIL_UNAVAILABLE = "mail_unavailable"
+    CURRENCY_UNSUPPORTED = "currency_unsupported"
+
+    LINK_SESSION_EXPIRED = "link_session_expired"
+    LINK_REJECTED = "link_rejected"
+    BANK_UNAVAILABLE = "bank_unavailable"
+    ACCOUNT_NOT_IMPORTED = "account_not_imported"
+
+    CATEGORY_NOT_FOUND = "category_not_found"
+    CATEGORY_IN_USE = "category_in_use"
+    CATEGORY_NAME_TAKEN = "category_name_taken"
+    CATEGORY_LIMIT_REACHED = "category_limit_reached"
+    CATEGORY_MERGE_INVALID = "category_merge_invalid"
+
+
+class ErrorResponse(BaseModel):
+    code: ErrorCode
+    message: str
+
+
+class ApiError(Exception):
+    """Rolls the request's transaction back and becomes an ErrorResponse."""
+
+    def __init__(self, status_code: int, code: ErrorCode, message: str) -> None:
+        super().__init__(message)
+        self.status_code = status_code
+        self.code = code
+        self.message = message
+
+
+class NotFoundError(ApiError):
+    """The row does not exist or belongs to another user."""
+
+    def __init__(self, parameter: str, value: object) -> None:
+        super().__init__(404, ErrorCode.NOT_FOUND, f"{parameter}={value} does not exist.")

@@ -1,0 +1,149 @@
+"""Applies the owner's edits: last write wins per field, and a replay changes nothing."""
+
+from collections.abc import Sequence
+from datetime import UTC, datetime
+from uuid import UUID
+
+from sqlalchemy.dialects.postgresql import insert
+from sqlmodel import Session, col, select
+
+from cashvane.categories.models import CategoryRule
+from cashvane.categories.service import resolve_category
+from cashvane.categories.suggestions import IS_UNCATEGORIZED, refresh_suggestions
+from cashvane.database import lock_user_data
+from cashvane.errors import NotFoundError
+from cashvane.events.schemas import Resource
+from cashvane.profiles.models import Profile
+from cashvane.rules.learning import learn_rules, withdraw_correction
+from cashvane.runtime import Runtime
+from cashvane.transactions.models import AppliedEdit, ReviewState, Transaction
+from cashvane.transactions.schemas import TransactionEdit
+from cashvane.unit_of_work import record_change
+
+EARLIEST_EDIT_TIME = datetime(1970, 1, 1, tzinfo=UTC)
+
+
+def apply_edit(
+    session: Session,
+    runtime: Runtime,
+    profile: Profile,
+    transaction_ids: Sequence[UUID],
+    edit: TransactionEdit,
+) -> list[CategoryRule]:
+    """Apply `edit` to those of the rows that still exist, and return the rules that it wrote."""
+    lock_user_data(session, profile.user_id)
+    if not register_client_id(session, profile.user_id, edit.client_id):
+        return []
+    transactions = session.exec(
+        select(Transaction).where(
+            Transaction.user_id == profile.user_id, col(Transaction.id).in_(transaction_ids)
+        )
+    ).all()
+    if not transactions:
+        raise NotFoundError("transaction_id", transaction_ids[0])
+    if edit.category_id:
+        edit.category_id = resolve_category(session, profile.user_id, edit.category_id).id
+
+    now = runtime.clock()
+    edited_at = max(EARLIEST_EDIT_TIME, min(edit.updated_at, now))
+    categorized_transactions = []
+    restored_transactions = []
+    for transaction in transactions:
+        transaction.updated_at = now
+        apply_flags_and_note(session, transaction, edit, edited_at)
+        is_accepted = apply_review_state(transaction, edit, edited_at)
+        if edit.restore_automatic_category:
+            if is_latest_write(edited_at, transaction.category_edited_at):
+                transaction.category_edited_at = None
+                restored_transactions.append(transaction)
+        elif apply_category(transaction, edit, edited_at) or is_accepted:
+            categorized_transactions.append(transaction)
+
+    record_change(session, profile.user_id, Resource.TRANSACTIONS)
+    restore_automatic_categories(session, runtime, profile, restored_transactions)
+    rules = learn_rules(session, runtime.classifier, profile, categorized_transactions)
+    # The new history becomes the suggestion of these merchants' other rows. Rows that already have
+    # a category keep it, so that one exception does not move a merchant's totals.
+    if merchant_keys := {row.merchant_key for row in categorized_transactions if row.merchant_key}:
+        refresh_suggestions(
+            session, runtime.classifier, profile, IS_UNCATEGORIZED, merchant_keys=merchant_keys
+        )
+    session.flush()
+    return rules
+
+
+def register_client_id(session: Session, user_id: UUID, client_id: UUID) -> bool:
+    """Return False when an edit with `client_id` was already applied."""
+    statement = (
+        insert(AppliedEdit)
+        .values(user_id=user_id, client_id=client_id)
+        .on_conflict_do_nothing()
+        .returning(col(AppliedEdit.client_id))
+    )
+    return session.exec(statement).first() is not None
+
+
+def is_latest_write(edited_at: datetime, field_edited_at: datetime | None) -> bool:
+    return field_edited_at is None or edited_at >= field_edited_at
+
+
+def apply_category(transaction: Transaction, edit: TransactionEdit, edited_at: datetime) -> bool:
+    """Return whether the category was written."""
+    if "category_id" not in edit.model_fields_set:
+        return False
+    if not is_latest_write(edited_at, transaction.category_edited_at):
+        return False
+    transaction.category_id = edit.category_id
+    transaction.category_edited_at = edited_at
+    return True
+
+
+def apply_review_state(
+    transaction: Transaction, edit: TransactionEdit, edited_at: datetime
+) -> bool:
+    """Return whether the row was marked reviewed, which accepts its category."""
+    if edit.review_state is None or not is_latest_write(edited_at, transaction.review_edited_at):
+        return False
+    transaction.review_state = edit.review_state
+    transaction.review_edited_at = edited_at
+    return edit.review_state is ReviewState.REVIEWED
+
+
+def apply_flags_and_note(
+    session: Session, transaction: Transaction, edit: TransactionEdit, edited_at: datetime
+) -> None:
+    if "note" in edit.model_fields_set and is_latest_write(edited_at, transaction.note_edited_at):
+        transaction.note = edit.note or None
+        transaction.note_edited_at = edited_at
+    if edit.is_one_time is not None and is_latest_write(edited_at, transaction.one_time_edited_at):
+        transaction.is_one_time = edit.is_one_time
+        transaction.one_time_edited_at = edited_at
+    if edit.is_transfer is not None and is_latest_write(edited_at, transaction.transfer_edited_at):
+        transaction.is_transfer = edit.is_transfer
+        transaction.transfer_edited_at = edited_at
+        if not edit.is_transfer:
+            clear_transfer_pair(session, transaction, edited_at)
+
+
+def clear_transfer_pair(session: Session, transaction: Transaction, edited_at: datetime) -> None:
+    if transaction.transfer_pair_id is None:
+        return
+    paired_transaction = session.get_one(Transaction, transaction.transfer_pair_id)
+    transaction.transfer_pair_id = paired_transaction.transfer_pair_id = None
+    if is_latest_write(edited_at, paired_transaction.transfer_edited_at):
+        paired_transaction.is_transfer = False
+        paired_transaction.transfer_edited_at = edited_at
+
+
+def restore_automatic_categories(
+    session: Session, runtime: Runtime, profile: Profile, transactions: Sequence[Transaction]
+) -> None:
+    if not transactions:
+        return
+    for transaction in transactions:
+        withdraw_correction(session, transaction)
+    merchant_keys = {row.merchant_key for row in transactions if row.merchant_key}
+    is_affected = col(Transaction.id).in_([row.id for row in transactions]) | col(
+        Transaction.merchant_key
+    ).in_(merchant_keys)
+    refresh_suggestions(session, runtime.classifier, profile, is_affected)

@@ -1,0 +1,59 @@
+"""Database sessions whose events and jobs are sent only after the commit."""
+
+from collections.abc import Iterator
+from contextlib import contextmanager
+from uuid import UUID
+
+import structlog
+from kombu.exceptions import OperationalError as BrokerError
+from redis import RedisError
+from sqlmodel import Session, col, update
+
+from cashvane.auth.models import User
+from cashvane.events.channels import get_event_channel
+from cashvane.events.schemas import ChangeEvent, Resource
+from cashvane.runtime import Runtime
+
+logger = structlog.get_logger()
+
+
+def record_change(session: Session, user_id: UUID, *resources: Resource) -> None:
+    """At commit, invalidate the user's cached reports and tell their devices to refetch."""
+    session.info.setdefault("changes", {}).setdefault(user_id, set()).update(resources)
+
+
+def enqueue_job(session: Session, task_name: str, *arguments: str) -> None:
+    """Send the Celery task `task_name` after the commit."""
+    session.info.setdefault("jobs", []).append((task_name, arguments))
+
+
+def create_session(runtime: Runtime) -> Session:
+    return Session(runtime.engine, expire_on_commit=False)
+
+
+def commit_session(runtime: Runtime, session: Session) -> None:
+    changes: dict[UUID, set[Resource]] = session.info.pop("changes", {})
+    jobs: list[tuple[str, tuple[str, ...]]] = session.info.pop("jobs", [])
+    if changes:
+        session.exec(
+            update(User).where(col(User.id).in_(changes)).values(data_version=User.data_version + 1)
+        )
+    session.commit()
+    try:
+        for task_name, arguments in jobs:
+            runtime.celery.send_task(task_name, arguments)
+        for user_id, resources in changes.items():
+            event = ChangeEvent(resources=sorted(resources))
+            channel = get_event_channel(runtime.settings, user_id)
+            runtime.redis.publish(channel, event.model_dump_json())
+    except (BrokerError, RedisError):
+        # The scheduler finds due work in PostgreSQL, and devices refetch when they reconnect.
+        logger.warning("redis_unavailable", exc_info=True)
+
+
+@contextmanager
+def open_session(runtime: Runtime) -> Iterator[Session]:
+    """Yield a session that commits on normal exit and rolls back on an exception."""
+    with create_session(runtime) as session:
+        yield session
+        commit_session(runtime, session)
