@@ -1,0 +1,4 @@
+export { ChartLegend } from './ChartLegend';
+export { LineChart } from './LineChart';
+export { Sparkline } from './Sparkline';
+export type { AxisTick, ChartMarker, ChartPoint, ChartSeries } from './types';

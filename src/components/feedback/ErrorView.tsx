@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+import { getErrorMessage } from '../../i18n';
+import { EmptyView } from './EmptyView';
+
+interface Props {
+  error: unknown;
+  onRetry: () => void;
+  isRetrying?: boolean;
+}
+
+export function ErrorView({ error, onRetry, isRetrying }: Props) {
+  const { t } = useTranslation();
+  return (
+    <EmptyView
+      icon="alert-circle"
+      tone="warning"
+      title={t('common.loadFailed')}
+      message={getErrorMessage(error, t)}
+      action={{
+        label: t('common.actions.retry'),
+        onPress: onRetry,
+        isPending: isRetrying,
+      }}
+    />
+  );
+}

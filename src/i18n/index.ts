@@ -1,0 +1,3 @@
+export * from './errorMessage';
+export * from './instance';
+export * from './languages';
