@@ -11,7 +11,15 @@ from cashvane.bank_link.interface import (
     BankTransaction,
     TransientBankError,
 )
-from cashvane.bank_link.payloads import MAX_AMOUNT, AccountPayload, TransactionPayload
+from cashvane.bank_link.payloads import (
+    MAX_AMOUNT,
+    AccountPayload,
+    BillPayload,
+    TransactionPayload,
+    clean_text,
+    parse_written_date,
+    round_to_cents,
+)
 
 MAX_NAME_LENGTH = 80
 MAX_DESCRIPTION_LENGTH = 500
@@ -44,15 +52,16 @@ def convert_account(
         if payload.error:
             return None
         raise TransientBankError("malformed AccountPayload: open account has no balance")
-    mask_match = MASK_PATTERN.search(payload.account_number_display or "")
+    name = clean_text(payload.nickname) or clean_text(payload.product_name) or institution.name
+    mask_match = MASK_PATTERN.search(clean_text(payload.account_number_display))
     statement_date, due_date = _get_cycle_dates(payload) if is_card else (None, None)
     return BankAccount(
         reference=payload.account_id,
-        name=(payload.nickname or payload.product_name or institution.name)[:MAX_NAME_LENGTH],
+        name=name[:MAX_NAME_LENGTH],
         mask=mask_match.group() if mask_match else None,
         type=account_type,
         currency=payload.currency_code or institution.default_currency,
-        current_balance=balance or Decimal("0.00"),
+        current_balance=round_to_cents(balance or Decimal(0)),
         closed=closed,
         credit_limit=_get_credit_limit(payload) if is_card else None,
         last_statement_date=statement_date,
@@ -61,33 +70,41 @@ def convert_account(
 
 
 def convert_transaction(payload: TransactionPayload) -> BankTransaction:
-    posted_date = payload.posted_timestamp or payload.transaction_timestamp
-    if posted_date is None:
+    posted_date = parse_written_date(payload.get("posted_timestamp"))
+    effective_date = posted_date or parse_written_date(payload.get("transaction_timestamp"))
+    if effective_date is None:
         raise TransientBankError("malformed TransactionPayload: transaction has no timestamp")
-    pending = payload.status != "POSTED" if payload.status else payload.posted_timestamp is None
-    description = payload.description or payload.payee or payload.memo or ""
+    status = payload.get("status")
+    description = (
+        clean_text(payload.get("description"))
+        or clean_text(payload.get("payee"))
+        or clean_text(payload.get("memo"))
+    )
     return BankTransaction(
-        reference=payload.transaction_id,
-        posted_date=posted_date,
+        reference=payload["transaction_id"],
+        posted_date=effective_date,
         amount=_get_signed_amount(payload),
         description=description[:MAX_DESCRIPTION_LENGTH],
-        pending=pending,
-        linked_reference=payload.reference_transaction_id or None,
+        pending=status != "POSTED" if status else posted_date is None,
+        linked_reference=payload.get("reference_transaction_id") or None,
         merchant_category_code=_get_merchant_category_code(payload),
     )
 
 
 def _get_signed_amount(payload: TransactionPayload) -> Decimal:
-    if payload.debit_credit_memo is None:
-        return payload.amount
-    return abs(payload.amount) if payload.debit_credit_memo == "CREDIT" else -abs(payload.amount)
+    amount = round_to_cents(payload["amount"])
+    direction = payload.get("debit_credit_memo")
+    if direction is None:
+        return amount
+    return abs(amount) if direction == "CREDIT" else -abs(amount)
 
 
 def _get_merchant_category_code(payload: TransactionPayload) -> str | None:
     """`category` holds an MCC, free text, or an SIC code, which also has four digits."""
-    if not payload.category or payload.sub_category == "SIC":
+    category = payload.get("category")
+    if not category or payload.get("sub_category") == "SIC":
         return None
-    return payload.category if MERCHANT_CATEGORY_CODE_PATTERN.fullmatch(payload.category) else None
+    return category if MERCHANT_CATEGORY_CODE_PATTERN.fullmatch(category) else None
 
 
 def _get_deposit_balance(payload: AccountPayload) -> Decimal | None:
@@ -97,7 +114,8 @@ def _get_deposit_balance(payload: AccountPayload) -> Decimal | None:
 
 
 def _get_credit_limit(payload: AccountPayload) -> Decimal | None:
-    return payload.credit_line if payload.credit_line and payload.credit_line > 0 else None
+    credit_limit = round_to_cents(payload.credit_line or Decimal(0))
+    return credit_limit if credit_limit > 0 else None
 
 
 def _get_used_credit(payload: AccountPayload) -> Decimal | None:
@@ -128,7 +146,8 @@ def _get_card_debt(
 
 def _get_cycle_dates(payload: AccountPayload) -> tuple[date | None, date | None]:
     """Return the statement and due dates of the latest bill, else the deprecated fields."""
-    if not payload.bills:
-        return payload.last_stmt_date, payload.next_payment_date
-    bill = max(payload.bills, key=lambda candidate: candidate.statement_date or date.min)
-    return bill.statement_date or payload.last_stmt_date, bill.due_date or payload.next_payment_date
+    bill = max(payload.bills or [BillPayload()], key=lambda item: item.statement_date or "")
+    return (
+        parse_written_date(bill.statement_date or payload.last_stmt_date),
+        parse_written_date(bill.due_date or payload.next_payment_date),
+    )

@@ -3,10 +3,9 @@
 import re
 from datetime import date
 from decimal import ROUND_HALF_UP, Decimal
-from typing import Annotated, Literal, TypeVar
+from typing import Annotated, Literal, Required, TypeVar
 
 from pydantic import (
-    AfterValidator,
     AliasChoices,
     AliasPath,
     BaseModel,
@@ -14,8 +13,10 @@ from pydantic import (
     ConfigDict,
     Field,
     ValidationError,
+    with_config,
 )
 from pydantic.alias_generators import to_camel
+from typing_extensions import TypedDict
 
 from cashvane.bank_link.interface import TransientBankError
 
@@ -24,26 +25,29 @@ CENT = Decimal("0.01")
 PLAUSIBLE_YEARS = range(1970, 2200)
 # PostgreSQL rejects NUL, and UTF-8 cannot encode a lone surrogate.
 UNSTORABLE_CHARACTERS = re.compile(r"[\x00-\x1f\x7f\ud800-\udfff]+")
+PAYLOAD_CONFIG = ConfigDict(alias_generator=to_camel, coerce_numbers_to_str=True)
+PAYEE_ALIAS = AliasChoices(AliasPath("transactionPayee", "merchantName"), "payee")
 
 ModelT = TypeVar("ModelT", bound=BaseModel)
 
 
-def _round_to_cents(amount: Decimal) -> Decimal:
+def round_to_cents(amount: Decimal) -> Decimal:
     return amount.quantize(CENT, ROUND_HALF_UP)
 
 
-def _parse_written_date(value: object) -> object:
-    """Take the date of a timestamp as written. A placeholder such as 0001-01-01 is no date."""
-    if not isinstance(value, str):
-        return value
-    if not value:
+def parse_written_date(timestamp: str | None) -> date | None:
+    """Take the date as written, in any time zone. A placeholder such as 0001-01-01 is no date."""
+    if not timestamp:
         return None
-    written_date = date.fromisoformat(value[:10])
+    try:
+        written_date = date.fromisoformat(timestamp[:10])
+    except ValueError:
+        raise TransientBankError("malformed timestamp: it does not start with a date") from None
     return written_date if written_date.year in PLAUSIBLE_YEARS else None
 
 
-def _clean_text(value: object) -> object:
-    return UNSTORABLE_CHARACTERS.sub(" ", value).strip() if isinstance(value, str) else value
+def clean_text(text: str | None) -> str:
+    return UNSTORABLE_CHARACTERS.sub(" ", text).strip() if text else ""
 
 
 def _unwrap_variant(value: object) -> object:
@@ -55,32 +59,30 @@ def _unwrap_variant(value: object) -> object:
     return value
 
 
-Amount = Annotated[Decimal, Field(ge=-MAX_AMOUNT, le=MAX_AMOUNT), AfterValidator(_round_to_cents)]
-WrittenDate = Annotated[date | None, Field(strict=True), BeforeValidator(_parse_written_date)]
-Text = Annotated[str | None, BeforeValidator(_clean_text)]
+Amount = Annotated[Decimal, Field(ge=-MAX_AMOUNT, le=MAX_AMOUNT)]
 Reference = Annotated[str, Field(min_length=1, max_length=256, pattern=r"^[^\x00]+$")]
 PagingKey = Annotated[str, Field(max_length=4096)]
 
 
 class Payload(BaseModel):
-    model_config = ConfigDict(alias_generator=to_camel, coerce_numbers_to_str=True)
+    model_config = PAYLOAD_CONFIG
 
 
 class BillPayload(Payload):
-    statement_date: WrittenDate = None
-    due_date: WrittenDate = None
+    statement_date: str | None = None
+    due_date: str | None = None
 
 
 class AccountSummaryPayload(Payload):
     account_id: Reference
-    account_type: Text = None
+    account_type: str | None = None
 
 
 class AccountPayload(AccountSummaryPayload):
-    status: Text = None
-    nickname: Text = None
-    product_name: Text = None
-    account_number_display: Text = None
+    status: str | None = None
+    nickname: str | None = None
+    product_name: str | None = None
+    account_number_display: str | None = None
     currency_code: str | None = Field(
         default=None, pattern=r"^[A-Z]{3}$", validation_alias=AliasPath("currency", "currencyCode")
     )
@@ -89,28 +91,27 @@ class AccountPayload(AccountSummaryPayload):
     principal_balance: Amount | None = None
     credit_line: Amount | None = None
     available_credit: Amount | None = None
-    last_stmt_date: WrittenDate = None
-    next_payment_date: WrittenDate = None
+    last_stmt_date: str | None = None
+    next_payment_date: str | None = None
     bills: list[BillPayload] | None = None
     error: object = None
 
 
-class TransactionPayload(Payload):
-    transaction_id: Reference
-    reference_transaction_id: Reference | Literal[""] | None = None
-    status: Literal["POSTED", "PENDING", "MEMO", "AUTHORIZATION"] | None = None
-    debit_credit_memo: Literal["CREDIT", "DEBIT", "MEMO"] | None = None
-    amount: Amount
-    posted_timestamp: WrittenDate = None
-    transaction_timestamp: WrittenDate = None
-    description: Text = None
-    memo: Text = None
-    payee: Text = Field(
-        default=None,
-        validation_alias=AliasChoices(AliasPath("transactionPayee", "merchantName"), "payee"),
-    )
-    category: Text = None
-    sub_category: Text = None
+# A TypedDict validates several times faster than a model, which matters at 100,000 rows.
+@with_config(PAYLOAD_CONFIG)
+class TransactionPayload(TypedDict, total=False):
+    transaction_id: Required[Reference]
+    reference_transaction_id: Reference | Literal[""] | None
+    status: Literal["POSTED", "PENDING", "MEMO", "AUTHORIZATION"] | None
+    debit_credit_memo: Literal["CREDIT", "DEBIT", "MEMO"] | None
+    amount: Required[Amount]
+    posted_timestamp: str | None
+    transaction_timestamp: str | None
+    description: str | None
+    memo: str | None
+    payee: Annotated[str | None, Field(validation_alias=PAYEE_ALIAS)]
+    category: str | None
+    sub_category: str | None
 
 
 class PagePayload(Payload):

@@ -8,7 +8,7 @@ import jwt
 
 from dev.fake_bank.state import Bank, Consent, Login
 
-SIGNING_KEY = "fake-bank-signing-key-for-development-only"
+SIGNING_KEY = jwt.Key.load("fake-bank-signing-key-for-development-only", "HS256")
 ACCESS_TOKEN_LIFETIME_SECONDS = 900
 
 TokenType = Literal["access", "refresh"]

@@ -1,0 +1,23 @@
+import pytest
+
+from tests.bank_link.support import ScriptedBank
+from tests.fixtures.bank import serve_app
+
+
+@pytest.fixture(scope="session")
+def scripted_bank_server():
+    bank = ScriptedBank()
+    with serve_app(bank.app) as port:
+        bank.url = f"http://127.0.0.1:{port}"
+        yield bank
+
+
+@pytest.fixture
+def scripted_bank(scripted_bank_server):
+    scripted_bank_server.reset()
+    return scripted_bank_server
+
+
+@pytest.fixture(params=["fake-bank", "second-bank"], ids=["v6", "v5"])
+def bank_link(request, bank_links):
+    return bank_links[request.param]
