@@ -17,7 +17,8 @@ _DIRECT_PAYMENT_PREFIX = re.compile(
       | (?:(?:online|domestic|international|intl|incoming|outgoing)\ )*wire\ (?:transfer|out|in)\b
       | wire\ type:.{{0,80}}?\b(?:bnf|orig):
       | (?:check|cheque)\ \#?\d+\ (?:to\b)?
-      | (?:跨行|[網网][銀银路]|手[機机]|行[內内動]|微信|支付[寶宝])?(?:[轉转][帳账賬出入]|[匯汇][款出入])[給给至]?
+      | (?:跨行|[網网][銀银路]|手[機机]|行[內内動]|微信|支付[寶宝])?
+          (?:[轉转][帳账賬出入]|[匯汇][款出入])[給给至]?
     ){_NOT_A_FEE}[\s:-]*
     """,
     re.IGNORECASE | re.VERBOSE,
@@ -34,8 +35,8 @@ _CHANNEL_PREFIX = re.compile(
          | (?:pos|ach|pending|refund(?:\ from)?|(?:online\ )?bill\ ?pay(?:ment)?)(?=[\s:])
          | orig\ co\ name: | {_DATE}(?=\s)
          | paypal\ +(?:des:)?(?:inst\ xfer|echeck|purchase)(?:\ +id:)?
-         | (?:[財财]付通|支付[寶宝]|微信支付|[銀银][聯联]|京东支付|云闪付|快捷支付|刷卡消[費费]|消[費费]|退款
-             |連加|街口支付|綠界|藍新|line\ ?pay)(?=\s*[-*:_]|\s)
+         | (?:[財财]付通|支付[寶宝]|微信支付|[銀银][聯联]|京东支付|云闪付|快捷支付
+             |刷卡消[費费]|消[費费]|退款|連加|街口支付|綠界|藍新|line\ ?pay)(?=\s*[-*:_]|\s)
          | 代[繳扣缴](?!代)
        ){_NOT_A_FEE}[\s:*_-]*)+
     """,
@@ -60,11 +61,11 @@ _ENTRY_DESCRIPTION = re.compile(r"\bentry descr:(.{1,20}?)\s*(?:sec:|$)", re.IGN
 
 @dataclass(frozen=True, slots=True)
 class Descriptor:
-    """The parts of a description. `text` is the whole description in half width."""
+    """The parts of a description. `text` is all of it in half width; `processor` may be empty."""
 
     text: str
     payee_text: str
-    processor: str | None
+    processor: str
     is_direct_payment: bool
 
 
@@ -82,6 +83,6 @@ def parse_descriptor(description: str) -> Descriptor:
     return Descriptor(
         text=text,
         payee_text=payee_text,
-        processor=processor[0].strip(" *-").lower() if processor else None,
+        processor=processor[0].strip(" *-").lower() if processor else "",
         is_direct_payment=direct_payment is not None,
     )

@@ -3,6 +3,7 @@
 from collections import Counter
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
+from itertools import takewhile
 
 from cashvane.classification.descriptors import Descriptor
 from cashvane.classification.phrases import Anchor, Phrase, PhraseIndex, PhraseMatch
@@ -10,10 +11,15 @@ from cashvane.classification.text import compact_text, split_tokens
 
 # Card networks cut a merchant's name at 22 or 25 characters; a trailing space is trimmed.
 CUT_DESCRIPTION_LENGTHS = range(21, 26)
+MIN_STORE_NUMBER_LENGTH = 3
+MIN_REFERENCE_LENGTH = 5
+MAX_SHORT_WORD_LENGTH = 3
 MIN_MERCHANT_STEM_LENGTH = 10
 MIN_JOINED_MERCHANT_LENGTH = 7
 PARTIAL_NAME_WEIGHT = 0.45
 INEXACT_MERCHANT_WEIGHT = 0.92
+SHORT_CUT_WORD_WEIGHT = 0.88
+MIN_SUPERSEDING_WEIGHT = 0.7
 # The weight of an inexact trade word, by the number of letters that matched.
 STEM_WEIGHTS = {2: 0.35, 3: 0.6, 4: 0.85, 5: 0.95}
 EMBEDDED_WEIGHTS = {4: 0.55, 5: 0.75, 6: 0.85, 7: 0.92}
@@ -21,22 +27,27 @@ EMBEDDED_WEIGHTS = {4: 0.55, 5: 0.75, 6: 0.85, 7: 0.92}
 
 @dataclass(frozen=True, slots=True)
 class Payee:
-    """`cut_end` is the index after the token that the bank may have cut, or 0 if there is none."""
+    """The tokens of a payee's text, without long references.
+
+    `compact_names` are the merchant key and the text before the first store number. `cut_end` is
+    the index after the token that the bank may have cut, or 0 if there is none.
+    """
 
     tokens: Sequence[str]
-    compact_name: str
+    compact_names: tuple[str, str]
     cut_end: int
 
 
 def create_payee(descriptor: Descriptor, merchant_key: str) -> Payee:
-    tokens = split_tokens(descriptor.payee_text)
-    compact_name = compact_text(merchant_key)
+    tokens = split_tokens(descriptor.payee_text.replace("DES:", " "))
+    compact_key = compact_text(merchant_key)
     if len(tokens) > 1 and tokens[0] == "the":
-        tokens, compact_name = tokens[1:], compact_name.removeprefix("the")
-    cut_end = 0
-    if tokens and len(descriptor.text) in CUT_DESCRIPTION_LENGTHS and descriptor.text.isascii():
-        cut_end = len(tokens) - 1 if tokens[-1].isdigit() else len(tokens)
-    return Payee(tokens, compact_name, cut_end)
+        tokens, compact_key = tokens[1:], compact_key.removeprefix("the")
+    leading_tokens = takewhile(lambda token: not _is_number(token, MIN_STORE_NUMBER_LENGTH), tokens)
+    compact_names = (compact_key, "".join(leading_tokens))
+    tokens[1:] = [token for token in tokens[1:] if not _is_number(token, MIN_REFERENCE_LENGTH)]
+    is_cut = len(descriptor.text) in CUT_DESCRIPTION_LENGTHS and descriptor.text.isascii()
+    return Payee(tokens, compact_names, cut_end=len(tokens) if is_cut else 0)
 
 
 def find_merchants(index: PhraseIndex, payee: Payee) -> list[PhraseMatch]:
@@ -59,37 +70,53 @@ def find_merchants(index: PhraseIndex, payee: Payee) -> list[PhraseMatch]:
 
 def find_trade_words(index: PhraseIndex, payee: Payee) -> list[PhraseMatch]:
     """Return the trade words in `payee`: whole, cut off at its end, or inside a joined word."""
-    matches = index.find_matches(payee.tokens)
+    matches = [_weigh_cut_word(match, payee) for match in index.find_matches(payee.tokens)]
     matched_indexes = {position for match in matches for position in range(match.start, match.end)}
-    if payee.cut_end and (completion := _complete_cut_word(index, payee, matched_indexes)):
-        matches = [match for match in matches if not completion.contains_match(match)]
+    is_end_unmatched = payee.cut_end > 0 and payee.cut_end - 1 not in matched_indexes
+    if is_end_unmatched and (completion := _complete_cut_word(index, payee)):
+        matches = [match for match in matches if not _is_superseded(match, completion)]
         matches.append(completion)
     for position, token in enumerate(payee.tokens):
-        if position in matched_indexes or len(token) < 6:
-            continue
-        for phrase in (index.find_prefix(token), index.find_suffix(token)):
-            if phrase:
-                weight = _get_weight(EMBEDDED_WEIGHTS, len(phrase.text))
-                matches.append(PhraseMatch(phrase, position, position + 1, weight))
+        if position not in matched_indexes:
+            matches.extend(_find_embedded_words(index, token, position))
     return matches
+
+
+def _is_number(token: str, min_length: int) -> bool:
+    return len(token) >= min_length and token.isdigit()
 
 
 def _weigh_anchor(match: PhraseMatch, payee: Payee) -> PhraseMatch:
     """Weaken a name that is also an ordinary word when other words follow it: "SHELL BEACH"."""
-    if match.phrase.anchor is not Anchor.WHOLE_NAME or payee.compact_name == match.phrase.text:
-        return match
-    next_token = payee.tokens[match.end] if match.end < len(payee.tokens) else ""
-    if next_token.isdigit() and len(next_token) > 2:
-        return match
-    return replace(match, weight=PARTIAL_NAME_WEIGHT)
+    if match.phrase.anchor is Anchor.WHOLE_NAME and match.phrase.text not in payee.compact_names:
+        return replace(match, weight=PARTIAL_NAME_WEIGHT)
+    return match
 
 
-def _complete_cut_word(
-    index: PhraseIndex, payee: Payee, matched_indexes: set[int]
-) -> PhraseMatch | None:
+def _weigh_cut_word(match: PhraseMatch, payee: Payee) -> PhraseMatch:
+    """Weaken a short word at the cut, which may start another: "PUB" for "PUBLISHING"."""
+    if match.end == payee.cut_end and len(match.phrase.text) <= MAX_SHORT_WORD_LENGTH:
+        return replace(match, weight=SHORT_CUT_WORD_WEIGHT)
+    return match
+
+
+def _is_superseded(match: PhraseMatch, completion: PhraseMatch) -> bool:
+    """Return whether `completion` changes the meaning of a word: "RESTAURANT SUPP"."""
+    is_same_category = match.phrase.trade.general_key == completion.phrase.trade.general_key
+    is_plausible = completion.weight >= MIN_SUPERSEDING_WEIGHT
+    return match.start >= completion.start and is_plausible and not is_same_category
+
+
+def _find_embedded_words(index: PhraseIndex, token: str, position: int) -> list[PhraseMatch]:
+    phrases = filter(None, (index.find_prefix(token), index.find_suffix(token)))
+    return [
+        PhraseMatch(phrase, position, position + 1, _get_weight(EMBEDDED_WEIGHTS, len(phrase.text)))
+        for phrase in phrases
+    ]
+
+
+def _complete_cut_word(index: PhraseIndex, payee: Payee) -> PhraseMatch | None:
     end = payee.cut_end
-    if end - 1 in matched_indexes:
-        return None
     for start in range(max(end - 2, 0), end):
         stem = "".join(payee.tokens[start:end])
         word_count = end - start

@@ -71,7 +71,7 @@ class Merchant:
 
 
 def parse_merchant(description: str) -> Merchant:
-    """Return the merchant of `description`, without prefixes, store numbers, dates or references."""
+    """Return the merchant of `description`, without prefixes, store numbers or references."""
     return extract_merchant(parse_descriptor(description))
 
 

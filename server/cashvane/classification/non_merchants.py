@@ -26,7 +26,8 @@ _CARD_PAYMENT = re.compile(
     | \b{_PAYMENT}\ (?:received\ )?thank\ ?you\b | \bthank\ you\ for\ your\ payment\b
     | \bcardmember\ serv | \bpaiement\ merci\b
     | 信用卡\ ?(?:自[動动])?(?:款|費|[還还]款|[繳缴][款費费]|扣[繳缴款]|[帳账][單单])
-    | [繳缴還还]信用卡 | 卡[費款]\ ?(?:扣繳|繳納|自動) | 繳卡[費款] | 自[動动][還还]款 | 感謝您的?繳款
+    | [繳缴還还]信用卡 | 卡[費款]\ ?(?:扣繳|繳納|自動) | 繳卡[費款]
+    | 自[動动][還还]款 | 感謝您的?繳款
     """,
     re.VERBOSE,
 )

@@ -41,10 +41,6 @@ class PhraseMatch:
     end: int
     weight: float = 1.0
 
-    def contains_match(self, other: "PhraseMatch") -> bool:
-        is_longer = self.end - self.start > other.end - other.start
-        return is_longer and self.start <= other.start and other.end <= self.end
-
 
 class PhraseIndex:
     def __init__(self, phrases: Iterable[Phrase]) -> None:

@@ -6,9 +6,14 @@ from collections.abc import Iterable
 from cashvane.categories.models import Taxonomy
 from cashvane.categories.taxonomy import get_taxonomy
 from cashvane.classification.descriptors import Descriptor, parse_descriptor
-from cashvane.classification.evidence import Payee, create_payee, find_merchants, find_trade_words
+from cashvane.classification.evidence import (
+    PARTIAL_NAME_WEIGHT,
+    Payee,
+    create_payee,
+    find_merchants,
+    find_trade_words,
+)
 from cashvane.classification.interface import (
-    CONFIDENCE_THRESHOLD,
     ClassifierInput,
     Suggestion,
     SuggestionReason,
@@ -16,26 +21,28 @@ from cashvane.classification.interface import (
 from cashvane.classification.knowledge import Knowledge, load_knowledge
 from cashvane.classification.merchants import extract_merchant
 from cashvane.classification.non_merchants import is_money_movement, is_own_account_transfer
-from cashvane.classification.phrases import Phrase, PhraseMatch
+from cashvane.classification.phrases import Anchor, Phrase, PhraseMatch
 from cashvane.classification.text import compact_text, fold_text
-from cashvane.classification.trades import InflowMeaning, Trade
-from cashvane.classification.votes import GUESS_CONFIDENCE, Vote, combine_votes
+from cashvane.classification.trades import Trade
+from cashvane.classification.votes import Vote, combine_votes
 
 AMBIGUOUS_CONFIDENCE = 0.7
 PAYOUT_CONFIDENCE = 0.93
 RECEIPT_CONFIDENCE = 0.6
+SHOP_NAME_CONFIDENCE = 0.4
 MOVEMENT_CONFIDENCE = 0.3
 PRIOR_CONFIDENCE = 0.2
 
 _REFUND = re.compile(
-    r"\b(?:refund|rfnd|return|reversal|rebate|credit (?:memo|voucher|adj))|退[款貨货費费刷回]|[沖冲]正|折讓"
+    r"\b(?:refund|rfnd|return|reversal|rebate|credit (?:memo|voucher|adj))"
+    r"|退[款貨货費费刷回]|[沖冲]正|折讓"
 )
 # Card refunds carry none of these marks of a bank-to-bank payment.
 _SETTLEMENT = re.compile(
-    r"\b(?:ach|ccd|ppd|ctx|edi|eft|des|payouts?|payments?|paymnt|payables?|transfer|deposit|wire"
+    r"\b(?:ach|ccd|ppd|ctx|edi|eft|des(?=:)|payouts?|payments?|paymnt|payables?|transfer|deposit|wire"
     r"|settlement|invoice|inv)\b|[撥拨][款付]|[結结]算|提[現现領]|入[帳账]|[貨货]款|[匯汇]入"
 )
-_POSSESSIVE_NAME = re.compile(r"\w['’ ]s\b", re.IGNORECASE)
+_SHOP_NAME = re.compile(r"^the |\w['’ ]s\b", re.IGNORECASE)
 
 
 class RuleBasedClassifier:
@@ -79,25 +86,19 @@ class _Classification:
 
     def _classify_inflow(self, payee: Payee) -> Vote:
         text = fold_text(self._descriptor.text)
-        is_refund = _REFUND.search(text) is not None
-        stated = self._combine_matches(self._knowledge.inflows.find_matches(payee.tokens))
-        if stated and stated.confidence >= CONFIDENCE_THRESHOLD:
-            if not (is_refund and stated.trade.name == "sale"):
-                return stated
         vote = self._classify_payee(payee)
-        if is_refund:
+        if _REFUND.search(text):
             return vote
+        stated = self._combine_matches(self._knowledge.inflows.find_matches(payee.tokens))
+        if stated and (stated.is_confident or stated.trade.name == "financing"):
+            return stated
         is_settlement = self._descriptor.is_direct_payment or _SETTLEMENT.search(text) is not None
-        is_recognized = vote.reason in (
-            SuggestionReason.KNOWN_MERCHANT,
-            SuggestionReason.MERCHANT_CODE,
-        )
-        if not is_recognized:
+        if vote.reason not in (SuggestionReason.KNOWN_MERCHANT, SuggestionReason.MERCHANT_CODE):
+            # A trade word alone does not tell a supplier's refund from a customer's payment.
+            if vote.is_confident and not is_settlement and not stated:
+                return vote.limit_confidence(RECEIPT_CONFIDENCE)
             return stated or self._create_guess("sale", RECEIPT_CONFIDENCE)
-        meaning = vote.trade.inflow_meaning
-        if meaning is InflowMeaning.PAYOUT or (
-            meaning is InflowMeaning.PAYOUT_IF_SETTLED and is_settlement
-        ):
+        if vote.trade.is_payout(is_settlement=is_settlement):
             return self._create_guess("sale", PAYOUT_CONFIDENCE)
         return vote.limit_confidence(AMBIGUOUS_CONFIDENCE) if is_settlement else vote
 
@@ -105,49 +106,52 @@ class _Classification:
         if purpose := self._combine_matches(self._knowledge.purposes.find_matches(payee.tokens)):
             return purpose
         matches = find_merchants(self._knowledge.merchants, payee)
-        merchants = [
-            self._create_vote(match.phrase, SuggestionReason.KNOWN_MERCHANT, match.weight)
-            for match in matches
-        ]
-        for merchant in merchants:
-            if merchant.confidence >= CONFIDENCE_THRESHOLD:
-                return merchant
-        exact_merchants = [
-            vote for vote, match in zip(merchants, matches, strict=True) if match.weight > 0.5
-        ]
-        vote = self._classify_by_code_and_words(payee)
-        if exact_merchants:
-            # A marketplace stays ambiguous whatever its merchant code and its words say.
-            if vote is None or vote.confidence < CONFIDENCE_THRESHOLD:
-                return exact_merchants[0]
-            return vote.limit_confidence(AMBIGUOUS_CONFIDENCE)
-        if merchants and (vote is None or vote.confidence < merchants[0].confidence):
-            return merchants[0]._replace(reason=SuggestionReason.TRADE_WORD)
-        return vote or self._guess_from_name()
-
-    def _classify_by_code_and_words(self, payee: Payee) -> Vote | None:
-        votes = []
-        if self._code:
-            code_vote = self._create_vote(self._code, SuggestionReason.MERCHANT_CODE)
-            if code_vote.confidence >= CONFIDENCE_THRESHOLD:
-                return code_vote
-            votes.append(code_vote)
-        processor = self._descriptor.processor
-        if processor and (hint := self._knowledge.processors.get(compact_text(processor))):
-            votes.append(self._create_vote(hint, SuggestionReason.TRADE_WORD))
-        votes.extend(self._create_word_votes(find_trade_words(self._knowledge.words, payee)))
-        vote = combine_votes(votes)
-        if vote and self._descriptor.is_direct_payment:
+        known_matches = [match for match in matches if match.weight > PARTIAL_NAME_WEIGHT]
+        if known_matches:
+            return self._classify_merchant(known_matches, payee)
+        vote = self._classify_by_trade(payee, guesses=self._create_word_votes(matches))
+        if self._descriptor.is_direct_payment:
             # The payee may be a person whose surname is a trade word, or the owner's own account.
             return vote.limit_confidence(AMBIGUOUS_CONFIDENCE)
         return vote
 
-    def _guess_from_name(self) -> Vote:
+    def _classify_merchant(self, matches: list[PhraseMatch], payee: Payee) -> Vote:
+        votes = [
+            self._create_vote(match.phrase, SuggestionReason.KNOWN_MERCHANT, match.weight)
+            for match in matches
+        ]
+        index = next((index for index, vote in enumerate(votes) if vote.is_confident), 0)
+        merchant, phrase = votes[index], matches[index].phrase
+        may_be_namesake = phrase.anchor is Anchor.START and phrase.text not in payee.compact_names
+        if merchant.is_confident and not may_be_namesake:
+            return merchant
+        # Other evidence can change the category of a marketplace or of a namesake such as
+        # "GUSTO PIZZA", but the result stays below the threshold.
+        other = self._classify_by_trade(payee, guesses=[])
+        if other.is_confident and other.category_key != merchant.category_key:
+            return other.limit_confidence(AMBIGUOUS_CONFIDENCE)
+        return merchant
+
+    def _classify_by_trade(self, payee: Payee, guesses: list[Vote]) -> Vote:
+        votes = list(guesses)
+        if self._code:
+            code_vote = self._create_vote(self._code, SuggestionReason.MERCHANT_CODE)
+            if code_vote.is_confident:
+                return code_vote
+            votes.append(code_vote)
+        if hint := self._knowledge.processors.get(compact_text(self._descriptor.processor)):
+            votes.append(self._create_vote(hint, SuggestionReason.TRADE_WORD))
+        votes.extend(self._create_word_votes(find_trade_words(self._knowledge.words, payee)))
+        prior = self._guess_from_name(payee)
+        return combine_votes([prior, *votes]) or prior
+
+    def _guess_from_name(self, payee: Payee) -> Vote:
         if self._descriptor.is_direct_payment:
             return self._create_guess("unknown_person", MOVEMENT_CONFIDENCE)
-        if _POSSESSIVE_NAME.search(self._descriptor.payee_text):
-            return self._create_guess("unknown_shop", GUESS_CONFIDENCE)
-        return self._create_guess("unknown", PRIOR_CONFIDENCE)
+        if _SHOP_NAME.search(self._descriptor.payee_text):
+            return self._create_guess("unknown_shop", SHOP_NAME_CONFIDENCE)
+        trade_name = "unknown_product" if len(payee.tokens) == 1 else "unknown"
+        return self._create_guess(trade_name, PRIOR_CONFIDENCE)
 
     def _combine_matches(self, matches: Iterable[PhraseMatch]) -> Vote | None:
         return combine_votes(self._create_word_votes(matches))

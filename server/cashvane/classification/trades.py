@@ -22,3 +22,9 @@ class Trade:
     general_limit: float
     restaurant_limit: float
     inflow_meaning: InflowMeaning
+
+    def is_payout(self, *, is_settlement: bool) -> bool:
+        """Return whether money received is a payout; `is_settlement` marks a bank payment."""
+        if self.inflow_meaning is InflowMeaning.PAYOUT_IF_SETTLED:
+            return is_settlement
+        return self.inflow_meaning is InflowMeaning.PAYOUT

@@ -3,13 +3,16 @@
 from collections.abc import Iterable
 from typing import NamedTuple
 
-from cashvane.classification.interface import SuggestionReason
+from cashvane.classification.interface import CONFIDENCE_THRESHOLD, SuggestionReason
 from cashvane.classification.trades import Trade
 
 # The share of the remaining doubt that a second, agreeing vote removes at full confidence.
 AGREEMENT_WEIGHT = 0.5
-# A vote at or below this confidence is a guess: it neither confirms nor contradicts another.
+# A vote at or below this confidence is a guess, and confirms nothing.
 GUESS_CONFIDENCE = 0.55
+# A rival category lowers the winner by RIVAL_WEIGHT times its confidence above RIVAL_CONFIDENCE.
+RIVAL_CONFIDENCE = 0.65
+RIVAL_WEIGHT = 1.3
 
 
 class Vote(NamedTuple):
@@ -18,6 +21,10 @@ class Vote(NamedTuple):
     confidence: float
     limit: float
     reason: SuggestionReason
+
+    @property
+    def is_confident(self) -> bool:
+        return self.confidence >= CONFIDENCE_THRESHOLD
 
     def limit_confidence(self, limit: float) -> "Vote":
         return self._replace(confidence=min(self.confidence, limit))
@@ -28,13 +35,13 @@ def combine_votes(votes: Iterable[Vote]) -> Vote | None:
 
     Of two equal votes the later wins, because a name ends with its trade: "Garage Cafe".
     """
-    ranked = sorted(reversed(list(votes)), key=lambda vote: vote.confidence, reverse=True)
+    ranked = sorted(votes, key=lambda vote: vote.confidence)
     if not ranked:
         return None
-    winner, *others = ranked
-    others = [vote for vote in others if vote.confidence > GUESS_CONFIDENCE]
+    winner = ranked.pop()
+    others = [vote for vote in reversed(ranked) if vote.confidence > GUESS_CONFIDENCE]
     support = next((v.confidence for v in others if v.category_key == winner.category_key), 0.0)
     rival = next((v.confidence for v in others if v.category_key != winner.category_key), 0.0)
     confidence = winner.confidence + (1 - winner.confidence) * support * AGREEMENT_WEIGHT
-    confidence -= max(rival - GUESS_CONFIDENCE, 0.0)
+    confidence -= max(rival - RIVAL_CONFIDENCE, 0.0) * RIVAL_WEIGHT
     return winner._replace(confidence=min(confidence, winner.limit))
