@@ -10,7 +10,7 @@ from cashvane.error_handlers import register_error_handlers
 from cashvane.errors import ErrorResponse
 from cashvane.events.router import router as events_router
 from cashvane.forecast.router import router as forecast_router
-from cashvane.middleware import ResponseMiddleware
+from cashvane.middleware import BodyLimitErrorMiddleware, ResponseMiddleware
 from cashvane.planning.router import router as planning_router
 from cashvane.profiles.router import router as profiles_router
 from cashvane.rates.router import router as rates_router
@@ -50,14 +50,15 @@ def create_api() -> FastAPI:
         # The documentation pages load scripts from a third-party host.
         docs_url=None,
         redoc_url=None,
-        max_body_size=MAX_BODY_BYTES,
         generate_unique_id_function=lambda route: route.name,
         responses={"default": {"model": ErrorResponse, "description": "Error"}},
     )
+    app.add_middleware(BodyLimitErrorMiddleware)
     app.add_middleware(ResponseMiddleware)
     register_error_handlers(app)
     for router in ROUTERS:
-        app.include_router(router)
+        # Per router, not on the app, so that the middleware sees the limiter's response.
+        app.include_router(router, max_body_size=MAX_BODY_BYTES)
     return app
 
 

@@ -31,6 +31,7 @@ class ErrorCode(StrEnum):
     CATEGORY_NAME_TAKEN = "category_name_taken"
     CATEGORY_LIMIT_REACHED = "category_limit_reached"
     CATEGORY_MERGE_INVALID = "category_merge_invalid"
+    PLANNED_ITEM_LIMIT_REACHED = "planned_item_limit_reached"
 
 
 class ErrorResponse(BaseModel):

@@ -3,7 +3,12 @@ from hypothesis import HealthCheck, settings
 
 from dev.databases import find_unreachable_service
 
-pytest_plugins = ["tests.fixtures.bank", "tests.fixtures.runtime", "tests.fixtures.owners"]
+pytest_plugins = [
+    "tests.fixtures.bank",
+    "tests.fixtures.runtime",
+    "tests.fixtures.owners",
+    "tests.fixtures.sync",
+]
 
 settings.register_profile(
     "seeded",

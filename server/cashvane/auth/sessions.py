@@ -24,18 +24,20 @@ class Caller:
     profile: Profile | None
 
 
+def load_signing_key(runtime: Runtime) -> jwt.Key:
+    return jwt.Key.load(runtime.settings.secret_key.get_secret_value(), TOKEN_ALGORITHM)
+
+
 def issue_token(session: Session, runtime: Runtime, user_id: UUID) -> str:
     user_session = UserSession(user_id=user_id, expires_at=runtime.clock() + IDLE_TIMEOUT)
     session.add(user_session)
-    secret_key = runtime.settings.secret_key.get_secret_value()
-    return jwt.encode({"sid": str(user_session.id)}, secret_key, TOKEN_ALGORITHM)
+    return jwt.encode({"sid": str(user_session.id)}, load_signing_key(runtime))
 
 
 def authenticate_token(session: Session, runtime: Runtime, token: str) -> Caller | None:
     """Return the token's owner, or None when it is malformed, expired or revoked."""
-    secret_key = runtime.settings.secret_key.get_secret_value()
     try:
-        claims = jwt.decode(token, secret_key, [TOKEN_ALGORITHM], options={"require": ["sid"]})
+        claims = jwt.decode(token, load_signing_key(runtime), options={"require": ["sid"]})
     except jwt.InvalidTokenError:
         return None
     session_id = UUID(claims["sid"])

@@ -1,6 +1,7 @@
 """Creates a rule when two transactions of one merchant are corrected to the same category."""
 
 from collections.abc import Sequence
+from uuid import UUID
 
 from sqlmodel import Session, col, func, select, update
 
@@ -35,9 +36,10 @@ def learn_rules(
         if transaction.is_correction and transaction.merchant_key:
             corrections_by_merchant[transaction.merchant_key] = transaction
     rules = [
-        write_rule(session, correction)
-        for correction in corrections_by_merchant.values()
-        if count_equal_corrections(session, correction) >= REQUIRED_CORRECTION_COUNT
+        write_rule(session, correction, merchant_key, correction.category_id)
+        for merchant_key, correction in corrections_by_merchant.items()
+        if correction.category_id
+        and count_equal_corrections(session, correction) >= REQUIRED_CORRECTION_COUNT
     ]
     if rules:
         merchant_keys = [rule.match_text for rule in rules]
@@ -66,19 +68,21 @@ def find_merchant_rule(session: Session, transaction: Transaction) -> CategoryRu
     ).first()
 
 
-def write_rule(session: Session, correction: Transaction) -> CategoryRule:
-    rule = find_merchant_rule(session, correction) or CategoryRule(
-        user_id=correction.user_id,
-        match_text=correction.merchant_key,
-        merchant_name=correction.merchant_name,
-    )
-    rule.sqlmodel_update(
-        {
-            "replaced_category_id": rule.category_id,
-            "category_id": correction.category_id,
-            "source_transaction_id": correction.id,
-        }
-    )
+def write_rule(
+    session: Session, correction: Transaction, merchant_key: str, category_id: UUID
+) -> CategoryRule:
+    rule = find_merchant_rule(session, correction)
+    if rule:
+        rule.replaced_category_id = rule.category_id
+        rule.category_id = category_id
+    else:
+        rule = CategoryRule(
+            user_id=correction.user_id,
+            match_text=merchant_key,
+            merchant_name=correction.merchant_name,
+            category_id=category_id,
+        )
+    rule.source_transaction_id = correction.id
     session.add(rule)
     clear_corrections(session, rule, keep_rule_category=True)
     return rule

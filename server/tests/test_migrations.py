@@ -1,0 +1,29 @@
+from uuid import uuid4
+
+import psycopg
+import pytest
+from alembic import command
+
+from dev.databases import create_alembic_config, drop_database, prepare_database
+
+
+@pytest.fixture
+def new_database_url():
+    name = f"cashvane_test_{uuid4().hex}"
+    yield prepare_database(name)
+    drop_database(name)
+
+
+def test_migrations_match_the_models(database_url):
+    config = create_alembic_config(database_url)
+    messages = []
+    config.print_stdout = messages.append
+    command.check(config)
+    assert messages == ["No new upgrade operations detected."]
+
+
+def test_downgrade_removes_every_table(new_database_url):
+    command.downgrade(create_alembic_config(new_database_url), "base")
+    with psycopg.connect(new_database_url) as connection:
+        rows = connection.execute("SELECT tablename FROM pg_tables WHERE schemaname = 'public'")
+        assert rows.fetchall() == [("alembic_version",)]
