@@ -6,8 +6,7 @@ from datetime import date
 from decimal import Decimal
 from fractions import Fraction
 
-from dateutil.relativedelta import relativedelta
-
+from cashvane.months import add_months
 from cashvane.reports.calculations.runway import PlannedChanges, calculate_runway
 
 MAX_PROJECTION_MONTHS = 36
@@ -54,7 +53,7 @@ def project_cash(
     runway = calculate_runway(cash, burn, today, planned_changes)
     points: list[CashPoint] = []
     for month_offset in range(month_count + 1):
-        point_date = today + relativedelta(months=month_offset)
+        point_date = add_months(today, month_offset)
         if runway.zero_date is not None and point_date > runway.zero_date:
             return _end_at_zero(points, runway.zero_date)
         burned_cash = convert_to_decimal(burn * month_offset)

@@ -8,7 +8,7 @@ from decimal import Decimal
 from enum import StrEnum
 from fractions import Fraction
 
-from dateutil.relativedelta import relativedelta
+from cashvane.months import add_months
 
 MIN_COMPLETE_MONTHS = 2
 # A longer runway has no zero date; a tiny burn would otherwise overflow `date`.
@@ -86,6 +86,6 @@ def find_shortfall_offset(
 def add_fractional_months(start_date: date, months: Decimal) -> date:
     """Add the whole `months`, then their fraction of the next month step, rounded down to a day."""
     whole_months, month_fraction = divmod(months, 1)
-    step_start = start_date + relativedelta(months=int(whole_months))
-    step_end = start_date + relativedelta(months=int(whole_months) + 1)
+    step_start = add_months(start_date, int(whole_months))
+    step_end = add_months(start_date, int(whole_months) + 1)
     return step_start + timedelta(days=int(month_fraction * (step_end - step_start).days))

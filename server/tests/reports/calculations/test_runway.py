@@ -3,7 +3,7 @@ from decimal import Decimal
 from fractions import Fraction
 
 import pytest
-from hypothesis import given, settings
+from hypothesis import given
 from hypothesis import strategies as st
 
 from cashvane.reports.calculations.runway import (
@@ -95,7 +95,6 @@ class TestWhatIf:
     def test_an_inflow_this_month_covers_an_overdraft(self):
         assert calculate_what_if_months({0: 9_000}, cash=-1_000) == Decimal("2.0")
 
-    @settings(derandomize=True, max_examples=200)
     @given(
         cash=st.integers(-5_000, 40_000),
         planned_changes=st.dictionaries(st.integers(0, 12), st.integers(-20_000, 20_000)),

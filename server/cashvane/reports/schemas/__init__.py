@@ -1,0 +1,1 @@
+"""Response bodies. Totals are in the base currency, rounded to its digits."""

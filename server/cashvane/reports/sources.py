@@ -1,0 +1,74 @@
+"""Sources of transactions (a connection or an imported account) and how current they are."""
+
+from collections import defaultdict
+from collections.abc import Sequence
+from dataclasses import dataclass
+from datetime import date, timedelta
+from uuid import UUID
+
+from cashvane.clock import get_local_date
+from cashvane.months import get_month
+from cashvane.reports.balances import AccountWithConnection
+from cashvane.reports.context import ReportContext
+from cashvane.reports.schemas.common import OutdatedSource
+
+MAX_CONNECTION_AGE = timedelta(days=1)
+MAX_STATEMENT_AGE = timedelta(days=7)
+
+
+@dataclass(frozen=True)
+class Source:
+    name: str
+    account_ids: tuple[UUID, ...]
+    data_end_date: date
+    is_imported: bool
+
+    @property
+    def covered_through(self) -> date:
+        """The last date with all its transactions. A sync covers only part of its own day."""
+        return self.data_end_date if self.is_imported else self.data_end_date - timedelta(days=1)
+
+
+def list_sources(context: ReportContext, accounts: Sequence[AccountWithConnection]) -> list[Source]:
+    """Return the sources of `accounts`, without a connection that has never synced.
+
+    An account with its own `data_end_date` is imported, or one that its bank has stopped returning.
+    """
+    sources = []
+    synced_account_ids: dict[UUID, list[UUID]] = defaultdict(list)
+    for account, connection in accounts:
+        if account.data_end_date and (account.is_unavailable or not connection):
+            sources.append(
+                Source(
+                    account.name, (account.id,), account.data_end_date, is_imported=not connection
+                )
+            )
+        elif connection:
+            synced_account_ids[connection.id].append(account.id)
+
+    connections = {connection.id: connection for _, connection in accounts if connection}
+    for connection_id, account_ids in synced_account_ids.items():
+        connection = connections[connection_id]
+        if connection.last_synced_at:
+            sync_date = get_local_date(connection.last_synced_at, context.profile.time_zone)
+            sources.append(
+                Source(
+                    connection.institution_name, tuple(account_ids), sync_date, is_imported=False
+                )
+            )
+    return sources
+
+
+def list_outdated_sources(sources: Sequence[Source], today: date) -> list[OutdatedSource]:
+    """Return the sources whose data is old or misses part of last month, oldest first."""
+    return [
+        OutdatedSource.model_validate(source)
+        for source in sorted(sources, key=lambda source: source.data_end_date)
+        if _is_outdated(source, today)
+    ]
+
+
+def _is_outdated(source: Source, today: date) -> bool:
+    max_age = MAX_STATEMENT_AGE if source.is_imported else MAX_CONNECTION_AGE
+    end_of_last_month = get_month(today) - timedelta(days=1)
+    return today - source.data_end_date > max_age or source.covered_through < end_of_last_month
