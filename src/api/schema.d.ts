@@ -1,0 +1,2720 @@
+// Generated from server/openapi.json by `npm run generate:api`. Do not edit.
+
+export interface paths {
+  '/health': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /**
+     * Get Health
+     * @description Answer 503 without PostgreSQL. Without Redis the API still serves reads and edits.
+     */
+    get: operations['get_health'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/auth/code': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    /**
+     * Request Code
+     * @description Email a 6-digit code. The reply is the same whether or not the account exists.
+     */
+    post: operations['request_code'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/auth/verify': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    /** Verify Code */
+    post: operations['verify_code'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/auth/sign-out': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    /** Sign Out */
+    post: operations['sign_out'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/profile': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** Get Profile */
+    get: operations['get_profile'];
+    /**
+     * Save Profile
+     * @description Finish onboarding.
+     */
+    put: operations['save_profile'];
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    /** Update Profile */
+    patch: operations['update_profile'];
+    trace?: never;
+  };
+  '/account': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    post?: never;
+    /**
+     * Delete User
+     * @description Delete the user with all their data, and revoke every bank link.
+     */
+    delete: operations['delete_user'];
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/institutions': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** List Institutions */
+    get: operations['list_institutions'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/link-sessions': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    /** Create Link Session */
+    post: operations['create_link_session'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/connections': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    /**
+     * Create Connection
+     * @description Complete a link session and start the first sync.
+     */
+    post: operations['create_connection'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/connections/refresh': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    /**
+     * Refresh Connections
+     * @description Start a sync of every connection that is neither syncing nor waiting for Reconnect.
+     */
+    post: operations['refresh_connections'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/connections/{connection_id}/refresh': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    /**
+     * Refresh Connection
+     * @description Start a sync, unless the connection is syncing or waiting for Reconnect.
+     */
+    post: operations['refresh_connection'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/connections/{connection_id}': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    post?: never;
+    /**
+     * Delete Connection
+     * @description Delete the connection with its accounts and transactions, and revoke its consent.
+     */
+    delete: operations['delete_connection'];
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/accounts': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** List Accounts */
+    get: operations['list_accounts'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/accounts/{account_id}': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    post?: never;
+    /**
+     * Delete Imported Account
+     * @description Delete an imported account with its transactions.
+     */
+    delete: operations['delete_imported_account'];
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/transactions': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /**
+     * List Transactions
+     * @description Newest first.
+     */
+    get: operations['list_transactions'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/review': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** Get Review Queue */
+    get: operations['get_review_queue'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/transactions/edits': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    /**
+     * Edit Transactions
+     * @description Apply one edit to many rows. Missing rows are skipped; 404 when every row is missing.
+     */
+    post: operations['edit_transactions'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/transactions/{transaction_id}': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** Get Transaction */
+    get: operations['get_transaction'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    /** Edit Transaction */
+    patch: operations['edit_transaction'];
+    trace?: never;
+  };
+  '/categories': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** List Categories */
+    get: operations['list_categories'];
+    put?: never;
+    /** Create Category */
+    post: operations['create_category'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/categories/usage': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** Get Category Usage */
+    get: operations['get_category_usage'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/categories/{category_id}': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    post?: never;
+    /** Delete Category */
+    delete: operations['delete_category'];
+    options?: never;
+    head?: never;
+    /** Update Category */
+    patch: operations['update_category'];
+    trace?: never;
+  };
+  '/categories/{category_id}/merge': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    /**
+     * Merge Category
+     * @description Merge into another category of the same kind, and return that one.
+     */
+    post: operations['merge_category'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/rules': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** List Rules */
+    get: operations['list_rules'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/rules/{rule_id}': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    post?: never;
+    /** Delete Rule */
+    delete: operations['delete_rule'];
+    options?: never;
+    head?: never;
+    /** Update Rule */
+    patch: operations['update_rule'];
+    trace?: never;
+  };
+  '/currencies': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /**
+     * List Currencies
+     * @description List the currencies that have exchange rates, and so can be the base currency.
+     */
+    get: operations['list_currencies'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/home': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** Get Home */
+    get: operations['get_home'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/runway': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /**
+     * Get Runway
+     * @description The burn window is the profile's `burn_window_months`.
+     */
+    get: operations['get_runway'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/analysis': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /**
+     * Get Analysis
+     * @description Compare two months, by default the last two complete ones.
+     */
+    get: operations['get_analysis'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/credit-cards': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** Get Credit Cards */
+    get: operations['get_credit_cards'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/planned-items': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** List Planned Items */
+    get: operations['list_planned_items'];
+    put?: never;
+    /**
+     * Create Planned Item
+     * @description Add an item to the what-if. A user can have at most 50.
+     */
+    post: operations['create_planned_item'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/planned-items/{item_id}': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    /** Update Planned Item */
+    put: operations['update_planned_item'];
+    post?: never;
+    /** Delete Planned Item */
+    delete: operations['delete_planned_item'];
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+}
+export type webhooks = Record<string, never>;
+export interface components {
+  schemas: {
+    /** AccountList */
+    AccountList: {
+      /** Connections */
+      connections: components['schemas']['ConnectionSummary'][];
+      /** Imported Accounts */
+      imported_accounts: components['schemas']['AccountSummary'][];
+    };
+    /** AccountSummary */
+    AccountSummary: {
+      /**
+       * Id
+       * Format: uuid
+       */
+      id: string;
+      /** Name */
+      name: string;
+      /** Mask */
+      mask: string | null;
+      type: components['schemas']['AccountType'];
+      /** Currency */
+      currency: string;
+      /**
+       * Current Balance
+       * @description For a card, positive means owed.
+       */
+      current_balance: string;
+      /** Credit Limit */
+      credit_limit: string | null;
+      /** Is Closed */
+      is_closed: boolean;
+      /**
+       * Is Unavailable
+       * @description The bank refused this account in the last sync.
+       */
+      is_unavailable: boolean;
+      /**
+       * Data End Date
+       * @description The last date that a statement covers.
+       */
+      data_end_date: string | null;
+      /** Transaction Count */
+      transaction_count: number;
+    };
+    /**
+     * AccountType
+     * @enum {string}
+     */
+    AccountType: 'checking' | 'savings' | 'credit';
+    /** AnalysisReport */
+    AnalysisReport: {
+      /** Base Currency */
+      base_currency: string;
+      /** Omitted Currencies */
+      omitted_currencies: string[];
+      /** Earliest Month */
+      earliest_month: string | null;
+      /** Current Month */
+      current_month: string;
+      first_month: components['schemas']['MonthSummary'];
+      second_month: components['schemas']['MonthSummary'];
+      spend: components['schemas']['FlowComparison'];
+      income: components['schemas']['FlowComparison'];
+      /** Trend */
+      trend: components['schemas']['MonthSummary'][];
+      restaurant_costs: components['schemas']['RestaurantCosts'] | null;
+    };
+    /** BulkEditResult */
+    BulkEditResult: {
+      /** Created Rules */
+      created_rules: components['schemas']['RuleResponse'][];
+    };
+    /** BulkTransactionEdit */
+    BulkTransactionEdit: {
+      /**
+       * Client Id
+       * Format: uuid
+       * @description Sending the same id again changes nothing.
+       */
+      client_id: string;
+      /**
+       * Updated At
+       * Format: date-time
+       */
+      updated_at: string;
+      /** Category Id */
+      category_id?: string | null;
+      /** Note */
+      note?: string | null;
+      review_state?: components['schemas']['ReviewState'] | null;
+      /** Is Transfer */
+      is_transfer?: boolean | null;
+      /** Is One Time */
+      is_one_time?: boolean | null;
+      /**
+       * Restore Automatic Category
+       * @description Undo: withdraws the owner's category, and the rule that choosing it created.
+       */
+      restore_automatic_category?: boolean | null;
+      /** Transaction Ids */
+      transaction_ids: string[];
+    };
+    /**
+     * BurnMonth
+     * @description `net_burn` is `spend` - `income` - `one_time_outflow`.
+     */
+    BurnMonth: {
+      /** Month */
+      month: string;
+      spend: components['schemas']['Total'];
+      income: components['schemas']['Total'];
+      one_time_outflow: components['schemas']['Total'];
+      net_burn: components['schemas']['Total'];
+    };
+    /**
+     * BusinessType
+     * @enum {string}
+     */
+    BusinessType: 'general' | 'hospitality' | 'freelance';
+    /**
+     * CashChart
+     * @description `history` ends today and the projections start today. `what_if` is empty without a plan.
+     */
+    CashChart: {
+      /** History */
+      history: components['schemas']['ChartPoint'][];
+      /** Projection */
+      projection: components['schemas']['ChartPoint'][];
+      /** What If */
+      what_if: components['schemas']['ChartPoint'][];
+    };
+    /**
+     * CategoryComparison
+     * @description A null `category` holds the uncategorized transactions.
+     */
+    CategoryComparison: {
+      category: components['schemas']['ReportCategory'] | null;
+      comparison: components['schemas']['Comparison'];
+    };
+    /** CategoryCostRatio */
+    CategoryCostRatio: {
+      category: components['schemas']['ReportCategory'];
+      ratio: components['schemas']['CostRatio'];
+    };
+    /** CategoryCreation */
+    CategoryCreation: {
+      /** Name */
+      name: string;
+      kind: components['schemas']['CategoryKind'];
+    };
+    /**
+     * CategoryKind
+     * @enum {string}
+     */
+    CategoryKind: 'expense' | 'income';
+    /** CategoryList */
+    CategoryList: {
+      /** Items */
+      items: components['schemas']['CategoryResponse'][];
+    };
+    /** CategoryMerge */
+    CategoryMerge: {
+      /**
+       * Target Id
+       * Format: uuid
+       */
+      target_id: string;
+    };
+    /** CategoryResponse */
+    CategoryResponse: {
+      /**
+       * Id
+       * Format: uuid
+       */
+      id: string;
+      /**
+       * Key
+       * @description The system key, which the app translates.
+       */
+      key: string | null;
+      /**
+       * Name
+       * @description The owner's name for it, which takes precedence.
+       */
+      name: string | null;
+      kind: components['schemas']['CategoryKind'];
+      taxonomy: components['schemas']['Taxonomy'];
+      /** Group */
+      group: string | null;
+      /** Archived */
+      archived: boolean;
+    };
+    /**
+     * CategorySpend
+     * @description A null `category` holds the uncategorized transactions.
+     */
+    CategorySpend: {
+      category: components['schemas']['ReportCategory'] | null;
+      spend: components['schemas']['Total'];
+    };
+    /**
+     * CategoryUpdate
+     * @description An absent or null field keeps its value.
+     */
+    CategoryUpdate: {
+      /** Name */
+      name?: string | null;
+      /** Archived */
+      archived?: boolean | null;
+    };
+    /** CategoryUsage */
+    CategoryUsage: {
+      /**
+       * Transaction Counts
+       * @description Unused categories are absent.
+       */
+      transaction_counts: {
+        [key: string]: number;
+      };
+    };
+    /** ChartPoint */
+    ChartPoint: {
+      /**
+       * Date
+       * Format: date
+       */
+      date: string;
+      /** Cash */
+      cash: string;
+    };
+    /** CodeRequest */
+    CodeRequest: {
+      /**
+       * Email
+       * Format: email
+       */
+      email: string;
+      /** @default en */
+      language?: components['schemas']['Language'];
+    };
+    /**
+     * Comparison
+     * @description `percent_change` is null when the first amount is 0.
+     */
+    Comparison: {
+      first: components['schemas']['Total'];
+      second: components['schemas']['Total'];
+      /** Difference */
+      difference: string;
+      /** Percent Change */
+      percent_change: string | null;
+    };
+    /** ConnectionCreate */
+    ConnectionCreate: {
+      /** State */
+      state: string;
+      /** Code */
+      code: string;
+    };
+    /**
+     * ConnectionResponse
+     * @description A new link to an already connected login is merged by its first sync, which removes `id`.
+     */
+    ConnectionResponse: {
+      /**
+       * Id
+       * Format: uuid
+       */
+      id: string;
+      status: components['schemas']['ConnectionStatus'];
+    };
+    /**
+     * ConnectionStatus
+     * @enum {string}
+     */
+    ConnectionStatus:
+      'linking' | 'active' | 'syncing' | 'needs_reauth' | 'error' | 'removed';
+    /** ConnectionSummary */
+    ConnectionSummary: {
+      /**
+       * Id
+       * Format: uuid
+       */
+      id: string;
+      /** Institution Id */
+      institution_id: string;
+      /** Institution Name */
+      institution_name: string;
+      status: components['schemas']['ConnectionStatus'];
+      /** Last Synced At */
+      last_synced_at: string | null;
+      /** Transaction Count */
+      transaction_count: number;
+      /** Accounts */
+      accounts: components['schemas']['AccountSummary'][];
+    };
+    /**
+     * CostRatio
+     * @description Percentages of sales income, null in a month without sales. `change` is in points.
+     */
+    CostRatio: {
+      /** First Percent */
+      first_percent: string | null;
+      /** Second Percent */
+      second_percent: string | null;
+      /** Change */
+      change: string | null;
+    };
+    /**
+     * CreditCard
+     * @description Amounts are in the card's `currency`. A negative `current_balance` is a credit.
+     */
+    CreditCard: {
+      /**
+       * Account Id
+       * Format: uuid
+       */
+      account_id: string;
+      /** Name */
+      name: string;
+      /** Mask */
+      mask: string | null;
+      /** Currency */
+      currency: string;
+      /** Current Balance */
+      current_balance: string;
+      /** Credit Limit */
+      credit_limit: string | null;
+      /** Utilization Percent */
+      utilization_percent: string | null;
+      /** Payment Due Date */
+      payment_due_date: string | null;
+      /**
+       * Cycle Start Date
+       * Format: date
+       */
+      cycle_start_date: string;
+      cycle_basis: components['schemas']['CycleBasis'];
+      /** Cycle Spend */
+      cycle_spend: string;
+      /** Pending Spend */
+      pending_spend: string;
+    };
+    /** CreditCardsReport */
+    CreditCardsReport: {
+      /** Base Currency */
+      base_currency: string;
+      /** Omitted Currencies */
+      omitted_currencies: string[];
+      total_owed: components['schemas']['Total'];
+      /** Cards */
+      cards: components['schemas']['CreditCard'][];
+    };
+    /** Currency */
+    Currency: {
+      /** Code */
+      code: string;
+      /** Digits */
+      digits: number;
+    };
+    /** CurrencyList */
+    CurrencyList: {
+      /** Currencies */
+      currencies: components['schemas']['Currency'][];
+    };
+    /**
+     * CycleBasis
+     * @enum {string}
+     */
+    CycleBasis: 'statement' | 'calendar_month';
+    /** EditResult */
+    EditResult: {
+      /** Created Rules */
+      created_rules: components['schemas']['RuleResponse'][];
+      transaction: components['schemas']['TransactionResponse'];
+    };
+    /**
+     * ErrorCode
+     * @enum {string}
+     */
+    ErrorCode:
+      | 'invalid_request'
+      | 'request_too_large'
+      | 'not_found'
+      | 'unauthenticated'
+      | 'onboarding_required'
+      | 'service_unavailable'
+      | 'internal_error'
+      | 'code_invalid'
+      | 'code_expired'
+      | 'too_many_attempts'
+      | 'too_many_requests'
+      | 'mail_unavailable'
+      | 'currency_unsupported'
+      | 'link_session_expired'
+      | 'link_rejected'
+      | 'bank_unavailable'
+      | 'account_not_imported'
+      | 'category_not_found'
+      | 'category_in_use'
+      | 'category_name_taken'
+      | 'category_limit_reached'
+      | 'category_merge_invalid'
+      | 'planned_item_limit_reached';
+    /** ErrorResponse */
+    ErrorResponse: {
+      code: components['schemas']['ErrorCode'];
+      /** Message */
+      message: string;
+    };
+    /**
+     * Flow
+     * @enum {string}
+     */
+    Flow: 'spend' | 'income';
+    /** FlowComparison */
+    FlowComparison: {
+      total: components['schemas']['Comparison'];
+      /** Categories */
+      categories: components['schemas']['CategoryComparison'][];
+    };
+    /** HealthResponse */
+    HealthResponse: {
+      /** Redis Available */
+      redis_available: boolean;
+    };
+    /** HomeReport */
+    HomeReport: {
+      /** Base Currency */
+      base_currency: string;
+      /** Omitted Currencies */
+      omitted_currencies: string[];
+      cash: components['schemas']['Total'];
+      /** Cash Account Count */
+      cash_account_count: number;
+      cards_owed: components['schemas']['Total'];
+      /** Card Count */
+      card_count: number;
+      /** Month */
+      month: string;
+      spend: components['schemas']['Total'];
+      income: components['schemas']['Total'];
+      pending_spend: components['schemas']['Total'];
+      pending_income: components['schemas']['Total'];
+      /** Top Categories */
+      top_categories: components['schemas']['CategorySpend'][];
+      runway: components['schemas']['RunwayEstimate'];
+      /** Is Runway Approximate */
+      is_runway_approximate: boolean;
+      chart: components['schemas']['CashChart'] | null;
+      /** Unreviewed Count */
+      unreviewed_count: number;
+      /** Last Synced At */
+      last_synced_at: string | null;
+      /** Data End Date */
+      data_end_date: string | null;
+      /** Outdated Sources */
+      outdated_sources: components['schemas']['OutdatedSource'][];
+    };
+    /** Institution */
+    Institution: {
+      /** Id */
+      id: string;
+      /** Name */
+      name: string;
+    };
+    /** InstitutionList */
+    InstitutionList: {
+      /** Institutions */
+      institutions: components['schemas']['Institution'][];
+    };
+    /**
+     * Language
+     * @enum {string}
+     */
+    Language: 'en' | 'zh-Hant' | 'zh-Hans';
+    /** LinkSessionCreate */
+    LinkSessionCreate: {
+      /** Institution Id */
+      institution_id: string;
+      /**
+       * Connection Id
+       * @description The connection to repair.
+       */
+      connection_id?: string | null;
+    };
+    /** LinkSessionResponse */
+    LinkSessionResponse: {
+      /** Authorization Url */
+      authorization_url: string;
+      /**
+       * Redirect Uri
+       * @description Where the bank redirects with `state` and `code`.
+       */
+      redirect_uri: string;
+    };
+    /**
+     * MonthStatus
+     * @enum {string}
+     */
+    MonthStatus: 'complete' | 'in_progress' | 'partial';
+    /** MonthSummary */
+    MonthSummary: {
+      /** Month */
+      month: string;
+      status: components['schemas']['MonthStatus'];
+      spend: components['schemas']['Total'];
+      income: components['schemas']['Total'];
+    };
+    /** OutdatedSource */
+    OutdatedSource: {
+      /** Name */
+      name: string;
+      /**
+       * Data End Date
+       * Format: date
+       */
+      data_end_date: string;
+      /** Is Imported */
+      is_imported: boolean;
+    };
+    /**
+     * PlannedItemInput
+     * @description `amount` is in the base currency for a new item, and in the item's currency afterwards.
+     */
+    PlannedItemInput: {
+      /** Label */
+      label: string;
+      /** Month */
+      month: string;
+      /** Amount */
+      amount: number | string;
+    };
+    /** PlannedItemList */
+    PlannedItemList: {
+      /** Items */
+      items: components['schemas']['PlannedItemResponse'][];
+    };
+    /** PlannedItemResponse */
+    PlannedItemResponse: {
+      /**
+       * Id
+       * Format: uuid
+       */
+      id: string;
+      /** Label */
+      label: string;
+      /** Month */
+      month: string;
+      /** Amount */
+      amount: string;
+      /** Currency */
+      currency: string;
+    };
+    /** PrimeCostPoint */
+    PrimeCostPoint: {
+      /** Month */
+      month: string;
+      /** Percent */
+      percent: string | null;
+    };
+    /** ProfileCreation */
+    ProfileCreation: {
+      /** Business Name */
+      business_name: string;
+      business_type: components['schemas']['BusinessType'];
+      /**
+       * Base Currency
+       * @default USD
+       */
+      base_currency?: string;
+      /** @default en */
+      language?: components['schemas']['Language'];
+      /**
+       * Time Zone
+       * @default UTC
+       */
+      time_zone?: string;
+      /**
+       * Lock Enabled
+       * @default false
+       */
+      lock_enabled?: boolean;
+    };
+    /** ProfileResponse */
+    ProfileResponse: {
+      /** Email */
+      email: string;
+      /** Business Name */
+      business_name: string;
+      business_type: components['schemas']['BusinessType'];
+      /** Base Currency */
+      base_currency: string;
+      language: components['schemas']['Language'];
+      /** Time Zone */
+      time_zone: string;
+      /** Lock Enabled */
+      lock_enabled: boolean;
+      /**
+       * Burn Window Months
+       * @enum {integer}
+       */
+      burn_window_months: 3 | 6;
+    };
+    /**
+     * ProfileUpdate
+     * @description An absent or null field keeps its value.
+     */
+    ProfileUpdate: {
+      /** Business Name */
+      business_name?: string | null;
+      business_type?: components['schemas']['BusinessType'] | null;
+      /** Base Currency */
+      base_currency?: string | null;
+      language?: components['schemas']['Language'] | null;
+      /** Time Zone */
+      time_zone?: string | null;
+      /** Lock Enabled */
+      lock_enabled?: boolean | null;
+      /** Burn Window Months */
+      burn_window_months?: (3 | 6) | null;
+    };
+    /** ReportCategory */
+    ReportCategory: {
+      /**
+       * Id
+       * Format: uuid
+       */
+      id: string;
+      /** Key */
+      key: string | null;
+      /** Name */
+      name: string | null;
+    };
+    /** RestaurantCosts */
+    RestaurantCosts: {
+      /** Categories */
+      categories: components['schemas']['CategoryCostRatio'][];
+      prime_cost: components['schemas']['CostRatio'];
+      /** Prime Cost Trend */
+      prime_cost_trend: components['schemas']['PrimeCostPoint'][];
+    };
+    /** ReviewQueue */
+    ReviewQueue: {
+      /** Unreviewed Count */
+      unreviewed_count: number;
+      /**
+       * Items
+       * @description The newest rows of the queue.
+       */
+      items: components['schemas']['TransactionResponse'][];
+      /**
+       * Confident Ids
+       * @description Up to 1000 rows whose confident suggestion is their category.
+       */
+      confident_ids: string[];
+    };
+    /**
+     * ReviewState
+     * @enum {string}
+     */
+    ReviewState: 'unreviewed' | 'reviewed';
+    /** RuleList */
+    RuleList: {
+      /** Items */
+      items: components['schemas']['RuleResponse'][];
+    };
+    /** RuleResponse */
+    RuleResponse: {
+      /**
+       * Id
+       * Format: uuid
+       */
+      id: string;
+      /** Merchant Name */
+      merchant_name: string;
+      /**
+       * Category Id
+       * Format: uuid
+       */
+      category_id: string;
+    };
+    /** RuleUpdate */
+    RuleUpdate: {
+      /**
+       * Category Id
+       * Format: uuid
+       */
+      category_id: string;
+    };
+    /**
+     * RunwayEstimate
+     * @description `months` is set when `status` is burning, and `zero_date` too unless it is a century away.
+     */
+    RunwayEstimate: {
+      status: components['schemas']['RunwayStatus'];
+      /** Months */
+      months: string | null;
+      /** Zero Date */
+      zero_date: string | null;
+    };
+    /** RunwayReport */
+    RunwayReport: {
+      /** Base Currency */
+      base_currency: string;
+      /** Omitted Currencies */
+      omitted_currencies: string[];
+      /**
+       * Today
+       * Format: date
+       */
+      today: string;
+      runway: components['schemas']['RunwayEstimate'];
+      cash: components['schemas']['Total'];
+      cards_owed: components['schemas']['Total'];
+      runway_after_cards: components['schemas']['RunwayEstimate'] | null;
+      burn: components['schemas']['Total'] | null;
+      /** Burn Window Months */
+      burn_window_months: number;
+      /** Burn Months */
+      burn_months: components['schemas']['BurnMonth'][];
+      chart: components['schemas']['CashChart'] | null;
+      /** Planned Items */
+      planned_items: components['schemas']['PlannedItemResponse'][];
+      what_if: components['schemas']['WhatIf'] | null;
+      /** Unusual Transactions */
+      unusual_transactions: components['schemas']['UnusualTransaction'][];
+      /** Outdated Sources */
+      outdated_sources: components['schemas']['OutdatedSource'][];
+    };
+    /**
+     * RunwayStatus
+     * @enum {string}
+     */
+    RunwayStatus:
+      'no_accounts' | 'not_enough_history' | 'cash_flow_positive' | 'burning';
+    /** SessionResponse */
+    SessionResponse: {
+      /** Token */
+      token: string;
+      /**
+       * User Id
+       * Format: uuid
+       */
+      user_id: string;
+      /** Email */
+      email: string;
+      /** @description Null until onboarding is finished. */
+      profile: components['schemas']['ProfileResponse'] | null;
+    };
+    /**
+     * SuggestionReason
+     * @description The evidence behind a suggestion. The app translates each value.
+     * @enum {string}
+     */
+    SuggestionReason:
+      | 'rule'
+      | 'owner_history'
+      | 'known_merchant'
+      | 'merchant_code'
+      | 'trade_word'
+      | 'direction';
+    /**
+     * Taxonomy
+     * @enum {string}
+     */
+    Taxonomy: 'general' | 'restaurant' | 'custom';
+    /** Total */
+    Total: {
+      /** Amount */
+      amount: string;
+      /** Is Approximate */
+      is_approximate: boolean;
+    };
+    /**
+     * TransactionEdit
+     * @description Only the fields that are present change. Per field, the latest `updated_at` wins.
+     */
+    TransactionEdit: {
+      /**
+       * Client Id
+       * Format: uuid
+       * @description Sending the same id again changes nothing.
+       */
+      client_id: string;
+      /**
+       * Updated At
+       * Format: date-time
+       */
+      updated_at: string;
+      /** Category Id */
+      category_id?: string | null;
+      /** Note */
+      note?: string | null;
+      review_state?: components['schemas']['ReviewState'] | null;
+      /** Is Transfer */
+      is_transfer?: boolean | null;
+      /** Is One Time */
+      is_one_time?: boolean | null;
+      /**
+       * Restore Automatic Category
+       * @description Undo: withdraws the owner's category, and the rule that choosing it created.
+       */
+      restore_automatic_category?: boolean | null;
+    };
+    /** TransactionPage */
+    TransactionPage: {
+      /** Items */
+      items: components['schemas']['TransactionResponse'][];
+      /** Next Cursor */
+      next_cursor: string | null;
+    };
+    /** TransactionResponse */
+    TransactionResponse: {
+      /**
+       * Id
+       * Format: uuid
+       */
+      id: string;
+      /**
+       * Account Id
+       * Format: uuid
+       */
+      account_id: string;
+      /** Account Name */
+      account_name: string;
+      /** Account Mask */
+      account_mask: string | null;
+      /** Currency */
+      currency: string;
+      /**
+       * Posted Date
+       * Format: date
+       */
+      posted_date: string;
+      /** Amount */
+      amount: string;
+      /** Description */
+      description: string;
+      /** Merchant Name */
+      merchant_name: string;
+      /** Pending */
+      pending: boolean;
+      /** Category Id */
+      category_id: string | null;
+      /** Suggested Category Id */
+      suggested_category_id: string | null;
+      /** Suggestion Confidence */
+      suggestion_confidence: number | null;
+      suggestion_reason: components['schemas']['SuggestionReason'] | null;
+      review_state: components['schemas']['ReviewState'];
+      /** Is Transfer */
+      is_transfer: boolean;
+      /**
+       * Transfer Account Name
+       * @description The account of the paired row.
+       */
+      transfer_account_name: string | null;
+      /** Transfer Account Mask */
+      transfer_account_mask: string | null;
+      /** Is One Time */
+      is_one_time: boolean;
+      /** Note */
+      note: string | null;
+      /**
+       * Updated At
+       * Format: date-time
+       */
+      updated_at: string;
+    };
+    /** UnusualTransaction */
+    UnusualTransaction: {
+      /**
+       * Id
+       * Format: uuid
+       */
+      id: string;
+      /**
+       * Posted Date
+       * Format: date
+       */
+      posted_date: string;
+      /** Merchant Name */
+      merchant_name: string;
+      /** Amount */
+      amount: string;
+      /** Currency */
+      currency: string;
+      runway_without: components['schemas']['RunwayEstimate'];
+    };
+    /** VerificationRequest */
+    VerificationRequest: {
+      /**
+       * Email
+       * Format: email
+       */
+      email: string;
+      /** Code */
+      code: string;
+    };
+    /**
+     * WhatIf
+     * @description `shortfall_month` is set only when the business is cash-flow positive.
+     */
+    WhatIf: {
+      runway: components['schemas']['RunwayEstimate'];
+      /** Shortfall Month */
+      shortfall_month: string | null;
+    };
+  };
+  responses: never;
+  parameters: never;
+  requestBodies: never;
+  headers: never;
+  pathItems: never;
+}
+export type $defs = Record<string, never>;
+export interface operations {
+  get_health: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['HealthResponse'];
+        };
+      };
+      /** @description Error */
+      default: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+    };
+  };
+  request_code: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['CodeRequest'];
+      };
+    };
+    responses: {
+      /** @description Successful Response */
+      204: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
+      };
+      /** @description Error */
+      default: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+    };
+  };
+  verify_code: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['VerificationRequest'];
+      };
+    };
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['SessionResponse'];
+        };
+      };
+      /** @description Error */
+      default: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+    };
+  };
+  sign_out: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      204: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
+      };
+      /** @description Error */
+      default: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+    };
+  };
+  get_profile: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ProfileResponse'];
+        };
+      };
+      /** @description Error */
+      default: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+    };
+  };
+  save_profile: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['ProfileCreation'];
+      };
+    };
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ProfileResponse'];
+        };
+      };
+      /** @description Error */
+      default: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+    };
+  };
+  update_profile: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['ProfileUpdate'];
+      };
+    };
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ProfileResponse'];
+        };
+      };
+      /** @description Error */
+      default: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+    };
+  };
+  delete_user: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      204: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
+      };
+      /** @description Error */
+      default: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+    };
+  };
+  list_institutions: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['InstitutionList'];
+        };
+      };
+      /** @description Error */
+      default: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+    };
+  };
+  create_link_session: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['LinkSessionCreate'];
+      };
+    };
+    responses: {
+      /** @description Successful Response */
+      201: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['LinkSessionResponse'];
+        };
+      };
+      /** @description Error */
+      default: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+    };
+  };
+  create_connection: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['ConnectionCreate'];
+      };
+    };
+    responses: {
+      /** @description Successful Response */
+      201: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ConnectionResponse'];
+        };
+      };
+      /** @description Error */
+      default: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+    };
+  };
+  refresh_connections: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      204: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
+      };
+      /** @description Error */
+      default: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+    };
+  };
+  refresh_connection: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        connection_id: string;
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      204: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
+      };
+      /** @description Error */
+      default: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+    };
+  };
+  delete_connection: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        connection_id: string;
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      204: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
+      };
+      /** @description Error */
+      default: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+    };
+  };
+  list_accounts: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['AccountList'];
+        };
+      };
+      /** @description Error */
+      default: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+    };
+  };
+  delete_imported_account: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        account_id: string;
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      204: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
+      };
+      /** @description Error */
+      default: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+    };
+  };
+  list_transactions: {
+    parameters: {
+      query?: {
+        month?: string | null;
+        start_date?: string | null;
+        account?: string | null;
+        /** @description Transfers are left out. */
+        category?: string | null;
+        /** @description Transfers are left out. */
+        uncategorized?: boolean;
+        /** @description `unreviewed` is the Review queue, which has no transfers. */
+        review?: components['schemas']['ReviewState'] | null;
+        /** @description Transfers are left out, and pending rows unless `pending` is set. */
+        flow?: components['schemas']['Flow'] | null;
+        pending?: boolean | null;
+        one_time?: boolean | null;
+        search?: string;
+        /** @description A page's `next_cursor`. */
+        cursor?: string | null;
+        limit?: number;
+      };
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['TransactionPage'];
+        };
+      };
+      /** @description Error */
+      default: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+    };
+  };
+  get_review_queue: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ReviewQueue'];
+        };
+      };
+      /** @description Error */
+      default: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+    };
+  };
+  edit_transactions: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['BulkTransactionEdit'];
+      };
+    };
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['BulkEditResult'];
+        };
+      };
+      /** @description Error */
+      default: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+    };
+  };
+  get_transaction: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        transaction_id: string;
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['TransactionResponse'];
+        };
+      };
+      /** @description Error */
+      default: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+    };
+  };
+  edit_transaction: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        transaction_id: string;
+      };
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['TransactionEdit'];
+      };
+    };
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['EditResult'];
+        };
+      };
+      /** @description Error */
+      default: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+    };
+  };
+  list_categories: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['CategoryList'];
+        };
+      };
+      /** @description Error */
+      default: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+    };
+  };
+  create_category: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['CategoryCreation'];
+      };
+    };
+    responses: {
+      /** @description Successful Response */
+      201: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['CategoryResponse'];
+        };
+      };
+      /** @description Error */
+      default: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+    };
+  };
+  get_category_usage: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['CategoryUsage'];
+        };
+      };
+      /** @description Error */
+      default: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+    };
+  };
+  delete_category: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        category_id: string;
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      204: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
+      };
+      /** @description Error */
+      default: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+    };
+  };
+  update_category: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        category_id: string;
+      };
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['CategoryUpdate'];
+      };
+    };
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['CategoryResponse'];
+        };
+      };
+      /** @description Error */
+      default: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+    };
+  };
+  merge_category: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        category_id: string;
+      };
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['CategoryMerge'];
+      };
+    };
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['CategoryResponse'];
+        };
+      };
+      /** @description Error */
+      default: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+    };
+  };
+  list_rules: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['RuleList'];
+        };
+      };
+      /** @description Error */
+      default: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+    };
+  };
+  delete_rule: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        rule_id: string;
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      204: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
+      };
+      /** @description Error */
+      default: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+    };
+  };
+  update_rule: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        rule_id: string;
+      };
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['RuleUpdate'];
+      };
+    };
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['RuleResponse'];
+        };
+      };
+      /** @description Error */
+      default: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+    };
+  };
+  list_currencies: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['CurrencyList'];
+        };
+      };
+      /** @description Error */
+      default: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+    };
+  };
+  get_home: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['HomeReport'];
+        };
+      };
+      /** @description Error */
+      default: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+    };
+  };
+  get_runway: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['RunwayReport'];
+        };
+      };
+      /** @description Error */
+      default: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+    };
+  };
+  get_analysis: {
+    parameters: {
+      query?: {
+        first_month?: string | null;
+        second_month?: string | null;
+      };
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['AnalysisReport'];
+        };
+      };
+      /** @description Error */
+      default: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+    };
+  };
+  get_credit_cards: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['CreditCardsReport'];
+        };
+      };
+      /** @description Error */
+      default: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+    };
+  };
+  list_planned_items: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['PlannedItemList'];
+        };
+      };
+      /** @description Error */
+      default: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+    };
+  };
+  create_planned_item: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['PlannedItemInput'];
+      };
+    };
+    responses: {
+      /** @description Successful Response */
+      201: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['PlannedItemResponse'];
+        };
+      };
+      /** @description Error */
+      default: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+    };
+  };
+  update_planned_item: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        item_id: string;
+      };
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['PlannedItemInput'];
+      };
+    };
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['PlannedItemResponse'];
+        };
+      };
+      /** @description Error */
+      default: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+    };
+  };
+  delete_planned_item: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        item_id: string;
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      204: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
+      };
+      /** @description Error */
+      default: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+    };
+  };
+}
