@@ -1,0 +1,52 @@
+from datetime import date
+from decimal import Decimal
+from enum import StrEnum
+from uuid import UUID, uuid4
+
+from sqlalchemy import CheckConstraint, UniqueConstraint
+from sqlalchemy.dialects.postgresql import JSONB
+from sqlmodel import Field
+
+from cashvane.columns import TableModel, create_enum_column
+
+MAX_ACCOUNT_NAME_LENGTH = 80
+
+
+class AccountType(StrEnum):
+    CHECKING = "checking"
+    SAVINGS = "savings"
+    CREDIT = "credit"
+
+
+class Account(TableModel, table=True):
+    """A synced account, or an imported one when `connection_id` is NULL."""
+
+    __tablename__ = "accounts"
+    __table_args__ = (
+        UniqueConstraint("connection_id", "provider_account_ref"),
+        CheckConstraint("currency ~ '^[A-Z]{3}$'", name="currency"),
+    )
+
+    id: UUID = Field(default_factory=uuid4, primary_key=True)
+    user_id: UUID = Field(foreign_key="users.id", ondelete="CASCADE", index=True)
+    connection_id: UUID | None = Field(
+        default=None, foreign_key="connections.id", ondelete="CASCADE"
+    )
+    provider_account_ref: str | None = None
+    name: str = Field(max_length=MAX_ACCOUNT_NAME_LENGTH)
+    mask: str | None = Field(default=None, max_length=4)
+    type: AccountType = Field(sa_column=create_enum_column(AccountType, "type"))
+    currency: str = Field(max_length=3)
+    # For a card, positive means owed.
+    current_balance: Decimal = Field(max_digits=14, decimal_places=2)
+    credit_limit: Decimal | None = Field(default=None, max_digits=14, decimal_places=2)
+    last_statement_date: date | None = None
+    payment_due_date: date | None = None
+    is_closed: bool = False
+    # The bank lists the account but refused to return it in the last sync.
+    is_unavailable: bool = False
+    # True from a new link until a complete read: the bank may have reissued its references.
+    is_relinked: bool = False
+    # Imported accounts only: the last date that a statement covers, and the owner's answers.
+    data_end_date: date | None = None
+    import_options: dict[str, object] = Field(default_factory=dict, sa_type=JSONB)

@@ -1,0 +1,37 @@
+from datetime import date, datetime
+from uuid import UUID
+
+from pydantic import Field
+
+from cashvane.accounts.models import AccountType
+from cashvane.connections.models import ConnectionStatus
+from cashvane.fields import Amount, ResponseModel
+
+
+class AccountSummary(ResponseModel):
+    id: UUID
+    name: str
+    mask: str | None
+    type: AccountType
+    currency: str
+    current_balance: Amount = Field(description="For a card, positive means owed.")
+    credit_limit: Amount | None
+    is_closed: bool
+    is_unavailable: bool = Field(description="The bank refused this account in the last sync.")
+    data_end_date: date | None = Field(description="The last date that a statement covers.")
+    transaction_count: int
+
+
+class ConnectionSummary(ResponseModel):
+    id: UUID
+    institution_id: str
+    institution_name: str
+    status: ConnectionStatus
+    last_synced_at: datetime | None
+    transaction_count: int
+    accounts: list[AccountSummary]
+
+
+class AccountList(ResponseModel):
+    connections: list[ConnectionSummary]
+    imported_accounts: list[AccountSummary]

@@ -1,0 +1,25 @@
+"""The Celery client and the names of its jobs; `cashvane.tasks` binds them to functions."""
+
+from enum import StrEnum
+
+from celery import Celery
+
+from cashvane.settings import Settings
+
+
+class JobName(StrEnum):
+    SYNC_CONNECTION = "sync_connection"
+    REVOKE_LINK = "revoke_link"
+    ENQUEUE_DUE_JOBS = "enqueue_due_jobs"
+    DELETE_EXPIRED_ROWS = "delete_expired_rows"
+
+
+def create_celery(settings: Settings) -> Celery:
+    celery = Celery("cashvane", broker=settings.redis_url, set_as_current=False)
+    celery.conf.update(
+        broker_transport_options={"global_keyprefix": settings.redis_key_prefix},
+        task_ignore_result=True,
+        task_publish_retry=False,
+        worker_hijack_root_logger=False,
+    )
+    return celery

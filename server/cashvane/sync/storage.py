@@ -1,0 +1,122 @@
+"""Writes one read of a bank to the connection's accounts and transactions."""
+
+from collections.abc import Sequence
+from dataclasses import asdict
+
+import structlog
+from sqlmodel import Session, select
+
+from cashvane.accounts.models import Account, AccountType
+from cashvane.bank_link.interface import AccountSnapshot, BankAccount, SyncResult
+from cashvane.connections.models import Connection
+from cashvane.events.schemas import Resource
+from cashvane.ingestion.batches import TransactionBatch
+from cashvane.ingestion.service import ingest_transactions
+from cashvane.profiles.models import Profile
+from cashvane.runtime import Runtime
+from cashvane.sync.account_matching import match_accounts
+from cashvane.sync.logins import resolve_login
+from cashvane.unit_of_work import record_change
+
+logger = structlog.get_logger()
+
+
+def store_sync_result(
+    session: Session,
+    runtime: Runtime,
+    connection: Connection,
+    result: SyncResult,
+    is_new_link: bool,
+) -> Connection:
+    """Store `result` and its cursor. The caller holds the user's lock and the connection's.
+
+    Return the connection that received them, which for a new link can be another one.
+    """
+    stored_accounts = _load_institution_accounts(session, connection)
+    matches = match_accounts(
+        [snapshot.account for snapshot in result.snapshots],
+        stored_accounts,
+        {account.reference for account in result.skipped_accounts},
+    )
+    if is_new_link:
+        connection = resolve_login(session, runtime, connection, stored_accounts, matches.values())
+
+    own_accounts = [item for item in stored_accounts if item.connection_id == connection.id]
+    for own_account in own_accounts:
+        own_account.is_relinked |= is_new_link
+
+    batches = []
+    for snapshot in result.snapshots:
+        account = matches.get(snapshot.account.reference)
+        if account is None:
+            account = _create_account(connection, snapshot.account)
+            session.add(account)
+        # An account that two logins share stays with the first, so that it is counted once.
+        if account.connection_id == connection.id:
+            batches.append(_apply_snapshot(account, snapshot))
+
+    read_ids = {batch.account_id for batch in batches}
+    _update_unread_accounts([item for item in own_accounts if item.id not in read_ids], result)
+    connection.sync_cursor = result.cursor
+
+    profile = session.get_one(Profile, connection.user_id)
+    counts = ingest_transactions(session, runtime.classifier, profile, batches, runtime.clock())
+    if counts.has_changes:
+        record_change(session, connection.user_id, Resource.TRANSACTIONS)
+    logger.info("sync_stored", connection_id=str(connection.id), **asdict(counts))
+    return connection
+
+
+def _load_institution_accounts(session: Session, connection: Connection) -> Sequence[Account]:
+    return session.exec(
+        select(Account)
+        .join(Connection)
+        .where(Account.user_id == connection.user_id)
+        .where(Connection.institution_id == connection.institution_id)
+    ).all()
+
+
+def _create_account(connection: Connection, source: BankAccount) -> Account:
+    return Account.model_validate(
+        source, update={"user_id": connection.user_id, "connection_id": connection.id}
+    )
+
+
+def _apply_snapshot(account: Account, snapshot: AccountSnapshot) -> TransactionBatch:
+    """Update `account` and return its transactions as a batch."""
+    has_new_reference = account.provider_account_ref not in (None, snapshot.account.reference)
+    allows_reissued_references = account.is_relinked or has_new_reference
+    account.is_relinked = allows_reissued_references and not snapshot.complete
+    _copy_account_fields(account, snapshot.account)
+    return TransactionBatch(
+        account.id,
+        snapshot.transactions,
+        lists_all_pending=snapshot.complete,
+        allows_reissued_references=allows_reissued_references,
+    )
+
+
+def _copy_account_fields(account: Account, source: BankAccount) -> None:
+    account.provider_account_ref = source.reference
+    account.name = source.name
+    account.mask = source.mask
+    account.type = AccountType(source.type)
+    account.currency = source.currency
+    account.current_balance = source.current_balance
+    account.credit_limit = source.credit_limit
+    account.last_statement_date = source.last_statement_date
+    account.payment_due_date = source.payment_due_date
+    account.is_closed = source.closed
+    account.is_unavailable = False
+
+
+def _update_unread_accounts(accounts: Sequence[Account], result: SyncResult) -> None:
+    """Their rows stay. An account that a complete list omits is closed until it is listed again."""
+    skipped_accounts = {account.reference: account for account in result.skipped_accounts}
+    for account in accounts:
+        if skipped_account := skipped_accounts.get(account.provider_account_ref or ""):
+            account.is_closed |= skipped_account.closed
+            account.is_unavailable = not account.is_closed
+        elif result.account_list_complete:
+            account.is_closed = True
+            account.is_unavailable = False

@@ -1,0 +1,68 @@
+"""The Celery worker application, shared by the production and development entry points."""
+
+import logging
+from collections.abc import Callable
+from uuid import UUID
+
+import structlog
+from celery import Celery, signals
+
+from cashvane.connections.revocations import revoke_link
+from cashvane.jobs import JobName
+from cashvane.runtime import Runtime
+from cashvane.sync.job import sync_connection
+from cashvane.sync.scheduler import delete_expired_rows, enqueue_due_jobs
+
+logger = structlog.get_logger()
+
+PERIOD_SECONDS_BY_JOB = {JobName.ENQUEUE_DUE_JOBS: 10, JobName.DELETE_EXPIRED_ROWS: 600}
+# A process that exceeds it is replaced, and its sync counts as a failed attempt.
+JOB_TIMEOUT_SECONDS = 15 * 60
+
+
+def create_worker(runtime: Runtime) -> Celery:
+    """Register the jobs and their schedule on `runtime.celery`, and return it."""
+    celery = runtime.celery
+    celery.conf.update(
+        task_time_limit=JOB_TIMEOUT_SECONDS,
+        worker_prefetch_multiplier=1,
+        worker_enable_remote_control=False,
+        broker_connection_max_retries=None,
+        # The in-memory scheduler needs no state file, and running several is harmless.
+        beat_scheduler="celery.beat:Scheduler",
+        # A run that expires in a backlog adds no duplicates to it.
+        beat_schedule={
+            name.value: {"task": name.value, "schedule": period, "options": {"expires": period}}
+            for name, period in PERIOD_SECONDS_BY_JOB.items()
+        },
+    )
+
+    def run_sync(connection_id: str) -> None:
+        retry_delay = sync_connection(runtime, UUID(connection_id))
+        if retry_delay is not None:
+            celery.send_task(
+                JobName.SYNC_CONNECTION, [connection_id], countdown=retry_delay.total_seconds()
+            )
+
+    _register_job(celery, JobName.SYNC_CONNECTION, run_sync)
+    _register_job(celery, JobName.REVOKE_LINK, lambda row_id: revoke_link(runtime, UUID(row_id)))
+    _register_job(celery, JobName.ENQUEUE_DUE_JOBS, lambda: enqueue_due_jobs(runtime))
+    _register_job(celery, JobName.DELETE_EXPIRED_ROWS, lambda: delete_expired_rows(runtime))
+    return celery
+
+
+def _register_job(celery: Celery, name: JobName, job: Callable[..., None]) -> None:
+    @celery.task(name=name.value, shared=False)
+    def run_job(*arguments: str) -> None:
+        try:
+            job(*arguments)
+        except Exception:
+            # Celery would log the exception's message, which can quote row values. The scheduler
+            # enqueues the job again.
+            logger.exception("job_failed", job=name.value, arguments=arguments)
+
+
+@signals.setup_logging.connect
+def _keep_logging_configuration(**_: object) -> None:
+    """A receiver of this signal stops Celery from configuring logging itself."""
+    logging.getLogger("celery").setLevel(logging.WARNING)
