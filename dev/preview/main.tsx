@@ -2,17 +2,24 @@ import iconFontUrl from '@react-native-vector-icons/ionicons/fonts/Ionicons.ttf?
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 import canvasKitUrl from 'canvaskit-wasm/bin/full/canvaskit.wasm?url';
 import { createRoot } from 'react-dom/client';
+import { TextInput } from 'react-native';
 
 import type { Services } from '../../src/services/types';
 import { createFakeServices } from '../services/createFakeServices';
 import { iframeAuthBrowser } from './iframeAuthBrowser';
 import { localTokenStorage } from './localTokenStorage';
+import { installSignInCodeNotice } from './signInCodeNotice';
 
 const services: Services = {
   ...createFakeServices(),
   authBrowser: iframeAuthBrowser,
   tokenStorage: localTokenStorage,
 };
+
+// The sheet library calls a method that react-native-web has under its former name.
+Object.assign(TextInput.State, {
+  currentlyFocusedInput: TextInput.State.currentlyFocusedField,
+});
 
 async function startPreview(): Promise<void> {
   const iconFont = new FontFace('Ionicons', `url(${iconFontUrl})`);
@@ -28,4 +35,8 @@ async function startPreview(): Promise<void> {
   );
 }
 
+// Tests and screenshots use a build, and read the mailbox themselves.
+if (import.meta.env.DEV) {
+  installSignInCodeNotice();
+}
 void startPreview();

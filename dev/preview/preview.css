@@ -1,3 +1,31 @@
+/*
+ * react-native-web's system font stack names BlinkMacSystemFont, which only
+ * macOS has. Where Inter is installed, it stands in for a phone's font.
+ */
+@font-face {
+  font-family: BlinkMacSystemFont;
+  font-weight: 400;
+  src: local('Inter Regular'), local('Inter-Regular');
+}
+
+@font-face {
+  font-family: BlinkMacSystemFont;
+  font-weight: 500;
+  src: local('Inter Medium'), local('Inter-Medium');
+}
+
+@font-face {
+  font-family: BlinkMacSystemFont;
+  font-weight: 600;
+  src: local('Inter SemiBold'), local('Inter-SemiBold');
+}
+
+@font-face {
+  font-family: BlinkMacSystemFont;
+  font-weight: 700;
+  src: local('Inter Bold'), local('Inter-Bold');
+}
+
 html,
 body,
 #root {

@@ -3,3 +3,7 @@ import path from 'node:path';
 export const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
 export const SERVER_DIRECTORY = path.join(ROOT_DIRECTORY, 'server');
 export const PYTHON_PATH = path.join(SERVER_DIRECTORY, '.venv/bin/python');
+export const VITE_CONFIG_PATH = path.join(
+  ROOT_DIRECTORY,
+  'dev/preview/vite.config.mts',
+);

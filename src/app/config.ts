@@ -1,0 +1,4 @@
+export interface AppConfig {
+  /** The server's address, without a trailing slash. */
+  apiUrl: string;
+}

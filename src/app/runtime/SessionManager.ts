@@ -1,0 +1,119 @@
+import type { QueryClient } from '@tanstack/react-query';
+import type { Persistor } from 'redux-persist';
+
+import { unwrap, type ApiClient } from '../../api/client';
+import { PROFILE_QUERY_KEY } from '../../api/profile';
+import type { TokenStorage } from '../../services/tokenStorage';
+import {
+  sessionExpired,
+  sessionRestored,
+  signedIn,
+  userDataCleared,
+} from '../../state/sessionSlice';
+import type { AppStore } from '../../state/store';
+
+interface SessionDependencies {
+  api: ApiClient;
+  persistor: Persistor;
+  queryClient: QueryClient;
+  store: AppStore;
+  tokenStorage: TokenStorage;
+}
+
+function ignoreError(): void {}
+
+/** Owns the session token, which is kept out of Redux so that it is never persisted there. */
+export class SessionManager {
+  private token: string | null = null;
+
+  constructor(private readonly dependencies: SessionDependencies) {}
+
+  getToken(): string | null {
+    return this.token;
+  }
+
+  async restoreSession(): Promise<void> {
+    const { store, tokenStorage } = this.dependencies;
+    if (store.getState().session.userId === null) {
+      // The iOS keychain survives a reinstall.
+      await tokenStorage.clearToken().catch(ignoreError);
+    } else {
+      this.token = await tokenStorage.getToken();
+    }
+    store.dispatch(sessionRestored({ isSignedIn: this.token !== null }));
+  }
+
+  /** Exchanges an emailed code for a session. Another user's data is cleared first. */
+  signIn = async (credentials: {
+    email: string;
+    code: string;
+  }): Promise<void> => {
+    const { api, persistor, queryClient, store, tokenStorage } =
+      this.dependencies;
+    const {
+      token,
+      user_id: userId,
+      profile,
+    } = await unwrap(api.POST('/auth/verify', { body: credentials }));
+
+    if (store.getState().session.userId !== userId) {
+      await this.clearUserData();
+    }
+    await tokenStorage.setToken(token);
+    this.token = token;
+    queryClient.clear();
+    queryClient.setQueryData(PROFILE_QUERY_KEY, profile);
+    store.dispatch(signedIn({ userId, isOnboarded: profile !== null }));
+    await persistor.flush();
+  };
+
+  /** Clears this phone at once, also offline, and revokes the token if the server is reachable. */
+  signOut = async (): Promise<void> => {
+    this.revokeToken();
+    await this.clearUserData();
+  };
+
+  /** Rejects, and clears nothing, unless the server deleted the account. */
+  deleteAccount = async (): Promise<void> => {
+    await this.dependencies.api.DELETE('/account');
+    await this.clearUserData();
+  };
+
+  /** Returns to sign-in and keeps unsent edits for the same user. */
+  endSession = async (): Promise<void> => {
+    this.revokeToken();
+    await this.discardToken(sessionExpired());
+  };
+
+  /** Handles the server's refusal of `token`, which may belong to an earlier session. */
+  async expireToken(token: string): Promise<void> {
+    if (token === this.token) {
+      await this.discardToken(sessionExpired());
+    }
+  }
+
+  private revokeToken(): void {
+    const headers = { Authorization: `Bearer ${this.token}` };
+    this.dependencies.api
+      .POST('/auth/sign-out', { headers })
+      .catch(ignoreError);
+  }
+
+  private clearUserData(): Promise<void> {
+    return this.discardToken(userDataCleared());
+  }
+
+  private async discardToken(
+    action: ReturnType<typeof sessionExpired | typeof userDataCleared>,
+  ): Promise<void> {
+    const { persistor, queryClient, store, tokenStorage } = this.dependencies;
+    this.token = null;
+    store.dispatch(action);
+    queryClient.clear();
+    // A token left in storage is cleared, or refused by the server, at the next launch.
+    await Promise.all([
+      persistor.flush(),
+      tokenStorage.clearToken().catch(ignoreError),
+    ]);
+  }
+}

@@ -1,0 +1,63 @@
+import type { QueryClient } from '@tanstack/react-query';
+import { persistStore, type Persistor } from 'redux-persist';
+
+import { createApiClient, type ApiClient } from '../../api/client';
+import { createQueryClient } from '../../api/queryClient';
+import type { Services } from '../../services/types';
+import { connectionFailed } from '../../state/connectivitySlice';
+import { createStore, type AppStore } from '../../state/store';
+import type { AppConfig } from '../config';
+import { restoreQueryCache } from './queryPersistence';
+import { SessionManager } from './SessionManager';
+
+/** The long-lived objects behind the UI, created once per launch. */
+export interface Runtime {
+  api: ApiClient;
+  config: AppConfig;
+  persistor: Persistor;
+  queryClient: QueryClient;
+  session: SessionManager;
+  store: AppStore;
+}
+
+function rehydrateStore(store: AppStore): Promise<Persistor> {
+  return new Promise((resolve, reject) => {
+    const persistor = persistStore(store, null, () => {
+      if (store.getState().storage.hasReadFailed) {
+        reject(new Error('A persisted slice could not be read.'));
+      } else {
+        resolve(persistor);
+      }
+    });
+  });
+}
+
+/**
+ * Restores the stored state, session and cache, without any request.
+ * Rejects if storage cannot be read: starting from defaults would turn the
+ * lock off and drop unsent edits.
+ */
+export async function createRuntime(
+  services: Services,
+  config: AppConfig,
+): Promise<Runtime> {
+  const store = createStore();
+  const persistor = await rehydrateStore(store);
+  const queryClient = createQueryClient();
+  const api = createApiClient({
+    apiUrl: config.apiUrl,
+    getToken: () => session.getToken(),
+    onUnauthorized: token => session.expireToken(token),
+    onConnectionError: () => store.dispatch(connectionFailed()),
+  });
+  const session: SessionManager = new SessionManager({
+    api,
+    persistor,
+    queryClient,
+    store,
+    tokenStorage: services.tokenStorage,
+  });
+  await session.restoreSession();
+  restoreQueryCache(store, queryClient);
+  return { api, config, persistor, queryClient, session, store };
+}

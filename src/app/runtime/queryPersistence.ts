@@ -1,0 +1,75 @@
+import type { QueryClient } from '@tanstack/react-query';
+
+import {
+  createQuerySnapshot,
+  restoreQuerySnapshot,
+} from '../../api/querySnapshot';
+import { SCHEMA_HASH } from '../../api/schemaHash';
+import { selectIsForeground } from '../../state/connectivitySlice';
+import { observeStore, type Stop } from '../../state/observeStore';
+import { queryCacheSaved } from '../../state/queryCacheSlice';
+import type { AppStore } from '../../state/store';
+import type { Runtime } from './createRuntime';
+
+export const SAVE_DELAY_MS = 1_000;
+
+/** Skips a cache from another user, or from an app version with different API types. */
+export function restoreQueryCache(
+  store: AppStore,
+  queryClient: QueryClient,
+): void {
+  const { queryCache, session } = store.getState();
+  if (
+    session.status === 'signedIn' &&
+    queryCache.userId === session.userId &&
+    queryCache.schemaHash === SCHEMA_HASH
+  ) {
+    restoreQuerySnapshot(queryClient, queryCache.snapshot);
+  }
+}
+
+/** Saves the cache shortly after it changes, and at once when the app leaves the foreground. */
+export function startQueryPersistence({
+  persistor,
+  queryClient,
+  store,
+}: Runtime): Stop {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  function saveQueryCache(): void {
+    clearTimeout(timer);
+    timer = undefined;
+    store.dispatch(
+      queryCacheSaved({
+        userId: store.getState().session.userId,
+        schemaHash: SCHEMA_HASH,
+        snapshot: createQuerySnapshot(queryClient),
+      }),
+    );
+  }
+
+  const stopCacheSubscription = queryClient.getQueryCache().subscribe(event => {
+    if (
+      event.type === 'removed' ||
+      (event.type === 'updated' && event.action.type === 'success')
+    ) {
+      timer ??= setTimeout(saveQueryCache, SAVE_DELAY_MS);
+    }
+  });
+  const stopForegroundObserver = observeStore(
+    store,
+    selectIsForeground,
+    isForeground => {
+      if (!isForeground) {
+        saveQueryCache();
+        void persistor.flush();
+      }
+    },
+  );
+
+  return () => {
+    clearTimeout(timer);
+    stopCacheSubscription();
+    stopForegroundObserver();
+  };
+}

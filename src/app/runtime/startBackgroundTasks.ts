@@ -1,0 +1,35 @@
+import {
+  selectIsForeground,
+  selectIsOnline,
+} from '../../state/connectivitySlice';
+import {
+  combineStops,
+  observeStore,
+  runWhile,
+  type Stop,
+} from '../../state/observeStore';
+import { selectIsSignedIn } from '../../state/sessionSlice';
+import type { RootState } from '../../state/store';
+import { applyLanguage } from './applyLanguage';
+import { startConnectivityMonitor } from './connectivity';
+import type { Runtime } from './createRuntime';
+import { startLiveUpdates } from './liveUpdates';
+import { startQueryPersistence } from './queryPersistence';
+
+function selectCanReceiveEvents(state: RootState): boolean {
+  return (
+    selectIsSignedIn(state) &&
+    selectIsOnline(state) &&
+    selectIsForeground(state)
+  );
+}
+
+export function startBackgroundTasks(runtime: Runtime): Stop {
+  const { store } = runtime;
+  return combineStops([
+    observeStore(store, state => state.preferences.language, applyLanguage),
+    startConnectivityMonitor(runtime),
+    runWhile(store, selectIsSignedIn, () => startQueryPersistence(runtime)),
+    runWhile(store, selectCanReceiveEvents, () => startLiveUpdates(runtime)),
+  ]);
+}

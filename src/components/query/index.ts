@@ -1,0 +1,2 @@
+export { useReportUpdateTime } from './OfflineNoticeProvider';
+export { QueryView } from './QueryView';

@@ -1,0 +1,1 @@
+export const useReviewCount = (): number => 0;

@@ -1,0 +1,44 @@
+import { combineReducers, configureStore } from '@reduxjs/toolkit';
+import { FLUSH, PERSIST, REHYDRATE } from 'redux-persist';
+
+import { connectivitySlice } from './connectivitySlice';
+import { createSlicePersister } from './persistence';
+import { preferencesSlice } from './preferencesSlice';
+import { queryCacheSlice } from './queryCacheSlice';
+import { sessionSlice } from './sessionSlice';
+import { storageSlice, storageWriteFailed } from './storageSlice';
+
+function createRootReducer(onWriteError: () => void) {
+  const persistSlice = createSlicePersister(onWriteError);
+  return combineReducers({
+    connectivity: connectivitySlice.reducer,
+    preferences: persistSlice('preferences', preferencesSlice.reducer, {
+      version: 1,
+    }),
+    queryCache: persistSlice('queryCache', queryCacheSlice.reducer, {
+      version: 1,
+    }),
+    session: persistSlice('session', sessionSlice.reducer, {
+      version: 1,
+      whitelist: ['userId', 'isOnboarded'],
+    }),
+    storage: storageSlice.reducer,
+  });
+}
+
+export function createStore() {
+  const store = configureStore({
+    reducer: createRootReducer((): void => {
+      store.dispatch(storageWriteFailed());
+    }),
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({
+        serializableCheck: { ignoredActions: [FLUSH, PERSIST, REHYDRATE] },
+      }),
+  });
+  return store;
+}
+
+export type AppStore = ReturnType<typeof createStore>;
+export type RootState = ReturnType<AppStore['getState']>;
+export type AppDispatch = AppStore['dispatch'];
