@@ -3,9 +3,9 @@
 import re
 from dataclasses import dataclass
 
-from cashvane.classification.text import limit_description
+from cashvane.classification.text import compact_text, limit_description
 
-_DATE = r"\d{1,4}[/.-]\d{1,2}(?:[/.-]\d{2,4})?"
+_DATE = r"(?:\d{2,4}[/.-]|\d/)\d{1,2}(?:[/.-]\d{2,4})?"
 _NOT_A_FEE = r"(?!\W*(?:(?:transfer|transaction|payment)\ )?(?:fees?\b|手[續续][費费]))"
 _DIRECT_PAYMENT_PREFIX = re.compile(
     rf"""
@@ -47,7 +47,7 @@ _PROCESSOR_PREFIX = re.compile(
     r"(?:sq|squ|gosq\.com|tst|toast|paypal|pp|sp|in|int|py|pay|fs|fsp|wpy|clv|clover|bt|dri|cbi"
     r"|2co|2co\.com|paddle\.net|paddle|stripe|sumup|zettle|iz|ztl|ls|eb|dd|par|spo|olo|cke|act"
     r"|wl|nnt|dnh|ssp)(?: ?\*|  )\s*(?!\s|des:|transfer\b|payout\b)"
-    r"|(?:sq|tst|sp)[ -]+",
+    r"|(?:sq|tst|sp)[ -]+(?!plus\b)",
     re.IGNORECASE,
 )
 # ACH addenda hold references and the account holder's own name.
@@ -83,6 +83,6 @@ def parse_descriptor(description: str) -> Descriptor:
     return Descriptor(
         text=text,
         payee_text=payee_text,
-        processor=processor[0].strip(" *-").lower() if processor else "",
+        processor=compact_text(processor[0]) if processor else "",
         is_direct_payment=direct_payment is not None,
     )

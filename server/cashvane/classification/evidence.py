@@ -2,11 +2,17 @@
 
 from collections import Counter
 from collections.abc import Sequence
-from dataclasses import dataclass, replace
+from dataclasses import dataclass
 from itertools import takewhile
 
 from cashvane.classification.descriptors import Descriptor
-from cashvane.classification.phrases import Anchor, Phrase, PhraseIndex, PhraseMatch
+from cashvane.classification.phrases import (
+    MIN_EMBEDDED_LENGTH,
+    Anchor,
+    Phrase,
+    PhraseIndex,
+    PhraseMatch,
+)
 from cashvane.classification.text import compact_text, split_tokens
 
 # Card networks cut a merchant's name at 22 or 25 characters; a trailing space is trimmed.
@@ -41,8 +47,8 @@ class Payee:
 def create_payee(descriptor: Descriptor, merchant_key: str) -> Payee:
     tokens = split_tokens(descriptor.payee_text.replace("DES:", " "))
     compact_key = compact_text(merchant_key)
-    if len(tokens) > 1 and tokens[0] == "the":
-        tokens, compact_key = tokens[1:], compact_key.removeprefix("the")
+    if len(tokens) > 1 and tokens[0] in ("the", "www"):
+        compact_key = compact_key.removeprefix(tokens.pop(0))
     leading_tokens = takewhile(lambda token: not _is_number(token, MIN_STORE_NUMBER_LENGTH), tokens)
     compact_names = (compact_key, "".join(leading_tokens))
     tokens[1:] = [token for token in tokens[1:] if not _is_number(token, MIN_REFERENCE_LENGTH)]
@@ -53,13 +59,12 @@ def create_payee(descriptor: Descriptor, merchant_key: str) -> Payee:
 def find_merchants(index: PhraseIndex, payee: Payee) -> list[PhraseMatch]:
     """Return the known merchants in `payee`, in order of position."""
     matches = [_weigh_anchor(match, payee) for match in index.find_matches(payee.tokens)]
-    if not payee.tokens or any(match.weight == 1 for match in matches):
+    exact_trades = [match.phrase.trade for match in matches if match.weight == 1]
+    completion = _complete_cut_merchant(index, payee)
+    if completion and completion.phrase.trade not in exact_trades:
+        return [completion, *matches]
+    if exact_trades or not payee.tokens:
         return matches
-    stem = "".join(payee.tokens[: payee.cut_end])
-    if len(stem) >= MIN_MERCHANT_STEM_LENGTH:
-        completions = index.find_completions(stem)
-        if len({phrase.trade.name for phrase in completions}) == 1:
-            return [PhraseMatch(completions[0], 0, payee.cut_end, INEXACT_MERCHANT_WEIGHT)]
     prefix = index.find_prefix(payee.tokens[0])
     if prefix and prefix.anchor is Anchor.ANYWHERE:
         is_distinctive = len(prefix.text) >= MIN_JOINED_MERCHANT_LENGTH
@@ -77,7 +82,7 @@ def find_trade_words(index: PhraseIndex, payee: Payee) -> list[PhraseMatch]:
         matches = [match for match in matches if not _is_superseded(match, completion)]
         matches.append(completion)
     for position, token in enumerate(payee.tokens):
-        if position not in matched_indexes:
+        if len(token) > MIN_EMBEDDED_LENGTH + 1 and position not in matched_indexes:
             matches.extend(_find_embedded_words(index, token, position))
     return matches
 
@@ -89,14 +94,14 @@ def _is_number(token: str, min_length: int) -> bool:
 def _weigh_anchor(match: PhraseMatch, payee: Payee) -> PhraseMatch:
     """Weaken a name that is also an ordinary word when other words follow it: "SHELL BEACH"."""
     if match.phrase.anchor is Anchor.WHOLE_NAME and match.phrase.text not in payee.compact_names:
-        return replace(match, weight=PARTIAL_NAME_WEIGHT)
+        return match._replace(weight=PARTIAL_NAME_WEIGHT)
     return match
 
 
 def _weigh_cut_word(match: PhraseMatch, payee: Payee) -> PhraseMatch:
     """Weaken a short word at the cut, which may start another: "PUB" for "PUBLISHING"."""
     if match.end == payee.cut_end and len(match.phrase.text) <= MAX_SHORT_WORD_LENGTH:
-        return replace(match, weight=SHORT_CUT_WORD_WEIGHT)
+        return match._replace(weight=SHORT_CUT_WORD_WEIGHT)
     return match
 
 
@@ -113,6 +118,16 @@ def _find_embedded_words(index: PhraseIndex, token: str, position: int) -> list[
         PhraseMatch(phrase, position, position + 1, _get_weight(EMBEDDED_WEIGHTS, len(phrase.text)))
         for phrase in phrases
     ]
+
+
+def _complete_cut_merchant(index: PhraseIndex, payee: Payee) -> PhraseMatch | None:
+    stem = "".join(payee.tokens[: payee.cut_end])
+    if len(stem) < MIN_MERCHANT_STEM_LENGTH:
+        return None
+    completions = index.find_completions(stem)
+    if len({phrase.trade.name for phrase in completions}) != 1:
+        return None
+    return PhraseMatch(completions[0], 0, payee.cut_end, INEXACT_MERCHANT_WEIGHT)
 
 
 def _complete_cut_word(index: PhraseIndex, payee: Payee) -> PhraseMatch | None:

@@ -3,7 +3,7 @@
 import tomllib
 from collections.abc import Iterable, Iterator, Mapping
 from dataclasses import dataclass
-from functools import cache
+from functools import cache, partial
 from pathlib import Path
 
 from cashvane.classification.phrases import Anchor, Phrase, PhraseIndex
@@ -30,11 +30,7 @@ class Knowledge:
 @cache
 def load_knowledge() -> Knowledge:
     trades = read_trades()
-
-    def read_files(pattern: str) -> list[Phrase]:
-        paths = sorted(DATA_DIRECTORY.glob(pattern))
-        return [phrase for path in paths for phrase in read_phrases(path, trades)]
-
+    read_files = partial(read_phrase_files, trades=trades)
     return Knowledge(
         trades=trades,
         inflows=PhraseIndex(_add_plurals(read_files("inflows.txt"))),
@@ -59,6 +55,11 @@ def read_trades() -> dict[str, Trade]:
         )
         for name, fields in table.items()
     }
+
+
+def read_phrase_files(pattern: str, trades: Mapping[str, Trade]) -> list[Phrase]:
+    paths = sorted(DATA_DIRECTORY.glob(pattern))
+    return [phrase for path in paths for phrase in read_phrases(path, trades)]
 
 
 def read_phrases(path: Path, trades: Mapping[str, Trade]) -> Iterator[Phrase]:

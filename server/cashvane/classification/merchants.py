@@ -4,6 +4,7 @@ import re
 from dataclasses import dataclass
 
 from cashvane.classification.descriptors import Descriptor, parse_descriptor
+from cashvane.classification.display_names import format_name
 from cashvane.classification.non_merchants import (
     has_only_channel_words,
     is_card_payment,
@@ -23,9 +24,19 @@ _MONTH = (
 )
 # A store number or phone number ends the name when only a location follows it.
 _LOCATION_SUFFIX = re.compile(
-    rf"(?<=\S)(?: +(?:(?i:store|str|no\.?) *)?(?:# ?\d.*|\d[\d-]{{2,}}+ (?:\D+ )?(?:{_REGION})$)"
-    rf"|#\d.*| +\S+\.(?i:com?|ca|net|io)\S* +(?:{_REGION})$)"
+    rf"""
+    (?<=\S)(?: \ ?\#\ ?\d.* | \ (?i:store)\ \d.*
+             | \ \d[\d-]{{2,}}+\ (?:\D+\ )?(?:{_REGION})(?:\ [A-Z]?\d+)*$
+             | \ \S+\.(?i:com?|ca|net|io)\S*\ (?:{_REGION})$
+             | \ (?i:help)\.\S+$ )
+    """,
+    re.VERBOSE,
 )
+_BILLING_MONTH = re.compile(
+    rf"\b(rent|payroll|salary|wages|invoice|fees?|retainer|bill)\W+(?:for )?(?:{_MONTH})\b",
+    re.IGNORECASE,
+)
+_NUMBERED_COMPANY = re.compile(r"(\d{6,8}) (ontario|canada|alberta|bc|quebec)\b", re.IGNORECASE)
 # These merchants put an order code, which may have no digit, after the asterisk.
 _ORDER_CODE = re.compile(
     r"^(amzn mktp(?: \w\w)?|amazon(?:\.com|\.ca| mktpl| prime| reta)?|airbnb|facebk|lyft|vrbo"
@@ -34,13 +45,14 @@ _ORDER_CODE = re.compile(
 )
 _DATES_AND_REFERENCES = re.compile(
     rf"""
-    \b\d{{1,4}}[/.]\d{{1,2}}(?:[/.]\d{{2,4}})?\b | \b(?!7-11\b)\d{{1,4}}(?:-\d{{1,8}})+\b
-    | (?<=\s)(?:on\ |for\ )?(?:\d{{1,2}}\ ?)?(?:{_MONTH})(?:\ ?\d{{1,4}}\b|$)
+    \b\d{{1,4}}[/.]\d{{1,2}}(?:[/.]\d{{2,4}})?\b | \b\d{{1,4}}(?:-\d{{1,8}})+\b
+    | (?<=\s)(?:on\ |for\ )?(?:\d{{1,2}}\ ?)?(?:{_MONTH})\ ?\d{{1,4}}\b
     | \b(?:inv|invoice|ref|order|acct|policy|conf|wk|week|store|no)\b[\s.:\#]*[a-z-]{{0,4}}\d[\w-]*
     | \b(?:inv|ref|x{{2,}})\d+ | \bq[1-4]\b | \ -\ ?\d+\b | \$[\d,.]+ | \bdes: | \bwww\. | https?://
     | (?<=\w)\.(?:com|net|org|io|ca|co|us|ai)\b(?:/\S*)?
     | \d+\s?年度? | [\d一二三四五六七八九十]+月份? | \d+[日期] | 第?[\d一二三四]季度?
     | \([^()]{{1,20}}(?:店|門市)\) | (?<=[\s-])[^\s-]{{1,10}}(?:分店|門市|门店|旗[艦舰]店|分公司)
+    | (?<=[\s-])[{HAN_RANGE}]{{2,3}}店$
     | (?:股份)?有限(?:[責责]任)?公司 | (?<=[{HAN_RANGE}])\d{{3,}}
     """,
     re.IGNORECASE | re.VERBOSE,
@@ -54,12 +66,6 @@ _TRAILING_WORD = re.compile(
 )
 _KEY_SEPARATORS = re.compile(rf"[\W_]+(?=[{HAN_RANGE}])|(?<=[{HAN_RANGE}])[\W_]+")
 _PUNCTUATION = re.compile(r"[\W_]+")
-_ACRONYM = re.compile(
-    r"[^AEIOUY\W]{2,4}|\w&\w|ABC|ACH|ADP|ADT|AT&T|ATM|AWS|CPA|EDD|HVAC|IBM|IKEA|IRS|PG&E|SBA|UPS"
-    r"|US|USA|USPS"
-)
-_LOWERCASE_WORDS = frozenset({"and", "at", "by", "for", "from", "of", "to"})
-_ABBREVIATIONS = frozenset({"DR", "MR", "MRS", "ST"})
 
 
 @dataclass(frozen=True, slots=True)
@@ -78,15 +84,27 @@ def parse_merchant(description: str) -> Merchant:
 def extract_merchant(descriptor: Descriptor) -> Merchant:
     """Return the merchant of an already parsed `descriptor`."""
     words = [] if is_money_movement(descriptor.text) else _extract_name_words(descriptor.payee_text)
-    name = _format_name(words)
-    if has_only_channel_words(name):
-        return Merchant(key=None, name=_format_name(descriptor.text.split()))
-    key = _PUNCTUATION.sub(" ", _KEY_SEPARATORS.sub("", fold_text(name)))
-    return Merchant(key=key.strip(), name=name)
+    folded_name = fold_text(" ".join(words))
+    if has_only_channel_words(folded_name):
+        return Merchant(key=None, name=_describe_channel(descriptor))
+    key = _PUNCTUATION.sub(" ", _KEY_SEPARATORS.sub("", folded_name))
+    return Merchant(key=key.strip(), name=format_name(words))
+
+
+def _describe_channel(descriptor: Descriptor) -> str:
+    """Return the whole description as a name, except for the addenda of an ACH entry."""
+    has_addenda = " ID:" in descriptor.text and descriptor.payee_text.strip()
+    text = descriptor.payee_text if has_addenda else descriptor.text
+    return format_name(text.replace("DES:", " ").split())
 
 
 def _extract_name_words(payee_text: str) -> list[str]:
-    text = _ORDER_CODE.sub(r"\1\2", " ".join(payee_text.split()))
+    text = " ".join(payee_text.split())
+    if company := _NUMBERED_COMPANY.match(text):
+        return list(company.groups())
+    if text.startswith("7-11"):
+        return ["7-Eleven"]
+    text = _BILLING_MONTH.sub(r"\1", _ORDER_CODE.sub(r"\1\2", text))
     text = _DATES_AND_REFERENCES.sub(" ", _LOCATION_SUFFIX.sub("", text))
     words: list[str] = []
     for word in _WORD.findall(text):
@@ -111,16 +129,3 @@ def _remove_reference(word: str, *, is_first: bool) -> str:
         return word if digit_count <= 4 and len(digit_runs) <= 2 else ""
     is_short = digit_count <= 2 and (len(word) <= 3 or not word.isascii())
     return word if is_short else ""
-
-
-def _format_name(words: list[str]) -> str:
-    return " ".join(_format_word(word, is_first=index == 0) for index, word in enumerate(words))
-
-
-def _format_word(word: str, *, is_first: bool) -> str:
-    if not is_first and word.lower() in _LOWERCASE_WORDS:
-        return word.lower()
-    is_mixed_case = not word.isupper() and not word.islower()
-    if is_mixed_case or (_ACRONYM.fullmatch(word) and word not in _ABBREVIATIONS):
-        return word
-    return "-".join(part.capitalize() for part in word.split("-"))

@@ -2,7 +2,6 @@
 
 from bisect import bisect_left
 from collections.abc import Iterable, Sequence
-from dataclasses import dataclass
 from enum import StrEnum
 from typing import NamedTuple
 
@@ -32,8 +31,7 @@ class Phrase(NamedTuple):
     restaurant_confidence: float
 
 
-@dataclass(frozen=True, slots=True)
-class PhraseMatch:
+class PhraseMatch(NamedTuple):
     """A phrase found in tokens[start:end]. `weight` is below 1 for an inexact match."""
 
     phrase: Phrase
@@ -64,13 +62,17 @@ class PhraseIndex:
 
     def find_prefix(self, token: str) -> Phrase | None:
         """Return the longest phrase that starts `token`: "pizza" for "pizzaville"."""
-        lengths = _get_embedded_lengths(token)
-        return next(filter(None, (self._phrases.get(token[:size]) for size in lengths)), None)
+        for length in _get_embedded_lengths(token):
+            if phrase := self._phrases.get(token[:length]):
+                return phrase
+        return None
 
     def find_suffix(self, token: str) -> Phrase | None:
         """Return the longest phrase that ends `token`: "tools" for "acmetools"."""
-        lengths = _get_embedded_lengths(token)
-        return next(filter(None, (self._phrases.get(token[-size:]) for size in lengths)), None)
+        for length in _get_embedded_lengths(token):
+            if phrase := self._phrases.get(token[-length:]):
+                return phrase
+        return None
 
     def find_completions(self, stem: str) -> list[Phrase]:
         """Return the phrases that start with `stem`, or none when there are too many to tell."""
@@ -99,4 +101,5 @@ class PhraseIndex:
 
 
 def _get_embedded_lengths(token: str) -> range:
+    """Return the lengths to try, longest first, leaving at least two other letters."""
     return range(min(len(token) - 2, MAX_EMBEDDED_LENGTH), MIN_EMBEDDED_LENGTH - 1, -1)

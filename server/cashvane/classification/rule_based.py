@@ -22,7 +22,7 @@ from cashvane.classification.knowledge import Knowledge, load_knowledge
 from cashvane.classification.merchants import extract_merchant
 from cashvane.classification.non_merchants import is_money_movement, is_own_account_transfer
 from cashvane.classification.phrases import Anchor, Phrase, PhraseMatch
-from cashvane.classification.text import compact_text, fold_text
+from cashvane.classification.text import fold_text
 from cashvane.classification.trades import Trade
 from cashvane.classification.votes import Vote, combine_votes
 
@@ -128,7 +128,7 @@ class _Classification:
         # Other evidence can change the category of a marketplace or of a namesake such as
         # "GUSTO PIZZA", but the result stays below the threshold.
         other = self._classify_by_trade(payee, guesses=[])
-        if other.is_confident and other.category_key != merchant.category_key:
+        if other.is_decisive and other.category_key != merchant.category_key:
             return other.limit_confidence(AMBIGUOUS_CONFIDENCE)
         return merchant
 
@@ -139,7 +139,7 @@ class _Classification:
             if code_vote.is_confident:
                 return code_vote
             votes.append(code_vote)
-        if hint := self._knowledge.processors.get(compact_text(self._descriptor.processor)):
+        if hint := self._knowledge.processors.get(self._descriptor.processor):
             votes.append(self._create_vote(hint, SuggestionReason.TRADE_WORD))
         votes.extend(self._create_word_votes(find_trade_words(self._knowledge.words, payee)))
         prior = self._guess_from_name(payee)

@@ -17,6 +17,8 @@ def limit_description(description: str) -> str:
 
 def fold_text(text: str) -> str:
     """Return `text` in lower case and half width, without accents or apostrophes."""
+    if text.isascii():
+        return text.lower().replace("'", "").replace("`", "")
     return _IGNORED_CHARACTERS.sub("", unicodedata.normalize("NFKD", text).casefold())
 
 

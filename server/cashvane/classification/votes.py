@@ -26,6 +26,11 @@ class Vote(NamedTuple):
     def is_confident(self) -> bool:
         return self.confidence >= CONFIDENCE_THRESHOLD
 
+    @property
+    def is_decisive(self) -> bool:
+        """Whether the evidence is strong, even if the trade's limit keeps the confidence low."""
+        return self.confidence >= min(CONFIDENCE_THRESHOLD, self.limit)
+
     def limit_confidence(self, limit: float) -> "Vote":
         return self._replace(confidence=min(self.confidence, limit))
 
