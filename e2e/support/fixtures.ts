@@ -31,7 +31,7 @@ export const test = base.extend<Fixtures>({
   contextOptions: ({ contextOptions }, use) =>
     use({ ...contextOptions, baseURL: getRunUrl('E2E_PREVIEW_URL') }),
   app: ({ page }, use) => use(new AppPage(page)),
-  language: ({ locale = 'en' }, use) => use(resolveLanguage([locale])),
+  language: ({ locale }, use) => use(resolveLanguage([locale ?? 'en'])),
   t: ({ language }, use) => use(i18n.getFixedT(language)),
   createOwner: ({ language }, use) =>
     use(async profile => {

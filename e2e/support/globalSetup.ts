@@ -22,6 +22,7 @@ const STACK_ARGS = [
   '--bank-port=0',
   '--institution-count=2',
   '--no-demo',
+  '--no-scheduler',
 ];
 
 /**
