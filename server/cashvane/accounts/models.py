@@ -47,6 +47,7 @@ class Account(TableModel, table=True):
     is_unavailable: bool = False
     # True from a new link until a complete read: the bank may have reissued its references.
     is_relinked: bool = False
-    # Imported accounts only: the last date that a statement covers, and the owner's answers.
+    # The end of an imported account's statements, or the last read of an unavailable account.
     data_end_date: date | None = None
+    # Imported accounts only: the owner's answers about the statement's format.
     import_options: dict[str, object] = Field(default_factory=dict, sa_type=JSONB)

@@ -18,7 +18,7 @@ class AccountSummary(ResponseModel):
     credit_limit: Amount | None
     is_closed: bool
     is_unavailable: bool = Field(description="The bank refused this account in the last sync.")
-    data_end_date: date | None = Field(description="The last date that a statement covers.")
+    data_end_date: date | None = Field(description="Set for imported and unavailable accounts.")
     transaction_count: int
 
 

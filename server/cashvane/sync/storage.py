@@ -2,12 +2,14 @@
 
 from collections.abc import Sequence
 from dataclasses import asdict
+from datetime import date
 
 import structlog
 from sqlmodel import Session, select
 
 from cashvane.accounts.models import Account, AccountType
 from cashvane.bank_link.interface import AccountSnapshot, BankAccount, SyncResult
+from cashvane.clock import get_local_date
 from cashvane.connections.models import Connection
 from cashvane.events.schemas import Resource
 from cashvane.ingestion.batches import TransactionBatch
@@ -55,11 +57,16 @@ def store_sync_result(
         if account.connection_id == connection.id:
             batches.append(_apply_snapshot(account, snapshot))
 
+    profile = session.get_one(Profile, connection.user_id)
+    previous_sync_date = get_local_date(
+        connection.last_synced_at or connection.created_at, profile.time_zone
+    )
     read_ids = {batch.account_id for batch in batches}
-    _update_unread_accounts([item for item in own_accounts if item.id not in read_ids], result)
+    for own_account in own_accounts:
+        if own_account.id not in read_ids:
+            _update_unread_account(own_account, result, previous_sync_date)
     connection.sync_cursor = result.cursor
 
-    profile = session.get_one(Profile, connection.user_id)
     counts = ingest_transactions(session, runtime.classifier, profile, batches, runtime.clock())
     if counts.has_changes:
         record_change(session, connection.user_id, Resource.TRANSACTIONS)
@@ -108,15 +115,19 @@ def _copy_account_fields(account: Account, source: BankAccount) -> None:
     account.payment_due_date = source.payment_due_date
     account.is_closed = source.closed
     account.is_unavailable = False
+    account.data_end_date = None
 
 
-def _update_unread_accounts(accounts: Sequence[Account], result: SyncResult) -> None:
-    """Their rows stay. An account that a complete list omits is closed until it is listed again."""
-    skipped_accounts = {account.reference: account for account in result.skipped_accounts}
-    for account in accounts:
-        if skipped_account := skipped_accounts.get(account.provider_account_ref or ""):
-            account.is_closed |= skipped_account.closed
-            account.is_unavailable = not account.is_closed
-        elif result.account_list_complete:
-            account.is_closed = True
-            account.is_unavailable = False
+def _update_unread_account(account: Account, result: SyncResult, previous_sync_date: date) -> None:
+    """Its rows stay. An account that a complete list omits is closed until it is listed again."""
+    skipped_accounts = {item.reference: item for item in result.skipped_accounts}
+    if account.provider_account_ref in skipped_accounts:
+        account.is_closed |= skipped_accounts[account.provider_account_ref].closed
+    elif result.account_list_complete:
+        account.is_closed = True
+    else:
+        return
+    account.is_unavailable = not account.is_closed
+    account.data_end_date = (
+        (account.data_end_date or previous_sync_date) if account.is_unavailable else None
+    )

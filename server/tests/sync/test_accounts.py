@@ -83,6 +83,17 @@ def test_locked_account_is_unavailable_and_keeps_its_pending_rows(connect_bank):
     assert card["transaction_count"] == 1
 
 
+def test_data_of_a_locked_account_ends_at_its_last_read(connect_bank, clock):
+    bank = connect_bank(build_checking(), build_card())
+    bank.login.update_account("card", error_code=706)
+
+    for _ in range(2):
+        clock.advance(days=1)
+        bank.sync()
+
+    assert get_card(bank)["data_end_date"] == "2026-06-15"
+
+
 def test_unlocked_account_is_available_again(connect_bank):
     bank = connect_bank(build_checking(), build_card())
     bank.login.update_account("card", error_code=706)
@@ -91,7 +102,7 @@ def test_unlocked_account_is_available_again(connect_bank):
 
     bank.sync()
 
-    assert not get_card(bank)["is_unavailable"]
+    assert (get_card(bank)["is_unavailable"], get_card(bank)["data_end_date"]) == (False, None)
 
 
 def test_account_whose_references_change_without_a_new_link_is_not_duplicated(connect_bank):
