@@ -12,7 +12,7 @@ from cashvane.classification.non_merchants import (
 )
 from cashvane.classification.text import HAN_RANGE, fold_text
 
-__all__ = ["Merchant", "extract_merchant", "is_card_payment", "parse_merchant"]
+__all__ = ["Merchant", "extract_merchant_key", "is_card_payment", "parse_merchant"]
 
 _REGION = (
     "A[BKLRZ]|BC|C[AOT]|D[CE]|FL|GA|HI|I[ADLN]|K[SY]|LA|M[ABDEINOST]|N[BCDEHJLMSVY]|O[HKNR]|P[AE]"
@@ -78,17 +78,22 @@ class Merchant:
 
 def parse_merchant(description: str) -> Merchant:
     """Return the merchant of `description`, without prefixes, store numbers or references."""
-    return extract_merchant(parse_descriptor(description))
+    descriptor = parse_descriptor(description)
+    words = _extract_name_words(descriptor)
+    key = _create_key(words)
+    return Merchant(key=key, name=format_name(words) if key else _describe_channel(descriptor))
 
 
-def extract_merchant(descriptor: Descriptor) -> Merchant:
-    """Return the merchant of an already parsed `descriptor`."""
-    words = [] if is_money_movement(descriptor.text) else _extract_name_words(descriptor.payee_text)
+def extract_merchant_key(descriptor: Descriptor) -> str | None:
+    """Return the merchant key of an already parsed `descriptor`."""
+    return _create_key(_extract_name_words(descriptor))
+
+
+def _create_key(words: list[str]) -> str | None:
     folded_name = fold_text(" ".join(words))
     if has_only_channel_words(folded_name):
-        return Merchant(key=None, name=_describe_channel(descriptor))
-    key = _PUNCTUATION.sub(" ", _KEY_SEPARATORS.sub("", folded_name))
-    return Merchant(key=key.strip(), name=format_name(words))
+        return None
+    return _PUNCTUATION.sub(" ", _KEY_SEPARATORS.sub("", folded_name)).strip()
 
 
 def _describe_channel(descriptor: Descriptor) -> str:
@@ -98,8 +103,10 @@ def _describe_channel(descriptor: Descriptor) -> str:
     return format_name(text.replace("DES:", " ").split())
 
 
-def _extract_name_words(payee_text: str) -> list[str]:
-    text = " ".join(payee_text.split())
+def _extract_name_words(descriptor: Descriptor) -> list[str]:
+    if is_money_movement(descriptor.text):
+        return []
+    text = " ".join(descriptor.payee_text.split())
     if company := _NUMBERED_COMPANY.match(text):
         return list(company.groups())
     if text.startswith("7-11"):

@@ -19,7 +19,7 @@ from cashvane.classification.interface import (
     SuggestionReason,
 )
 from cashvane.classification.knowledge import Knowledge, load_knowledge
-from cashvane.classification.merchants import extract_merchant
+from cashvane.classification.merchants import extract_merchant_key
 from cashvane.classification.non_merchants import is_money_movement, is_own_account_transfer
 from cashvane.classification.phrases import Anchor, Phrase, PhraseMatch
 from cashvane.classification.text import fold_text
@@ -70,7 +70,7 @@ class _Classification:
         self._code = knowledge.merchant_codes.get(transaction.merchant_category_code or "")
 
     def select_vote(self) -> Vote:
-        merchant_key = extract_merchant(self._descriptor).key
+        merchant_key = extract_merchant_key(self._descriptor)
         if merchant_key is None:
             return self._classify_without_merchant()
         payee = create_payee(self._descriptor, merchant_key)
