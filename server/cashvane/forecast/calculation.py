@@ -10,7 +10,7 @@ from uuid import UUID
 
 from cashvane.forecast.card_matching import attribute_card_payments
 from cashvane.forecast.dismissals import KeyedItem, apply_dismissals
-from cashvane.forecast.ledger import ZERO, EntryKind, Ledger, LedgerAccount
+from cashvane.forecast.ledger import ZERO, Ledger, LedgerAccount
 from cashvane.forecast.projection import Projection, project_cash
 from cashvane.forecast.recurring import detect_recurring_items
 
@@ -39,8 +39,7 @@ class Forecast:
 
 def compute_forecast(ledger: Ledger, dismissed_keys: Iterable[str], today: date) -> Forecast:
     status = _get_status(ledger, today)
-    current_ledger = _drop_outdated_accounts(ledger, today)
-    current_ledger = attribute_card_payments(current_ledger)
+    current_ledger = attribute_card_payments(_drop_outdated_accounts(ledger, today))
     detection = detect_recurring_items(current_ledger)
     keyed_items = apply_dismissals(detection.items, dismissed_keys)
     if status is not ForecastStatus.READY:
@@ -72,8 +71,7 @@ def _get_status(ledger: Ledger, today: date) -> ForecastStatus:
     start = today - timedelta(MIN_HISTORY_DAYS + MAX_DATA_AGE_DAYS)
     outflows: dict[UUID, Decimal] = defaultdict(Decimal)
     for entry in ledger.entries:
-        is_outflow = entry.amount < 0 and entry.kind is not EntryKind.INTERNAL_TRANSFER
-        if is_outflow and entry.posted_date >= start:
+        if entry.amount < 0 and entry.posted_date >= start:
             outflows[entry.account_id] -= entry.amount
     # Without recent outflow, the account with the longest history decides.
     main_account = max(

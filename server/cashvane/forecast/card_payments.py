@@ -88,8 +88,10 @@ def _list_payment_occurrences(
         return list_open_occurrences(fit, card.data_end, end)
     statement_date = card.last_statement_date or card.data_end
     due_date = card.payment_due_date or statement_date + timedelta(DEFAULT_GRACE_DAYS)
-    due_dates = MonthlySchedule((due_date.day,)).list_dates(card.data_end, end)
-    return [Occurrence(day, is_overdue=False) for day in due_dates]
+    due_dates = MonthlySchedule((due_date.day,)).list_dates(due_date, end)
+    return [
+        Occurrence(max(day, card.data_end), is_overdue=day < card.data_end) for day in due_dates
+    ]
 
 
 def _get_closing_date(card: LedgerAccount, fit: ScheduleFit | None, payment_date: date) -> date:

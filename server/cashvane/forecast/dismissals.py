@@ -11,8 +11,9 @@ from hashlib import sha256
 from cashvane.forecast.recurring import RecurringItem
 
 ITEM_KEY_PATTERN = r"^[0-9a-f]{16}-[0-9]{1,20}$"
-# A dismissal does not apply to an item whose amount differs by more than this factor.
-MAX_AMOUNT_DRIFT_RATIO = 2
+# A dismissal does not apply to an item whose amount differs by more than these factors.
+MAX_FIXED_AMOUNT_DRIFT = 1.1
+MAX_VARIABLE_AMOUNT_DRIFT = 1.5
 
 
 @dataclass(frozen=True, slots=True)
@@ -26,7 +27,7 @@ def apply_dismissals(items: list[RecurringItem], dismissed_keys: Iterable[str]) 
     """Return items with their keys. A dismissed item keeps the key that dismissed it."""
     keyed_items = [KeyedItem(_build_key(item), item, is_dismissed=False) for item in items]
     for dismissed_key in sorted(dismissed_keys):
-        index = _find_closest_index(keyed_items, dismissed_key)
+        index = find_item_index(keyed_items, dismissed_key)
         if index is not None:
             keyed_items[index] = KeyedItem(dismissed_key, items[index], is_dismissed=True)
     return keyed_items
@@ -37,13 +38,16 @@ def _build_key(item: RecurringItem) -> str:
     return f"{sha256(identity.encode()).hexdigest()[:16]}-{round(abs(item.amount) * 100)}"
 
 
-def _find_closest_index(keyed_items: list[KeyedItem], key: str) -> int | None:
+def find_item_index(keyed_items: list[KeyedItem], key: str) -> int | None:
+    """Return the index of the item that key identifies, or None if there is no such item."""
     digest, amount = _parse_key(key)
     distance_by_index: dict[int, int] = {}
     for index, keyed_item in enumerate(keyed_items):
         item_digest, item_amount = _parse_key(keyed_item.key)
         smaller, larger = sorted((amount, item_amount))
-        if item_digest == digest and larger <= smaller * MAX_AMOUNT_DRIFT_RATIO:
+        is_fixed = keyed_item.item.is_amount_fixed
+        max_drift = MAX_FIXED_AMOUNT_DRIFT if is_fixed else MAX_VARIABLE_AMOUNT_DRIFT
+        if item_digest == digest and larger <= smaller * max_drift:
             distance_by_index[index] = larger - smaller
     return min(distance_by_index, key=distance_by_index.__getitem__, default=None)
 

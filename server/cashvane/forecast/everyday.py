@@ -4,47 +4,68 @@ from collections import defaultdict
 from collections.abc import Iterable
 from datetime import date, timedelta
 from decimal import Decimal
-from statistics import mean
+from itertools import pairwise
 
 from cashvane.forecast.ledger import ZERO, Entry, EntryKind, LedgerAccount
 from cashvane.forecast.schedules import list_days
 
-WINDOW_DAYS = 84
-# A new account's few days of data are averaged over at least this many days.
-MIN_WINDOW_DAYS = 28
+MAX_WEEK_COUNT = 39
+RECENT_WEEK_COUNT = 4
+# The expected relative difference between the recent and the long-run level (season, growth).
+LEVEL_DRIFT = Decimal("0.1")
 # The largest daily total is capped at this multiple of the second largest.
 OUTLIER_RATIO = 2
-
-EVERYDAY_KINDS = {EntryKind.ORDINARY, EntryKind.UNPAIRED_CARD_PAYMENT}
 
 
 def estimate_weekday_flows(account: LedgerAccount, entries: Iterable[Entry]) -> list[Decimal]:
     """Return the account's expected net amount for each weekday, Monday first."""
+    history_week_count = (account.data_end - account.data_start).days // 7
+    week_count = max(RECENT_WEEK_COUNT, min(MAX_WEEK_COUNT, history_week_count))
     # data_end is left out because the bank can still add rows to it.
-    end = account.data_end - timedelta(1)
-    history_days = (account.data_end - account.data_start).days
-    window_days = max(MIN_WINDOW_DAYS, min(WINDOW_DAYS, history_days))
-    days = list_days(account.data_end - timedelta(window_days), end)
+    days = list_days(
+        account.data_end - timedelta(weeks=week_count), account.data_end - timedelta(1)
+    )
 
     inflows: dict[date, Decimal] = defaultdict(Decimal)
     outflows: dict[date, Decimal] = defaultdict(Decimal)
     for entry in entries:
-        if entry.kind in EVERYDAY_KINDS and days[0] <= entry.posted_date <= end:
+        if entry.kind is EntryKind.ORDINARY:
             totals = inflows if entry.amount > 0 else outflows
             totals[entry.posted_date] += abs(entry.amount)
-    inflows, outflows = _cap_outlier(inflows), _cap_outlier(outflows)
 
-    return [
-        mean(
-            inflows.get(day, ZERO) - outflows.get(day, ZERO)
-            for day in days
-            if day.weekday() == weekday
-        )
-        for weekday in range(7)
-    ]
+    weekday_inflows = _estimate_week([inflows[day] for day in days])
+    weekday_outflows = _estimate_week([outflows[day] for day in days])
+    indexes = [(weekday - days[0].weekday()) % 7 for weekday in range(7)]
+    return [weekday_inflows[index] - weekday_outflows[index] for index in indexes]
 
 
-def _cap_outlier(totals: dict[date, Decimal]) -> dict[date, Decimal]:
-    """Keep a single loan or equipment purchase from being projected as a weekly amount."""
-    second_largest = sorted([ZERO, ZERO, *totals.values()])[-2]
-    return {day: min(total, second_largest * OUTLIER_RATIO) for day, total in totals.items()}
+def _estimate_week(daily_totals: list[Decimal]) -> list[Decimal]:
+    """Return the next seven totals after daily_totals, which are unsigned and span whole weeks."""
+    # The cap keeps a single loan or equipment purchase from being projected every week.
+    cap = sorted(daily_totals)[-2] * OUTLIER_RATIO
+    totals = [min(total, cap) for total in daily_totals]
+    grand_total = sum(totals, ZERO)
+    if not grand_total:
+        return [ZERO] * 7
+    weekly_totals = [sum(totals[start : start + 7], ZERO) for start in range(0, len(totals), 7)]
+    level = _estimate_weekly_level(weekly_totals)
+    return [level * sum(totals[offset::7], ZERO) / grand_total for offset in range(7)]
+
+
+def _estimate_weekly_level(weekly_totals: list[Decimal]) -> Decimal:
+    """Blend the recent and the long-run mean, weighted by the inverse of their variances.
+
+    Steady flows, such as daily card sales, follow the recent weeks. For a few large payments the
+    recent mean is mostly noise, so they follow the long-run mean.
+    """
+    long_run_mean = _compute_mean(weekly_totals)
+    recent_mean = _compute_mean(weekly_totals[-RECENT_WEEK_COUNT:])
+    squared_steps = [(later - earlier) ** 2 for earlier, later in pairwise(weekly_totals)]
+    noise_variance = _compute_mean(squared_steps) / 2 / RECENT_WEEK_COUNT
+    drift_variance = (long_run_mean * LEVEL_DRIFT) ** 2
+    recent_weight = drift_variance / (drift_variance + noise_variance)
+    return long_run_mean + recent_weight * (recent_mean - long_run_mean)
+
+
+def _compute_mean(values: list[Decimal]) -> Decimal:
+    return sum(values, ZERO) / len(values)

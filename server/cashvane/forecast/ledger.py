@@ -12,14 +12,10 @@ ZERO = Decimal(0)
 class EntryKind(Enum):
     ORDINARY = auto()
     ONE_TIME = auto()
-    # Paired with a row of another checking or savings account: total cash is unchanged.
-    INTERNAL_TRANSFER = auto()
     # Flagged as a transfer with no counterpart, such as an owner's draw.
     EXTERNAL_TRANSFER = auto()
-    # Either side of a payment to a connected card.
+    # Either side of a payment to a credit card.
     CARD_PAYMENT = auto()
-    # A checking or savings row that is described as a card payment and has no counterpart.
-    UNPAIRED_CARD_PAYMENT = auto()
 
 
 @dataclass(frozen=True, slots=True)
@@ -51,5 +47,7 @@ class LedgerAccount:
 
 @dataclass(frozen=True, slots=True)
 class Ledger:
+    """Transfers between checking and savings leave total cash unchanged and have no entries."""
+
     accounts: list[LedgerAccount]
     entries: list[Entry]

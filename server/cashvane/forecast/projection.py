@@ -14,6 +14,7 @@ from cashvane.forecast.recurring import RecurringItem
 from cashvane.forecast.schedules import list_days
 
 HORIZON_DAYS = 91
+LARGEST_BILL_HORIZON_DAYS = 14
 
 
 class EventKind(StrEnum):
@@ -42,12 +43,27 @@ class Projection:
     # End-of-day cash for today and each of the next HORIZON_DAYS days, in date order.
     balances: dict[date, Decimal]
     upcoming_events: list[UpcomingEvent]
+    # Net everyday flow of the checking and savings accounts in the next seven days.
+    weekly_everyday_flow: Decimal
 
     def find_lowest_date(self) -> date:
         return min(self.balances, key=self.balances.__getitem__)
 
     def find_first_negative_date(self) -> date | None:
         return next((day for day, balance in self.balances.items() if balance < 0), None)
+
+    def find_largest_bill(self, today: date) -> UpcomingEvent | None:
+        """Return the largest bill that is due soon, with the balance at the end of its day."""
+        end = today + timedelta(LARGEST_BILL_HORIZON_DAYS)
+        bills = [
+            event
+            for event in (upcoming.event for upcoming in self.upcoming_events)
+            if event.amount < 0
+            and event.kind is not EventKind.PENDING
+            and event.expected_date <= end
+        ]
+        bill = min(bills, key=lambda event: event.amount, default=None)
+        return UpcomingEvent(bill, self.balances[bill.expected_date]) if bill else None
 
 
 def project_cash(
@@ -158,4 +174,6 @@ def _accumulate_balances(
                 upcoming_events.append(UpcomingEvent(event, balance))
         if day >= today:
             balances[day] = balance
-    return Projection(balances, upcoming_events)
+    next_week = list_days(today + timedelta(1), today + timedelta(7))
+    weekly_everyday_flow = sum((everyday_flows.get(day, ZERO) for day in next_week), ZERO)
+    return Projection(balances, upcoming_events, weekly_everyday_flow)

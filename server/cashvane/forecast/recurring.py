@@ -8,14 +8,15 @@ from decimal import Decimal
 from cashvane.forecast.amounts import estimate_amount, find_price_before_rise, has_fixed_amount
 from cashvane.forecast.ledger import Entry, EntryKind, Ledger, LedgerAccount
 from cashvane.forecast.schedule_fitting import FREQUENCY_LIMITS, ScheduleFit
+from cashvane.forecast.schedules import OCCURRENCES_PER_YEAR
 from cashvane.forecast.series import Series, find_series
 
 # Overdue income is not counted on for this many days; an overdue bill is expected at once.
 OVERDUE_INCOME_DELAY_DAYS = 7
-# Longer than the longest gap between two due dates of any frequency.
-NEXT_DATE_SEARCH_DAYS = 100
+# Longer than the gap to the next due date of any frequency, even after an early payment.
+NEXT_DATE_SEARCH_DAYS = 120
 
-RECURRING_KINDS = {EntryKind.ORDINARY, EntryKind.EXTERNAL_TRANSFER, EntryKind.UNPAIRED_CARD_PAYMENT}
+RECURRING_KINDS = {EntryKind.ORDINARY, EntryKind.EXTERNAL_TRANSFER}
 
 
 @dataclass(frozen=True, slots=True)
@@ -38,6 +39,10 @@ class RecurringItem:
     previous_amount: Decimal | None
     last_date: date
 
+    @property
+    def monthly_amount(self) -> Decimal:
+        return self.amount * OCCURRENCES_PER_YEAR[self.fit.frequency] / 12
+
     def list_occurrences(self, end: date) -> list[Occurrence]:
         """Return the occurrences that have not posted by the account's data_end, up to end."""
         occurrences = list_open_occurrences(self.fit, self.account.data_end, end)
@@ -47,7 +52,7 @@ class RecurringItem:
         return [delayed if occurrence.is_overdue else occurrence for occurrence in occurrences]
 
     def get_next_occurrence(self, today: date) -> Occurrence:
-        occurrences = self.list_occurrences(today + timedelta(NEXT_DATE_SEARCH_DAYS * 2))
+        occurrences = self.list_occurrences(today + timedelta(NEXT_DATE_SEARCH_DAYS))
         return next(occurrence for occurrence in occurrences if occurrence.expected_date >= today)
 
 

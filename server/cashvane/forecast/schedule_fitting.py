@@ -21,6 +21,7 @@ MIN_OCCURRENCE_COUNT = 3
 # Only the most recent dates are fitted, so a changed due day is eventually adopted.
 MAX_FITTED_DATE_COUNT = 12
 MIN_MATCHED_SHARE = 0.8
+MIN_REGULAR_GAP_SHARE = 0.6
 # Few dates fit a schedule by chance, so below this count the tolerance is narrower.
 ESTABLISHED_DATE_COUNT = 5
 NEW_ITEM_TOLERANCE_DAYS = 4
@@ -39,12 +40,20 @@ class FrequencyLimits:
     # The item has stopped this long after its first missed due date.
     stopped: int
 
+    def allows_gaps(self, gaps: list[int]) -> bool:
+        """A quick check that spares most irregular dates the search for a schedule."""
+        min_gap, max_gap = self.min_gap - self.tolerance, self.max_gap + self.tolerance
+        regular_count = sum(min_gap <= gap <= max_gap for gap in gaps)
+        if regular_count < MIN_REGULAR_GAP_SHARE * len(gaps):
+            return False
+        return self.min_gap <= median(gaps) <= self.max_gap
+
 
 FREQUENCY_LIMITS = {
     Frequency.WEEKLY: FrequencyLimits(min_gap=6, max_gap=8, tolerance=1, overdue=3, stopped=11),
     Frequency.BIWEEKLY: FrequencyLimits(12, 16, tolerance=3, overdue=6, stopped=18),
     Frequency.SEMIMONTHLY: FrequencyLimits(13, 18, tolerance=3, overdue=6, stopped=19),
-    Frequency.MONTHLY: FrequencyLimits(26, 35, tolerance=8, overdue=20, stopped=20),
+    Frequency.MONTHLY: FrequencyLimits(25, 37, tolerance=10, overdue=15, stopped=15),
     Frequency.QUARTERLY: FrequencyLimits(84, 98, tolerance=10, overdue=25, stopped=25),
 }
 
@@ -53,7 +62,7 @@ FREQUENCY_LIMITS = {
 class ScheduleFit:
     frequency: Frequency
     schedule: Schedule
-    # The due date that the most recent matched posting settled.
+    # The due date that the most recent posting settled.
     last_due_date: date
     # Fitted posting dates that settle no due date, such as an off-cycle payroll run.
     unmatched_dates: frozenset[date]
@@ -66,11 +75,11 @@ def fit_schedule(dates: Sequence[date]) -> ScheduleFit | None:
     if len(dates) < MIN_OCCURRENCE_COUNT:
         return None
     recent_dates = dates[-MAX_FITTED_DATE_COUNT:]
-    median_gap = median((later - earlier).days for earlier, later in pairwise(recent_dates))
+    gaps = [(later - earlier).days for earlier, later in pairwise(recent_dates)]
     fits = [
         fit
         for frequency, limits in FREQUENCY_LIMITS.items()
-        if limits.min_gap <= median_gap <= limits.max_gap
+        if limits.allows_gaps(gaps)
         for schedule in _generate_schedules(frequency, recent_dates)
         if (fit := _match_dates(frequency, schedule, recent_dates))
     ]
@@ -132,12 +141,18 @@ def _match_dates(
     if matched_count < MIN_MATCHED_SHARE * max(len(dates), period_count):
         return None
     unmatched_dates = frozenset(dates).difference(distance_by_posting_date)
+    total_error = sum(distance_by_posting_date.values()) + len(unmatched_dates) * (tolerance + 1)
+    # Random dates that all fall within the tolerance are on average half of it away.
+    if total_error > len(dates) * tolerance / 2:
+        return None
+    # A latest posting outside the tolerance is a late payment of the due date before it.
+    passed_due_dates = [due_date for due_date in due_dates if due_date <= dates[-1]]
     return ScheduleFit(
         frequency=frequency,
         schedule=schedule,
-        last_due_date=due_dates[settled_indexes[-1]],
+        last_due_date=max(due_dates[settled_indexes[-1]], passed_due_dates[-1]),
         unmatched_dates=unmatched_dates,
-        total_error=sum(distance_by_posting_date.values()) + len(unmatched_dates) * (tolerance + 1),
+        total_error=total_error,
     )
 
 

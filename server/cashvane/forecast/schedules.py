@@ -17,6 +17,15 @@ class Frequency(StrEnum):
     QUARTERLY = "quarterly"
 
 
+OCCURRENCES_PER_YEAR = {
+    Frequency.WEEKLY: 52,
+    Frequency.BIWEEKLY: 26,
+    Frequency.SEMIMONTHLY: 24,
+    Frequency.MONTHLY: 12,
+    Frequency.QUARTERLY: 4,
+}
+
+
 class WeekendShift(IntEnum):
     """The direction in which a due date moves when it falls on a weekend."""
 

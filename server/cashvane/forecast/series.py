@@ -1,6 +1,6 @@
 """Splits one counterparty's entries into the series that each follow a schedule."""
 
-from collections import defaultdict
+from collections import Counter, defaultdict
 from collections.abc import Callable, Sequence
 from dataclasses import dataclass
 from datetime import date
@@ -13,6 +13,7 @@ from cashvane.forecast.schedule_fitting import (
     ScheduleFit,
     fit_schedule,
 )
+from cashvane.forecast.schedules import OCCURRENCES_PER_YEAR
 
 # Sorted amounts further apart than this ratio belong to different clusters.
 CLUSTER_GAP_RATIO = Decimal("1.4")
@@ -54,17 +55,31 @@ def _find_best_series(entries: list[Entry], splitters: Sequence[Splitter]) -> li
     if len(entries) < MIN_OCCURRENCE_COUNT:
         return []
     whole = _fit_series(entries)
-    if not splitters:
-        return [whole] if whole else []
-    parts = [
-        series
-        for part in splitters[0](entries)
-        for series in _find_best_series(part, splitters[1:])
-    ]
+    parts = _find_part_series(entries, splitters)
     if whole is None:
         return parts
     explains_as_much = sum(len(series.entries) for series in parts) >= len(whole.entries)
-    return parts if explains_as_much and _are_concurrent(parts) else [whole]
+    if explains_as_much and _are_concurrent(parts):
+        return parts
+    return parts if any(_is_separate_fixed_item(part, whole) for part in parts) else [whole]
+
+
+def _find_part_series(entries: list[Entry], splitters: Sequence[Splitter]) -> list[Series]:
+    """Return the series in the parts of the first splitter that divides entries."""
+    for index, split_entries in enumerate(splitters):
+        parts = split_entries(entries)
+        if len(parts) > 1:
+            finer_splitters = splitters[index + 1 :]
+            return [series for part in parts for series in _find_best_series(part, finer_splitters)]
+    return []
+
+
+def _is_separate_fixed_item(part: Series, whole: Series) -> bool:
+    """One exact amount on a slower schedule is better evidence than the fit of the whole."""
+    part_count, whole_count = (
+        OCCURRENCES_PER_YEAR[series.fit.frequency] for series in (part, whole)
+    )
+    return part_count * 2 <= whole_count and len({entry.amount for entry in part.entries}) == 1
 
 
 def _are_concurrent(parts: list[Series]) -> bool:
@@ -95,7 +110,10 @@ def _split_by_amount_cluster(entries: list[Entry]) -> list[list[Entry]]:
 
 
 def _split_by_exact_amount(entries: list[Entry]) -> list[list[Entry]]:
-    entries_by_amount: dict[Decimal, list[Entry]] = defaultdict(list)
+    """Return one part per repeated amount, and one part with all other entries."""
+    counts = Counter(entry.amount for entry in entries)
+    entries_by_amount: dict[Decimal | None, list[Entry]] = defaultdict(list)
     for entry in entries:
-        entries_by_amount[entry.amount].append(entry)
+        is_repeated = counts[entry.amount] >= MIN_OCCURRENCE_COUNT
+        entries_by_amount[entry.amount if is_repeated else None].append(entry)
     return list(entries_by_amount.values())

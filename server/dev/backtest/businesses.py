@@ -28,6 +28,7 @@ class Business:
     entries: list[Entry]
     # Empty when the card is not connected.
     statement_dates: list[date]
+    cash_noise: dict[date, float]
 
     def get_balance(self, account_id: UUID, day: date) -> Decimal:
         """Return the end-of-day sum of the account's entries. Accounts open at zero."""
@@ -54,7 +55,8 @@ class Business:
 def generate_business(seed: int) -> Business:
     random = Random(seed)
     kind = list(BUSINESS_KINDS)[seed % len(BUSINESS_KINDS)]
-    rows = BUSINESS_KINDS[kind](random).rows
+    simulation = BUSINESS_KINDS[kind](random)
+    rows = simulation.rows
     is_card_connected = random.random() < CONNECTED_CARD_PROBABILITY
     statement_dates = list_monthly_dates([random.randint(1, 28)])
 
@@ -72,11 +74,10 @@ def generate_business(seed: int) -> Business:
     for day, amount in _list_card_payments(rows, statement_dates):
         if is_card_connected:
             entries.append(Entry(CARD_ID, day, amount, "card", "card", EntryKind.CARD_PAYMENT))
-        debit_kind = (
-            EntryKind.CARD_PAYMENT if is_card_connected else EntryKind.UNPAIRED_CARD_PAYMENT
-        )
-        entries.append(Entry(CHECKING_ID, day, -amount, "card", "card", debit_kind))
-    return Business(kind, entries, statement_dates if is_card_connected else [])
+        entries.append(Entry(CHECKING_ID, day, -amount, "card", "card", EntryKind.CARD_PAYMENT))
+    return Business(
+        kind, entries, statement_dates if is_card_connected else [], simulation.cash_noise
+    )
 
 
 def _list_card_payments(

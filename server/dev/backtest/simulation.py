@@ -2,6 +2,7 @@
 
 import math
 from calendar import monthrange
+from collections import defaultdict
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from datetime import date, timedelta
@@ -45,6 +46,8 @@ class Simulation:
         self.random = random
         self.rows: list[SimulatedRow] = []
         self.demand: dict[date, float] = {}
+        # Checking flows minus their expected values, which no forecast can predict.
+        self.cash_noise: dict[date, float] = defaultdict(float)
         peak_day = random.randrange(365)
         shock = 0.0
         for index, day in enumerate(ALL_DAYS):
@@ -61,6 +64,10 @@ class Simulation:
         posted_date = day if on_card else shift_to_banking_day(day)
         self.rows.append(SimulatedRow(posted_date, Decimal(f"{amount:.2f}"), counterparty, on_card))
 
+    def record_noise(self, day: date, deviation: float, on_card: bool = False) -> None:
+        if not on_card:
+            self.cash_noise[shift_to_banking_day(day)] += deviation
+
     def add_scheduled(
         self,
         counterparty: str,
@@ -76,13 +83,15 @@ class Simulation:
         """Add one row per due date. demand_share is the part of amount that follows demand."""
         price_rise_date = self.random.choice(ALL_DAYS)
         for due_date in due_dates:
-            factor = (1 + demand_share * (self.demand[due_date] - 1)) * self.draw_noise(noise)
+            expected = amount * (1 + demand_share * (self.demand[due_date] - 1))
             if due_date >= price_rise_date:
-                factor *= 1.04
+                expected *= 1.04
+            actual = expected * self.draw_noise(noise)
             late_days = 0
             if self.random.random() < late_probability:
                 late_days = math.ceil(self.random.expovariate(1 / mean_late_days))
-            self.add_row(due_date + timedelta(late_days), amount * factor, counterparty, on_card)
+            self.add_row(due_date + timedelta(late_days), actual, counterparty, on_card)
+            self.record_noise(due_date + timedelta(late_days), actual - expected, on_card)
 
     def add_daily_sales(
         self, counterparty: str, monthly_total: float, weights: Sequence[float], noise: float
@@ -92,8 +101,10 @@ class Simulation:
         for day in ALL_DAYS:
             share = weights[day.weekday()] / sum(weights)
             if share:
-                amount = weekly_total * share * self.demand[day] * self.draw_noise(noise)
-                self.add_row(day + timedelta(1), amount, counterparty)
+                expected = weekly_total * share * self.demand[day]
+                actual = expected * self.draw_noise(noise)
+                self.add_row(day + timedelta(1), actual, counterparty)
+                self.record_noise(day + timedelta(1), actual - expected)
 
     def add_random(
         self,
@@ -112,7 +123,10 @@ class Simulation:
             amount = monthly_total / monthly_count * self.demand[day] * self.draw_noise(noise)
             index = self.random.randrange(counterparty_count)
             self.add_row(day, amount, f"{prefix} {index}" if index else prefix, on_card)
+            self.record_noise(day, amount, on_card)
             offset += self.random.expovariate(monthly_count / 30.4)
+        for day in ALL_DAYS:
+            self.record_noise(day, -monthly_total / 30.4 * self.demand[day], on_card)
 
     def draw_monthly_dates(self) -> list[date]:
         return list_monthly_dates([self.random.randint(1, 31)])

@@ -1,0 +1,90 @@
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy.dialects.postgresql import insert
+from sqlmodel import Session, col, delete, select
+
+from cashvane.errors import NotFoundError
+from cashvane.events.schemas import Resource
+from cashvane.forecast.calculation import MIN_HISTORY_DAYS, Forecast, compute_forecast
+from cashvane.forecast.dismissals import find_item_index
+from cashvane.forecast.ledger import ZERO
+from cashvane.forecast.ledger_loading import load_ledger
+from cashvane.forecast.models import RecurringDismissal
+from cashvane.forecast.responses import create_cash_projection, create_recurring_item
+from cashvane.forecast.schemas import ForecastReport, RecurringItemsReport
+from cashvane.reports.balances import AccountWithConnection, calculate_balances, load_accounts
+from cashvane.reports.context import ReportContext
+from cashvane.reports.sources import list_outdated_sources, list_sources
+from cashvane.unit_of_work import record_change
+
+
+def create_forecast_report(context: ReportContext) -> ForecastReport:
+    accounts = load_accounts(context)
+    forecast = _load_forecast(context, accounts)
+    balances = calculate_balances(context, accounts)
+    all_balances = balances.cash + balances.cards_owed
+    projection = forecast.projection
+    dismissed_item_count = sum(keyed.is_dismissed for keyed in forecast.items)
+    return ForecastReport(
+        base_currency=context.profile.base_currency,
+        omitted_currencies=sorted(all_balances.omitted_currencies),
+        is_approximate=all_balances.is_approximate,
+        status=forecast.status,
+        projection=create_cash_projection(context, projection) if projection else None,
+        cash=context.round_amount(balances.cash.amount),
+        outdated_sources=list_outdated_sources(list_sources(context, accounts), context.today),
+        recurring_item_count=len(forecast.items) - dismissed_item_count,
+        dismissed_item_count=dismissed_item_count,
+        min_history_weeks=MIN_HISTORY_DAYS // 7,
+    )
+
+
+def create_recurring_items_report(context: ReportContext) -> RecurringItemsReport:
+    accounts = load_accounts(context)
+    keyed_items = _load_forecast(context, accounts).items
+    balances = calculate_balances(context, accounts)
+    all_balances = balances.cash + balances.cards_owed
+    items = [create_recurring_item(context, keyed) for keyed in keyed_items]
+    monthly_amounts = [keyed.item.monthly_amount for keyed in keyed_items if not keyed.is_dismissed]
+    monthly_bills = -sum((amount for amount in monthly_amounts if amount < 0), ZERO)
+    monthly_income = sum((amount for amount in monthly_amounts if amount > 0), ZERO)
+    return RecurringItemsReport(
+        base_currency=context.profile.base_currency,
+        omitted_currencies=sorted(all_balances.omitted_currencies),
+        is_approximate=all_balances.is_approximate,
+        items=sorted(items, key=lambda item: (item.next_date, -abs(item.amount), item.key)),
+        monthly_bills=context.round_amount(monthly_bills),
+        monthly_income=context.round_amount(monthly_income),
+    )
+
+
+def dismiss_item(context: ReportContext, item_key: str) -> None:
+    keyed_items = _load_forecast(context, load_accounts(context)).items
+    index = find_item_index(keyed_items, item_key)
+    if index is None:
+        raise NotFoundError("item_key", item_key)
+    user_id = context.profile.user_id
+    statement = insert(RecurringDismissal).values(user_id=user_id, item_key=keyed_items[index].key)
+    context.session.exec(statement.on_conflict_do_nothing())
+    record_change(context.session, user_id, Resource.PLANNING)
+
+
+def restore_item(session: Session, user_id: UUID, item_key: str) -> None:
+    session.exec(
+        delete(RecurringDismissal).where(
+            col(RecurringDismissal.user_id) == user_id, col(RecurringDismissal.item_key) == item_key
+        )
+    )
+    record_change(session, user_id, Resource.PLANNING)
+
+
+def _load_forecast(context: ReportContext, accounts: Sequence[AccountWithConnection]) -> Forecast:
+    sources = list_sources(context, accounts)
+    ledger = load_ledger(context, [account for account, _ in accounts], sources)
+    dismissed_keys = context.session.exec(
+        select(RecurringDismissal.item_key).where(
+            RecurringDismissal.user_id == context.profile.user_id
+        )
+    )
+    return compute_forecast(ledger, dismissed_keys, context.today)

@@ -1,0 +1,224 @@
+from datetime import timedelta
+from decimal import Decimal
+
+import pytest
+
+from cashvane.accounts.models import AccountType
+from cashvane.forecast import ledger_loading
+from cashvane.rates.table import RateTable
+from tests.forecast.builders import TODAY, list_interval_dates, list_monthly_dates, parse_date
+
+MONTHLY_DATES = list_monthly_dates("05-25", 4)
+
+
+def add_series(owner, account, description, amount, dates=MONTHLY_DATES, **columns):
+    for index, day in enumerate(dates):
+        owner.add_transaction(description.format(1040 + index), amount, day, account, **columns)
+
+
+def add_transfers(owner, source, target, amount):
+    for day in MONTHLY_DATES:
+        debit = owner.add_transaction(
+            "ONLINE TRANSFER", f"-{amount}", day, source, is_transfer=True
+        )
+        credit = owner.add_transaction(
+            "ONLINE TRANSFER", amount, day, target, is_transfer=True, transfer_pair_id=debit.id
+        )
+        debit.transfer_pair_id = credit.id
+        owner.add_rows(debit)
+
+
+def get_projection(owner):
+    return owner.get_json("/forecast")["projection"]
+
+
+def get_last_balance(owner):
+    return get_projection(owner)["points"][-1]["balance"]
+
+
+def list_items(owner):
+    return owner.get_json("/recurring-items")["items"]
+
+
+@pytest.fixture
+def checking(owner):
+    return owner.add_account("10000")
+
+
+@pytest.fixture
+def dismissal_path(owner, checking):
+    add_series(owner, checking, "OAK PROPERTIES", "-3000")
+    return f"/recurring-items/{list_items(owner)[0]['key']}/dismissal"
+
+
+def test_a_new_owner_has_no_forecast(owner):
+    report = owner.get_json("/forecast")
+
+    assert (report["status"], report["projection"]) == ("no_accounts", None)
+
+
+def test_a_short_history_is_reported(owner, checking):
+    owner.add_transaction(posted_date="2026-05-20", account=checking)
+
+    assert owner.get_json("/forecast")["status"] == "not_enough_history"
+
+
+def test_lists_upcoming_bills_with_the_balance_after_each(owner, checking):
+    add_series(owner, checking, "GUSTO", "-6000", list_interval_dates("06-05", 14, 7))
+
+    projection = get_projection(owner)
+
+    rows = [(row["expected_date"], row["balance_after"]) for row in projection["upcoming_items"]]
+    assert rows[:2] == [("2026-06-19", "4000.00"), ("2026-07-03", "-2000.00")]
+    assert projection["first_negative_point"] == {"date": "2026-07-03", "balance": "-2000.00"}
+    assert projection["lowest_point"] == {"date": "2026-09-11", "balance": "-32000.00"}
+
+
+@pytest.mark.parametrize(
+    ("last_date", "balance", "day_count", "has_warning"),
+    [("06-15", "2000", 30, True), ("05-16", "5000", 31, False)],
+)
+def test_warns_when_cash_goes_below_zero_within_thirty_days(
+    owner, last_date, balance, day_count, has_warning
+):
+    add_series(owner, owner.add_account(balance), "RENT", "-3000", list_monthly_dates(last_date))
+
+    projection = get_projection(owner)
+
+    expected_date = TODAY + timedelta(day_count)
+    assert projection["first_negative_point"]["date"] == str(expected_date)
+    assert projection["has_low_cash_warning"] is has_warning
+
+
+def test_rent_paid_by_numbered_checks_is_one_item(owner, checking):
+    add_series(owner, checking, "CHECK {}", "-2400")
+
+    [item] = list_items(owner)
+
+    assert (item["name"], item["amount"], item["next_date"]) == ("Check", "-2400.00", "2026-06-25")
+
+
+def test_monthly_totals_convert_each_frequency(owner, checking):
+    add_series(owner, checking, "GUSTO", "-6000", list_interval_dates("06-05", 14, 3))
+    add_series(owner, checking, "NORTHWIND", "9000")
+
+    report = owner.get_json("/recurring-items")
+
+    assert (report["monthly_bills"], report["monthly_income"]) == ("13000.00", "9000.00")
+
+
+def test_transfers_to_savings_leave_cash_unchanged(owner, checking):
+    add_transfers(owner, checking, owner.add_account("500", type=AccountType.SAVINGS), "1000")
+
+    assert (get_last_balance(owner), list_items(owner)) == ("10500.00", [])
+
+
+def test_a_regular_transfer_to_an_unconnected_account_leaves_cash(owner, checking):
+    add_series(owner, checking, "TRANSFER TO CHK 9921", "-2000", is_transfer=True)
+
+    assert get_last_balance(owner) == "4000.00"
+
+
+def test_a_subscription_on_a_connected_card_is_counted_once(owner, checking):
+    card = owner.add_account("1000", name="Visa", type=AccountType.CREDIT)
+    add_series(owner, card, "HOSTING", "-1000", list_monthly_dates("05-20", 5))
+    add_transfers(owner, checking, card, "1000")
+
+    upcoming_items = get_projection(owner)["upcoming_items"]
+
+    assert {(row["kind"], row["name"]) for row in upcoming_items} == {("card_payment", "Visa")}
+    assert get_last_balance(owner) == "7000.00"
+
+
+def test_payments_to_an_unconnected_card_leave_cash(owner, checking):
+    add_series(owner, checking, "AMEX EPAYMENT ACH PMT W{}", "-1500")
+
+    assert get_last_balance(owner) == "5500.00"
+
+
+def test_a_pending_charge_reduces_cash_today(owner, checking):
+    add_series(owner, checking, "RENT", "-3000")
+    owner.add_transaction("HOTEL", "-400", TODAY, checking, pending=True)
+
+    assert get_projection(owner)["points"][0] == {"date": "2026-06-15", "balance": "9600.00"}
+
+
+def test_one_time_rows_leave_the_forecast(owner, checking):
+    add_series(owner, checking, "BUILDER", "-3000", is_one_time=True)
+
+    assert get_last_balance(owner) == "10000.00"
+
+
+def test_rows_beyond_the_detection_limit_count_as_everyday_flows(owner, checking, monkeypatch):
+    monkeypatch.setattr(ledger_loading, "MAX_CANDIDATE_ROW_COUNT", 4)
+    add_series(owner, checking, "RENT", "-3000")
+    add_series(owner, checking, "LINEN", "-70", list_interval_dates("06-10", 7, 16))
+
+    assert [item["name"] for item in list_items(owner)] == ["Rent"]
+    assert get_projection(owner)["weekly_everyday_flow"] == "-70.00"
+
+
+def test_a_closed_account_is_left_out(owner, checking):
+    add_series(owner, checking, "RENT", "-3000")
+    add_series(owner, owner.add_account("999", is_closed=True), "LEASE", "-500")
+
+    assert get_last_balance(owner) == "1000.00"
+
+
+def test_names_a_source_whose_data_ends_in_the_past(owner):
+    account = owner.add_account("10000", name="Old bank", data_end_date=parse_date("05-31"))
+    add_series(owner, account, "RENT", "-3000")
+
+    assert [source["name"] for source in owner.get_json("/forecast")["outdated_sources"]] == [
+        "Old bank"
+    ]
+
+
+def test_converts_at_the_last_known_rate_and_omits_a_currency_without_one(owner, runtime):
+    runtime.rates = RateTable({"EUR": {TODAY - timedelta(30): Decimal("0.8")}})
+    add_series(owner, owner.add_account("8000", currency="EUR"), "RENT", "-800")
+    add_series(owner, owner.add_account("300000", currency="JPY"), "LEASE", "-90000")
+
+    report = owner.get_json("/forecast")
+
+    assert (report["is_approximate"], report["omitted_currencies"]) == (True, ["JPY"])
+    assert get_last_balance(owner) == "7000.00"
+
+
+def test_dismissing_an_item_removes_it_from_the_forecast(owner, dismissal_path):
+    assert get_last_balance(owner) == "1000.00"
+
+    owner.put(dismissal_path).raise_for_status()
+
+    assert get_last_balance(owner) == "10000.00"
+    assert list_items(owner)[0]["is_dismissed"]
+
+
+def test_one_restore_undoes_a_repeated_dismissal(owner, dismissal_path):
+    owner.put(dismissal_path).raise_for_status()
+    owner.put(dismissal_path).raise_for_status()
+
+    owner.delete(dismissal_path).raise_for_status()
+
+    assert get_last_balance(owner) == "1000.00"
+
+
+def test_another_user_cannot_dismiss_an_item(other_owner, dismissal_path):
+    assert other_owner.put(dismissal_path).status_code == 404
+
+
+def test_another_user_cannot_restore_an_item(owner, other_owner, dismissal_path):
+    owner.put(dismissal_path).raise_for_status()
+
+    other_owner.delete(dismissal_path).raise_for_status()
+
+    assert list_items(owner)[0]["is_dismissed"]
+
+
+def test_a_malformed_key_is_refused(owner):
+    assert owner.put("/recurring-items/rent/dismissal").json()["code"] == "invalid_request"
+
+
+@pytest.mark.parametrize("path", ["/forecast", "/recurring-items"])
+def test_requires_a_token(client, path):
+    assert client.get(path).status_code == 401
