@@ -1,0 +1,92 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Account } from '../../../api/accounts';
+import { AppText, FittedText, IconCircle, ListRow } from '../../../components';
+import { palette } from '../../../theme';
+import { useFormat } from '../../../utils';
+
+const TYPE_APPEARANCES = {
+  checking: { icon: 'wallet', color: palette.green },
+  savings: { icon: 'shield-checkmark', color: palette.blue },
+  credit: { icon: 'card', color: palette.indigo },
+} as const;
+
+function Balance({ account }: { account: Account }) {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormat();
+  const isCard = account.type === 'credit';
+  const balance = Number(account.current_balance);
+  return (
+    <View style={styles.balance}>
+      <FittedText
+        isTabular
+        variant="bodyStrong"
+        color={account.is_closed ? 'textSecondary' : 'text'}
+        align="right"
+      >
+        {formatMoney(account.current_balance, account.currency, {
+          sign: isCard ? 'never' : 'auto',
+        })}
+      </FittedText>
+      {isCard && balance !== 0 && (
+        <AppText variant="caption" color="textSecondary" align="right">
+          {balance > 0
+            ? t('accounts.balance.owed')
+            : t('accounts.balance.inCredit')}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+export function AccountRow({ account }: { account: Account }) {
+  const { t } = useTranslation();
+  const { formatShortDate } = useFormat();
+  const navigation = useNavigation();
+  const { icon, color } = TYPE_APPEARANCES[account.type];
+
+  function getStatusText(): string | null {
+    if (account.is_closed) {
+      return t('accounts.account.closed');
+    }
+    if (!account.is_unavailable) {
+      return null;
+    }
+    return account.data_end_date
+      ? t('accounts.account.unavailableSince', {
+          date: formatShortDate(account.data_end_date),
+        })
+      : t('accounts.account.unavailable');
+  }
+
+  const typeText = t(`accounts.type.${account.type}`);
+  return (
+    <ListRow
+      title={account.name}
+      subtitle={[typeText, account.mask, getStatusText()]
+        .filter(Boolean)
+        .join(' · ')}
+      numberOfLines={3}
+      leading={
+        <IconCircle
+          icon={icon}
+          color={account.is_closed ? palette.gray : color}
+          size={36}
+        />
+      }
+      trailing={<Balance account={account} />}
+      accessibilityHint={t('accounts.hints.openTransactions')}
+      onPress={() =>
+        navigation.navigate('FilteredTransactions', {
+          filters: { account: account.id },
+        })
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  balance: { maxWidth: '42%' },
+});
