@@ -419,6 +419,13 @@ def upgrade() -> None:
     )
     op.create_index("ix_transactions_category", "transactions", ["category_id"], unique=False)
     op.create_index(
+        "ix_transactions_pending",
+        "transactions",
+        ["account_id"],
+        unique=False,
+        postgresql_where=sa.text("pending"),
+    )
+    op.create_index(
         "ix_transactions_review_queue",
         "transactions",
         ["user_id", "posted_date", "id"],
@@ -459,6 +466,9 @@ def downgrade() -> None:
         "ix_transactions_review_queue",
         table_name="transactions",
         postgresql_where=sa.text("review_state = 'unreviewed' AND NOT is_transfer"),
+    )
+    op.drop_index(
+        "ix_transactions_pending", table_name="transactions", postgresql_where=sa.text("pending")
     )
     op.drop_index("ix_transactions_category", table_name="transactions")
     op.drop_table("transactions")
