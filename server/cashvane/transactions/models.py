@@ -24,6 +24,7 @@ class Transaction(TableModel, table=True):
         CheckConstraint("suggestion_confidence BETWEEN 0 AND 1", name="suggestion_confidence"),
         Index("ix_transactions_user_date", "user_id", "posted_date", "id"),
         Index("ix_transactions_user_merchant", "user_id", "merchant_key"),
+        Index("ix_transactions_pending", "account_id", postgresql_where=text("pending")),
         Index("ix_transactions_category", "category_id"),
         Index("ix_transactions_suggested_category", "suggested_category_id"),
         Index(
