@@ -1,0 +1,72 @@
+import {
+  buildBiweeklyRows,
+  buildShortfallAccount,
+} from '../support/forecastAccount';
+import { expect, test } from './fixtures';
+
+const LONG_NAME =
+  'NORTHERN CALIFORNIA COMMERCIAL KITCHEN EQUIPMENT LEASING AND MAINTENANCE GROUP';
+
+test('restaurant', async ({ app, capture, context, createOwner, page, t }) => {
+  const pressButton = (name: string) =>
+    page.getByRole('button', { name }).last().click();
+  const owner = await createOwner({ business_type: 'hospitality' });
+  await owner.linkBank({ template: 'restaurant' });
+  await app.launch(owner);
+  await pressButton(t('forecast.entry.title'));
+  await expect(page.getByText(t('forecast.upcoming.title'))).toBeVisible();
+  await capture('overview', { height: 1500 });
+
+  await pressButton(t('forecast.recurring.title'));
+  await expect(
+    page.getByText(t('forecast.recurring.frequency.monthly')).first(),
+  ).toBeVisible();
+  await capture('recurring', { height: 1500 });
+
+  await pressButton(t('forecast.recurring.frequency.biweekly'));
+  await capture('item');
+  await pressButton(t('forecast.recurring.dismiss'));
+  await expect(page.getByTestId('toast')).toBeVisible();
+  await context.setOffline(true);
+  await capture('dismissed-offline');
+});
+
+test('shortfall with long values', async ({
+  app,
+  capture,
+  createOwner,
+  page,
+  t,
+}) => {
+  const account = buildShortfallAccount();
+  const amounts = ['-900000.00', '-900000.00', '-999999999.99'];
+  account.transactions?.push(...buildBiweeklyRows(LONG_NAME, amounts, 12));
+  const owner = await createOwner();
+  await owner.linkBank({ accounts: [account] });
+  await app.launch(owner);
+  const viewButton = page.getByRole('button', {
+    name: t('forecast.view'),
+    exact: true,
+  });
+  await expect(viewButton).toBeVisible();
+  await capture('warning');
+
+  await viewButton.click();
+  await capture('shortfall', { height: 1500 });
+  await page
+    .getByRole('button', { name: t('forecast.recurring.title') })
+    .click();
+  await expect(
+    page.getByText(t('forecast.recurring.frequency.biweekly')).first(),
+  ).toBeVisible();
+  await capture('price-rise');
+});
+
+test('short history', async ({ app, capture, createOwner, page, t }) => {
+  const owner = await createOwner();
+  const transactions = buildBiweeklyRows('GUSTO', ['-6000.00', '-6000.00'], 4);
+  await owner.linkBank({ accounts: [{ transactions }] });
+  await app.launch(owner);
+  await page.getByRole('button', { name: t('forecast.entry.title') }).click();
+  await capture('short-history');
+});

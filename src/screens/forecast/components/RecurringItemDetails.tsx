@@ -1,0 +1,103 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { RecurringItem } from '../../../api/forecast';
+import { ActionButton, AppText, Banner } from '../../../components';
+import { useIsOnline } from '../../../state/hooks';
+import { spacing } from '../../../theme';
+import { useFormat } from '../../../utils';
+
+interface Props {
+  item: RecurringItem;
+  currency: string;
+  isPending: boolean;
+  onToggleDismissal: () => void;
+}
+
+function DetailRow({ label, value }: { label: string; value: string }) {
+  return (
+    <View accessible style={styles.row}>
+      <AppText color="textSecondary">{label}</AppText>
+      <AppText variant="bodyMedium" align="right" style={styles.value}>
+        {value}
+      </AppText>
+    </View>
+  );
+}
+
+export function RecurringItemDetails({
+  item,
+  currency,
+  isPending,
+  onToggleDismissal,
+}: Props) {
+  const { t } = useTranslation();
+  const { formatDate, formatMoney } = useFormat();
+  const isOnline = useIsOnline();
+  return (
+    <View style={styles.details}>
+      <DetailRow
+        label={
+          item.is_amount_fixed
+            ? t('forecast.recurring.details.fixedAmount')
+            : t('forecast.recurring.details.typicalAmount')
+        }
+        value={formatMoney(item.amount, currency, { sign: 'always' })}
+      />
+      {item.previous_amount !== null && (
+        <DetailRow
+          label={t('forecast.recurring.details.previousAmount')}
+          value={formatMoney(item.previous_amount, currency)}
+        />
+      )}
+      <DetailRow
+        label={t('forecast.recurring.details.frequency')}
+        value={t(`forecast.recurring.frequency.${item.frequency}`)}
+      />
+      <DetailRow
+        label={t('forecast.recurring.details.nextDate')}
+        value={formatDate(item.next_date, 'weekdayMonthDay')}
+      />
+      <DetailRow
+        label={t('forecast.recurring.details.lastDate')}
+        value={formatDate(item.last_date, 'weekdayMonthDay')}
+      />
+      <DetailRow
+        label={t('forecast.recurring.details.account')}
+        value={item.account_name}
+      />
+      {item.is_on_card && Number(item.amount) < 0 && (
+        <Banner
+          tone="neutral"
+          message={t('forecast.recurring.details.onCard')}
+        />
+      )}
+      <ActionButton
+        label={
+          item.is_dismissed
+            ? t('forecast.recurring.restore')
+            : t('forecast.recurring.dismiss')
+        }
+        variant={item.is_dismissed ? 'primary' : 'secondary'}
+        isPending={isPending}
+        disabledReason={
+          isOnline ? undefined : t('common.offline.actionUnavailable')
+        }
+        onPress={onToggleDismissal}
+        style={styles.action}
+      />
+      <AppText variant="secondary" color="textSecondary" align="center">
+        {item.is_dismissed
+          ? t('forecast.recurring.restoreHint')
+          : t('forecast.recurring.dismissHint')}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  details: { gap: spacing.md },
+  row: { flexDirection: 'row', gap: spacing.lg },
+  value: { flex: 1 },
+  action: { marginTop: spacing.sm },
+});
