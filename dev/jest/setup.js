@@ -1,4 +1,8 @@
 const { configure } = require('@testing-library/react-native');
+const {
+  configureReanimatedLogger,
+  ReanimatedLogLevel,
+} = require('react-native-reanimated');
 
 // Hermes lacks these APIs, so code that uses one must fail under Node too.
 const INTL_APIS_MISSING_IN_HERMES = [
@@ -25,4 +29,5 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 configure({ asyncUtilTimeout: 10_000 });

@@ -1,4 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { notifyManager } from '@tanstack/react-query';
+import { act } from '@testing-library/react-native';
 
 import type { Profile } from '../../src/api/profile';
 import {
@@ -35,6 +37,9 @@ export interface TestRuntimeOptions {
 }
 
 const runningRuntimes = new Set<TestRuntime>();
+
+// React Query notifies components from a timer, outside any act() of the test.
+notifyManager.setNotifyFunction(notify => act(notify));
 
 beforeEach(async () => {
   resetDevice();

@@ -1,5 +1,6 @@
 /** Starts the server stack, Metro and the browser preview. Arguments go to `python -m dev.stack`. */
 import { spawn, type ChildProcess } from 'node:child_process';
+import { setTimeout } from 'node:timers/promises';
 
 import { createApiProxy } from '../preview/proxy';
 import { ROOT_DIRECTORY, VITE_CONFIG_PATH } from './paths';
@@ -7,6 +8,8 @@ import { stopProcess } from './processes';
 import { startServerStack, type StackAddresses } from './serverStack';
 
 const METRO_PORT = process.env.RCT_METRO_PORT ?? '8081';
+const METRO_URL = `http://localhost:${METRO_PORT}`;
+const POLL_INTERVAL_MS = 500;
 
 const children: ChildProcess[] = [];
 let isStopping = false;
@@ -32,6 +35,13 @@ function startMetro(): ChildProcess {
   );
 }
 
+/** Metro prints a tall banner as it starts, so the addresses are printed after it. */
+async function waitForMetro(): Promise<void> {
+  while ((await fetch(`${METRO_URL}/status`).catch(() => null)) === null) {
+    await setTimeout(POLL_INTERVAL_MS);
+  }
+}
+
 async function startPreview(apiUrl: string): Promise<string | undefined> {
   const { createServer } = await import('vite');
   const server = await createServer({
@@ -50,9 +60,9 @@ function printAddresses(
 Cashvane is running. Ctrl-C stops everything.
 
   Preview     ${previewUrl}
-  API         ${addresses.api_url}/docs
-  Fake bank   ${addresses.bank_url}/docs
-  Metro       http://localhost:${METRO_PORT}
+  API         ${addresses.api_url}
+  Fake bank   ${addresses.bank_url}
+  Metro       ${METRO_URL}
   Demo login  ${addresses.demo_email ?? 'none'} (any other address creates an account)
 
 Sign-in codes appear here and in the preview.
@@ -67,7 +77,9 @@ async function main(): Promise<void> {
   const addresses = await stack.ready;
   if (addresses !== null) {
     superviseProcess(startMetro());
-    printAddresses(addresses, await startPreview(addresses.api_url));
+    const previewUrl = await startPreview(addresses.api_url);
+    await waitForMetro();
+    printAddresses(addresses, previewUrl);
   }
 }
 
