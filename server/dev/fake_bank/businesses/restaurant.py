@@ -74,6 +74,7 @@ SCHEDULES = [
     Schedule(VISA, "RESTAURANT DEPOT #{number}", repeat_weekly(MONDAY, FRIDAY), -365, 0.4, "5300"),
     Schedule(VISA, "GREEN VALLEY PRODUCE", repeat_weekly(TUESDAY, SATURDAY), -195, 0.3, "5499"),
     Schedule(VISA, "SQ *BLUE OAK {number}", repeat_randomly(3), -86, 0.5),
+    Schedule(VISA, "SQ *{name}", repeat_weekly(MONDAY, WEDNESDAY, FRIDAY), -58, 0.7),
     Schedule(VISA, "COSTCO WHSE #0144", repeat_randomly(2), -240, 0.5, "5300"),
     Schedule(VISA, "CINTAS CORP", repeat_biweekly(WEDNESDAY), -164.5),
     Schedule(VISA, "WEBSTAURANT STORE", repeat_randomly(1.5), -210, 0.6, "5046"),

@@ -10,6 +10,10 @@ from dev.fake_bank.schemas import FakeTransaction
 
 MONDAY, TUESDAY, WEDNESDAY, THURSDAY, FRIDAY, SATURDAY, SUNDAY = range(7)
 
+NAME_PREFIXES = ("ALDER", "BRIGHT", "COPPER", "FERN", "HOLLOW", "LARK", "MILL", "NORTH", "WILLOW")
+NAME_SUFFIXES = ("BROOK", "CREST", "FIELD", "GATE", "HAVEN", "RIDGE", "STONE", "WOOD")
+NAME_ENDINGS = ("& CO", "BROS", "COLLECTIVE", "GOODS", "TRADING", "WORKS")
+
 Recurrence = Callable[[date, Random], bool]
 
 
@@ -36,8 +40,9 @@ def count_months(day: date) -> int:
 
 @dataclass(frozen=True)
 class Schedule:
-    """`amount` varies by up to the fraction `spread`. `{number}` in `description` is random.
+    """`amount` varies by up to the fraction `spread`.
 
+    In `description`, `{number}` is random and `{name}` is a merchant that no classifier knows.
     With `transfer_account`, that account gets the opposite amount on the same day.
     """
 
@@ -57,10 +62,14 @@ class Schedule:
             return None
         base_amount = self.amount(day) if callable(self.amount) else self.amount
         amount = base_amount * (1 + generator.uniform(-self.spread, self.spread))
+        prefix, suffix, ending = map(generator.choice, (NAME_PREFIXES, NAME_SUFFIXES, NAME_ENDINGS))
+        description = self.description.format(
+            number=generator.randrange(1000, 10_000), name=f"{prefix}{suffix} {ending}"
+        )
         return FakeTransaction(
             reference=reference,
             posted_date=day,
             amount=round(Decimal(amount), decimal_places),
-            description=self.description.format(number=generator.randrange(1000, 10_000)),
+            description=description,
             merchant_category_code=self.merchant_category_code,
         )
