@@ -16,7 +16,7 @@ export interface MoneyOptions {
 }
 
 /** At most 12 integer digits, the range of the server's numeric(14,2) columns. */
-const AMOUNT_PATTERN = /^(\d{1,3}(,\d{3}){1,3}|\d{1,12})?(\.\d*)?$/;
+const AMOUNT_PATTERN = /^([1-9]\d{0,2}(,\d{3}){1,3}|\d{1,12})?(\.\d*)?$/;
 
 export function formatMoney(
   amount: DecimalValue,

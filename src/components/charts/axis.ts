@@ -16,9 +16,9 @@ export function getRange(values: readonly number[]): Range {
   return min < max ? [min, max] : [min, min + (Math.abs(min) || 1)];
 }
 
-/** Returns evenly spaced round values that enclose the range. */
+/** Returns evenly spaced round integers that enclose the range. */
 export function getRoundTicks([min, max]: Range): number[] {
-  const minimumStep = (max - min) / TARGET_INTERVAL_COUNT;
+  const minimumStep = Math.max((max - min) / TARGET_INTERVAL_COUNT, 1);
   const magnitude = 10 ** Math.floor(Math.log10(minimumStep));
   const step = Math.min(
     ...STEP_MULTIPLIERS.map(multiplier => multiplier * magnitude).filter(

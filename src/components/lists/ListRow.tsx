@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { spacing, type ColorName } from '../../theme';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { spacing, useTheme, type ColorName } from '../../theme';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { TapTarget, type TapTargetProps } from '../ui/TapTarget';
@@ -27,6 +27,8 @@ export interface ListRowProps extends Pick<
   /** Defaults to true for a pressable row without `trailing`. */
   hasChevron?: boolean;
   isDisabled?: boolean;
+  /** Disables the row and shows a spinner instead of the chevron. */
+  isPending?: boolean;
 }
 
 export function ListRow({
@@ -40,16 +42,20 @@ export function ListRow({
   onPress,
   hasChevron = Boolean(onPress) && !trailing,
   isDisabled = false,
+  isPending = false,
   style,
   ...containerProps
 }: ListRowProps) {
+  const { colors } = useTheme();
   const content = (
     <>
-      {leading}
+      {leading ? (
+        <View style={isDisabled && styles.dimmed}>{leading}</View>
+      ) : null}
       <View style={styles.labels}>
         <AppText
           variant="bodyMedium"
-          color={titleColor}
+          color={isDisabled ? 'textSecondary' : titleColor}
           numberOfLines={numberOfLines}
         >
           {title}
@@ -75,7 +81,10 @@ export function ListRow({
         </AppText>
       ) : null}
       {trailing}
-      {hasChevron && (
+      {isPending && (
+        <ActivityIndicator aria-hidden color={colors.textSecondary} />
+      )}
+      {hasChevron && !isPending && !isDisabled && (
         <View style={styles.chevron}>
           <Icon name="chevron-forward" size={18} />
         </View>
@@ -85,7 +94,8 @@ export function ListRow({
   return onPress ? (
     <TapTarget
       {...containerProps}
-      disabled={isDisabled}
+      aria-busy={isPending}
+      disabled={isDisabled || isPending}
       onPress={() => onPress()}
       style={[styles.row, style]}
     >
@@ -105,7 +115,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
     paddingVertical: 10,
+    // A disabled row dims only its icon, because its subtitle gives the reason.
+    opacity: 1,
   },
+  dimmed: { opacity: 0.45 },
   labels: { flex: 1 },
   value: { maxWidth: '45%' },
   chevron: { marginLeft: -spacing.sm, marginRight: -spacing.xs },

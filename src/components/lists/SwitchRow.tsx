@@ -26,7 +26,7 @@ const TRACK_PADDING = 2;
 const THUMB_SIZE = 26;
 const THUMB_TRAVEL = TRACK_WIDTH - THUMB_SIZE - 2 * TRACK_PADDING;
 
-/** The whole row is the switch. When disabled, its text stays legible so that `subtitle` can give the reason. */
+/** The whole row is the switch. */
 export function SwitchRow({
   isOn,
   onChange,
@@ -50,7 +50,6 @@ export function SwitchRow({
       aria-checked={isOn}
       isDisabled={isDisabled}
       onPress={() => onChange(!isOn)}
-      style={isDisabled && styles.disabledRow}
       trailing={
         <View
           style={[
@@ -67,7 +66,6 @@ export function SwitchRow({
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  disabledRow: { opacity: 1 },
   track: {
     width: TRACK_WIDTH,
     padding: TRACK_PADDING,

@@ -3,25 +3,18 @@ import {
   createContext,
   useContext,
   useEffect,
-  useEffectEvent,
   useId,
   useState,
   type ReactNode,
 } from 'react';
-import {
-  BackHandler,
-  Keyboard,
-  Platform,
-  Pressable,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
 import { createStyles, TRANSITION_DURATION_MS } from '../../theme';
+import { useBackButton } from '../layout/useBackButton';
 import { OverlayStackContext } from './OverlayHost';
 
 export interface OverlayProps {
@@ -58,23 +51,12 @@ function OverlayLayer({ isOpen, onClose, children }: Props) {
   const { topId, registerOverlay } = stack;
   const isTop = topId === id;
   const fadeStyle = useFadeStyle(isOpen);
-  const handleBackPress = useEffectEvent(() => {
-    onClose();
-    return true;
-  });
+  useBackButton(isTop, onClose);
 
   useEffect(
     () => (isOpen ? registerOverlay(id) : undefined),
     [isOpen, id, registerOverlay],
   );
-
-  useEffect(() => {
-    if (isTop && Platform.OS === 'android') {
-      return BackHandler.addEventListener('hardwareBackPress', () =>
-        handleBackPress(),
-      ).remove;
-    }
-  }, [isTop]);
 
   return (
     <View

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, {
@@ -60,21 +60,25 @@ const TOAST_CONFIG: ToastConfig = {
 };
 
 export function ToastHost() {
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const duration = useReducedMotion() ? 0 : TRANSITION_DURATION_MS;
   return (
-    <Toast
-      config={TOAST_CONFIG}
-      position="bottom"
-      bottomOffset={
-        insets.bottom + TAB_BAR_HEIGHT + REVIEW_BUTTON_RISE + spacing.sm
-      }
-      animationConfig={{ type: 'timing', duration }}
-    />
+    <View style={[StyleSheet.absoluteFill, styles.host]}>
+      <Toast
+        config={TOAST_CONFIG}
+        position="bottom"
+        bottomOffset={
+          insets.bottom + TAB_BAR_HEIGHT + REVIEW_BUTTON_RISE + spacing.sm
+        }
+        animationConfig={{ type: 'timing', duration }}
+      />
+    </View>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
+  host: { overflow: 'hidden', pointerEvents: 'box-none' },
   toast: {
     minHeight: sizes.control,
     alignSelf: 'stretch',

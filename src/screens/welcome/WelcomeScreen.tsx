@@ -1,1 +1,78 @@
-export const WelcomeScreen = () => null;
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  ScrollView,
+  StatusBar,
+  View,
+} from 'react-native';
+import type { StackScreenProps } from '../../app/navigation/types';
+import { AppText, useBottomClearance } from '../../components';
+import { createStyles, radius, spacing } from '../../theme';
+import { EmailForm } from './components/EmailForm';
+import { LanguageChips } from './components/LanguageChips';
+import { WelcomeHero } from './components/WelcomeHero';
+
+export function WelcomeScreen({ navigation }: StackScreenProps<'Welcome'>) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const bottomClearance = useBottomClearance();
+  const scrollRef = useRef<ScrollView>(null);
+  const maxViewportHeight = useRef(0);
+
+  // The viewport shrinks when the keyboard opens, and the form is at the end of the content.
+  function revealForm(viewportHeight: number) {
+    if (viewportHeight < maxViewportHeight.current) {
+      scrollRef.current?.scrollToEnd();
+    }
+    maxViewportHeight.current = Math.max(
+      maxViewportHeight.current,
+      viewportHeight,
+    );
+  }
+
+  function openCodeEntry(email: string) {
+    Keyboard.dismiss();
+    navigation.navigate('CodeEntry', { email });
+  }
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <StatusBar barStyle="light-content" />
+      <ScrollView
+        ref={scrollRef}
+        bounces={false}
+        keyboardShouldPersistTaps="handled"
+        onLayout={event => revealForm(event.nativeEvent.layout.height)}
+        contentContainerStyle={styles.content}
+      >
+        <WelcomeHero />
+        <View style={[styles.form, { paddingBottom: bottomClearance }]}>
+          <View style={styles.heading}>
+            <AppText role="heading" variant="metric">
+              {t('welcome.title')}
+            </AppText>
+            <AppText color="textSecondary">{t('welcome.subtitle')}</AppText>
+          </View>
+          <EmailForm onCodeSent={openCodeEntry} />
+          <LanguageChips />
+        </View>
+      </ScrollView>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.surface },
+  content: { flexGrow: 1 },
+  form: {
+    gap: spacing.md,
+    marginTop: -radius.sheet,
+    padding: spacing.xl,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.surface,
+  },
+  heading: { gap: spacing.xs, marginBottom: spacing.xs },
+}));

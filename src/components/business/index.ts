@@ -1,0 +1,4 @@
+export * from './BaseCurrencyField';
+export * from './businessForm';
+export * from './BusinessNameField';
+export * from './BusinessTypeField';

@@ -1,0 +1,53 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSessionActions } from '../../../app/runtime/RuntimeContext';
+import {
+  ConfirmDialog,
+  IconCircle,
+  ListRow,
+  showErrorToast,
+  showToast,
+} from '../../../components';
+import { useIsOnline } from '../../../state/hooks';
+import { palette } from '../../../theme';
+
+export function DeleteAccountRow() {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const { deleteAccount } = useSessionActions();
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const deletion = useMutation({
+    mutationFn: deleteAccount,
+    onSuccess: () =>
+      showToast({
+        message: translate => translate('profile.deleteAccount.done'),
+      }),
+    onError: showErrorToast,
+    onSettled: () => setIsDialogOpen(false),
+  });
+  return (
+    <>
+      <ListRow
+        title={t('profile.deleteAccount.action')}
+        titleColor="negative"
+        subtitle={isOnline ? undefined : t('common.offline.actionUnavailable')}
+        leading={<IconCircle icon="trash" color={palette.red} />}
+        hasChevron={false}
+        isDisabled={!isOnline}
+        onPress={() => setIsDialogOpen(true)}
+      />
+      <ConfirmDialog
+        isOpen={isDialogOpen}
+        onClose={() => setIsDialogOpen(false)}
+        isDestructive
+        icon="trash"
+        title={t('profile.deleteAccount.title')}
+        message={t('profile.deleteAccount.message')}
+        confirmLabel={t('profile.deleteAccount.confirm')}
+        isPending={deletion.isPending}
+        onConfirm={deletion.mutate}
+      />
+    </>
+  );
+}
