@@ -33,6 +33,22 @@ class ErrorCode(StrEnum):
     CATEGORY_MERGE_INVALID = "category_merge_invalid"
     PLANNED_ITEM_LIMIT_REACHED = "planned_item_limit_reached"
 
+    STATEMENT_TOO_LARGE = "statement_too_large"
+    STATEMENT_TOO_MANY_ROWS = "statement_too_many_rows"
+    STATEMENT_EMPTY = "statement_empty"
+    STATEMENT_IS_PDF = "statement_is_pdf"
+    STATEMENT_IS_SPREADSHEET = "statement_is_spreadsheet"
+    STATEMENT_IS_IMAGE = "statement_is_image"
+    STATEMENT_IS_ARCHIVE = "statement_is_archive"
+    STATEMENT_NOT_RECOGNIZED = "statement_not_recognized"
+    STATEMENT_DAMAGED = "statement_damaged"
+    STATEMENT_WRONG_ENCODING = "statement_wrong_encoding"
+    STATEMENT_NO_TRANSACTIONS = "statement_no_transactions"
+    STATEMENT_NO_DIRECTION = "statement_no_direction"
+    STATEMENT_CURRENCY_MISMATCH = "statement_currency_mismatch"
+    STATEMENT_TYPE_MISMATCH = "statement_type_mismatch"
+    STATEMENT_INCOMPLETE = "statement_incomplete"
+
 
 class ErrorResponse(BaseModel):
     code: ErrorCode

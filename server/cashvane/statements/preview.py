@@ -1,0 +1,155 @@
+"""Tells the app what an import still needs, or what it would store. Nothing is written."""
+
+from collections.abc import Sequence
+from datetime import date
+from decimal import Decimal
+
+from sqlmodel import Session
+
+from cashvane.accounts.models import Account
+from cashvane.months import add_months, get_month
+from cashvane.profiles.models import Profile
+from cashvane.statements import queries
+from cashvane.statements.balances import calculate_balance
+from cashvane.statements.duplicates import partition_rows
+from cashvane.statements.reader.questions import UnansweredQuestionError
+from cashvane.statements.reader.results import SkippedLine, SkipReason, Statement, StatementRow
+from cashvane.statements.schemas import (
+    AccountStep,
+    PreviewRow,
+    PreviewSkippedLine,
+    PreviewStep,
+    PreviewWarning,
+    QuestionStep,
+    StatementOverview,
+    StatementStep,
+    StatementUpload,
+    SummaryStep,
+)
+from cashvane.statements.uploads import (
+    StatementChoiceRequiredError,
+    UploadedStatement,
+    get_account_mask,
+    read_upload,
+)
+
+NEW_ROW_LIMIT = 5
+LISTED_LINE_LIMIT = 50
+MAX_LINE_TEXT_LENGTH = 160
+_HARMLESS_REASONS = {SkipReason.SUMMARY, SkipReason.NOT_A_TRANSACTION}
+
+
+def preview_statement(
+    session: Session, profile: Profile, upload: StatementUpload, today: date
+) -> PreviewStep:
+    account = None
+    if upload.account_id:
+        account = queries.get_imported_account(session, profile.user_id, upload.account_id)
+    is_account_chosen = bool(account or upload.account_type)
+    try:
+        uploaded = read_upload(upload, account, profile.language, today)
+    except UnansweredQuestionError as error:
+        if is_account_chosen:
+            return QuestionStep.model_validate(error.question)
+        return AccountStep(file_account_type=None)
+    except StatementChoiceRequiredError as error:
+        if is_account_chosen:
+            overviews = [_create_overview(*item) for item in enumerate(error.statements)]
+            return StatementStep(statements=overviews[:LISTED_LINE_LIMIT])
+        return _create_account_step(error.statements)
+    if not is_account_chosen:
+        return _create_account_step([uploaded.statement])
+    return _create_summary(session, profile, uploaded, account, today)
+
+
+def _create_account_step(statements: list[Statement]) -> AccountStep:
+    is_typed = all(statement.account_type for statement in statements)
+    return AccountStep(file_account_type=statements[0].account_type if is_typed else None)
+
+
+def _create_overview(index: int, statement: Statement) -> StatementOverview:
+    mask = get_account_mask(statement)
+    return StatementOverview(
+        index=index,
+        account_label=f"••{mask}" if mask else statement.account_label,
+        account_type=statement.account_type,
+        currency=statement.currency,
+        row_count=len(statement.rows),
+    )
+
+
+def _create_summary(
+    session: Session,
+    profile: Profile,
+    uploaded: UploadedStatement,
+    account: Account | None,
+    today: date,
+) -> SummaryStep:
+    statement, rows = uploaded.statement, uploaded.statement.rows
+    stored_rows = queries.load_stored_rows(session, account, rows) if account else []
+    new_rows, duplicate_rows = partition_rows(rows, stored_rows)
+    balance = calculate_balance(statement, new_rows, account, uploaded.account_type, today)
+    dates = [row.posted_date for row in rows]
+    file_currency = statement.currency or statement.title_currency
+    return SummaryStep(
+        statement=_create_overview(uploaded.index, statement),
+        statement_count=uploaded.statement_count,
+        account_type=uploaded.account_type,
+        currency=account.currency if account else file_currency or profile.base_currency,
+        start_date=min(dates, default=None),
+        end_date=max(dates, default=None),
+        money_in=sum((row.amount for row in rows if row.amount > 0), Decimal("0.00")),
+        money_out=sum((row.amount for row in rows if row.amount < 0), Decimal("0.00")),
+        new_count=len(new_rows),
+        new_rows=_create_rows(new_rows[:NEW_ROW_LIMIT]),
+        duplicate_count=len(duplicate_rows),
+        duplicate_rows=_create_rows(duplicate_rows[:LISTED_LINE_LIMIT]),
+        skipped_count=len(uploaded.skipped_lines),
+        skipped_lines=_create_skipped_lines(uploaded.skipped_lines),
+        balance=balance.amount,
+        balance_date=balance.balance_date,
+        balance_source=balance.source,
+        warnings=_list_warnings(statement, dates, account, today),
+        overlapping_account_name=queries.find_overlapping_account_name(
+            session, profile.user_id, account, new_rows
+        ),
+        uses_answers=uploaded.uses_answers,
+    )
+
+
+def _create_rows(rows: Sequence[StatementRow]) -> list[PreviewRow]:
+    return [PreviewRow.model_validate(row) for row in rows]
+
+
+def _create_skipped_lines(lines: list[SkippedLine]) -> list[PreviewSkippedLine]:
+    """List the lines that may be transactions before the totals and footers."""
+    listed_lines = sorted(lines, key=lambda line: line.reason in _HARMLESS_REASONS)
+    return [
+        PreviewSkippedLine.model_validate(line._replace(text=line.text[:MAX_LINE_TEXT_LENGTH]))
+        for line in listed_lines[:LISTED_LINE_LIMIT]
+    ]
+
+
+def _list_warnings(
+    statement: Statement, dates: list[date], account: Account | None, today: date
+) -> list[PreviewWarning]:
+    conditions = {
+        PreviewWarning.BALANCE_MISMATCH: statement.balance_mismatch_count > 0,
+        PreviewWarning.FUTURE_DATES: max(dates, default=today) > today,
+    }
+    if account:
+        masks = {account.mask, get_account_mask(statement)} - {None}
+        file_currency = statement.currency or statement.title_currency
+        conditions |= {
+            PreviewWarning.OTHER_ACCOUNT_NUMBER: len(masks) == 2,
+            PreviewWarning.OTHER_CURRENCY: file_currency not in {None, account.currency},
+            PreviewWarning.MISSING_MONTH: _skips_month(account.data_end_date, dates),
+        }
+    return [warning for warning in PreviewWarning if conditions.get(warning)]
+
+
+def _skips_month(data_end_date: date | None, dates: list[date]) -> bool:
+    """Return whether a whole month lies before `dates` with no data; burn would count it as 0."""
+    if data_end_date is None or not dates:
+        return False
+    return get_month(min(dates)) > add_months(get_month(data_end_date), 1)

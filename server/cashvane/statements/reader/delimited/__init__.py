@@ -1,0 +1,1 @@
+"""Reads statements saved as delimited text: CSV, TSV and their variants."""
