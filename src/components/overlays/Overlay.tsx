@@ -82,6 +82,8 @@ function OverlayLayer({ isOpen, onClose, children }: Props) {
  * last open content, so a caller may clear the data that the content shows when it closes.
  */
 export function Overlay({ isOpen, onClose, children }: Props) {
+  // The portal host renders an array, so without a key one overlay inherits another's state.
+  const layerKey = useId();
   const [content, setContent] = useState<ReactNode>(null);
   if (isOpen && content !== children) {
     setContent(children);
@@ -102,7 +104,7 @@ export function Overlay({ isOpen, onClose, children }: Props) {
   return (
     isMounted && (
       <Portal>
-        <OverlayLayer isOpen={isOpen} onClose={onClose}>
+        <OverlayLayer key={layerKey} isOpen={isOpen} onClose={onClose}>
           {content}
         </OverlayLayer>
       </Portal>

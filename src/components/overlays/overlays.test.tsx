@@ -120,6 +120,25 @@ describe('OptionSheet', () => {
   });
 });
 
+it('keeps the state of a sheet when one opened before it unmounts', () => {
+  function createSheets(isFirstOpen: boolean) {
+    const props = { options: [], onSelect, onClose };
+    return (
+      <>
+        <OptionSheet {...props} isOpen={isFirstOpen} title="First" />
+        <OptionSheet {...props} isOpen title="Second" searchLabel="Search" />
+      </>
+    );
+  }
+  renderInHost(createSheets(true));
+  fireEvent.changeText(screen.getByLabelText('Search'), 'yen');
+
+  screen.rerender(createSheets(false));
+  act(() => jest.advanceTimersByTime(1000));
+
+  expect(screen.getByDisplayValue('yen')).toBeOnTheScreen();
+});
+
 describe('MonthSheet', () => {
   beforeEach(() => {
     renderInHost(
