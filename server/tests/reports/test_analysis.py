@@ -47,7 +47,7 @@ class TestMonths:
 
         report = owner.get_json("/analysis", first_month="2023-01", second_month="2024-07")
 
-        assert report["spend"]["total"]["percent_change"] == "150.0"
+        assert report["spend"]["total"]["percent_change"] == "150.00"
         assert report["first_month"]["status"] == "complete"
 
     def test_the_trend_is_the_last_twelve_complete_months(self, owner):
@@ -79,7 +79,7 @@ class TestCategories:
 
         comparison = get_comparisons(owner, "spend")["rent"]
 
-        assert (comparison["difference"], comparison["percent_change"]) == ("50.00", "25.0")
+        assert (comparison["difference"], comparison["percent_change"]) == ("50.00", "25.00")
 
     def test_a_category_absent_from_the_first_month_has_no_percent(self, owner):
         add_row(owner, "2026-04", "rent", -200)
@@ -136,20 +136,20 @@ class TestRestaurantCosts:
 
         percents = [row["ratio"]["second_percent"] for row in costs["categories"]]
         assert (percents, costs["prime_cost"]["second_percent"]) == (
-            ["28.0", "4.0", "30.0"],
-            "62.0",
+            ["28.00", "4.00", "30.00"],
+            "62.00",
         )
 
     def test_are_hidden_in_a_month_without_sales(self, owner):
         assert self.get_costs(owner)["prime_cost_trend"] == [
             {"month": "2026-04", "percent": None},
-            {"month": "2026-05", "percent": "62.0"},
+            {"month": "2026-05", "percent": "62.00"},
         ]
 
     def test_change_is_in_percentage_points(self, owner):
         add_row(owner, "2026-04", "sales_income", 2_000)
 
-        assert self.get_costs(owner)["prime_cost"]["change"] == "12.0"
+        assert self.get_costs(owner)["prime_cost"]["change"] == "12.00"
 
     def test_count_merged_categories_once(self, owner):
         source_id, target_id = map(owner.get_category_id, ("beverage_cost", "food_cost"))
@@ -160,7 +160,7 @@ class TestRestaurantCosts:
         costs = self.get_costs(owner)
 
         percents = [row["ratio"]["second_percent"] for row in costs["categories"]]
-        assert (percents, costs["prime_cost"]["second_percent"]) == (["32.0", "30.0"], "62.0")
+        assert (percents, costs["prime_cost"]["second_percent"]) == (["32.00", "30.00"], "62.00")
 
     def test_are_absent_for_other_business_types(self, other_owner):
         assert self.get_costs(other_owner) is None

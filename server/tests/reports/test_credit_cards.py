@@ -28,7 +28,7 @@ def test_lists_only_open_cards(owner):
 def test_utilization_is_the_balance_over_the_limit(owner):
     add_card(owner, "2000", credit_limit=Decimal(8_000))
 
-    assert get_only_card(owner)["utilization_percent"] == "25.0"
+    assert get_only_card(owner)["utilization_percent"] == "25.00"
 
 
 @pytest.mark.parametrize("credit_limit", [None, Decimal(0)])
@@ -43,7 +43,7 @@ def test_an_overpaid_card_shows_a_credit_and_zero_utilization(owner):
 
     card = get_only_card(owner)
 
-    assert (card["current_balance"], card["utilization_percent"]) == ("-50.00", "0.0")
+    assert (card["current_balance"], card["utilization_percent"]) == ("-50.00", "0.00")
 
 
 def test_the_total_is_in_the_base_currency_and_a_card_in_its_own(owner, runtime):

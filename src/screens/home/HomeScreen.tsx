@@ -1,1 +1,63 @@
-export const HomeScreen = () => null;
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { useBankRefresh } from '../../api/connections';
+import { useHomeReport, type HomeReport } from '../../api/reports';
+import { EmptyView, Screen } from '../../components';
+import { ReconnectBanners } from '../../components/banking/ReconnectBanners';
+import { ForecastEntry } from '../../components/forecast/ForecastEntry';
+import { LowCashWarning } from '../../components/forecast/LowCashWarning';
+import { QueryView } from '../../components/query';
+import { ReportNotices } from '../../components/reports';
+import { HomeHeader } from './components/HomeHeader';
+import { HomeSkeleton } from './components/HomeSkeleton';
+import { MetricGrid } from './components/MetricGrid';
+import { PendingTotals } from './components/PendingTotals';
+import { TopCategories } from './components/TopCategories';
+
+function HomeContent({ report }: { report: HomeReport }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  if (report.runway.status === 'no_accounts') {
+    return (
+      <EmptyView
+        icon="wallet"
+        title={t('home.empty.title')}
+        message={t('home.empty.message')}
+        action={{
+          label: t('home.empty.action'),
+          onPress: () => navigation.navigate('Accounts'),
+        }}
+      />
+    );
+  }
+  return (
+    <>
+      <LowCashWarning />
+      <ReportNotices report={report} />
+      <MetricGrid report={report} />
+      <TopCategories report={report} />
+      <ForecastEntry />
+      <PendingTotals report={report} />
+    </>
+  );
+}
+
+export function HomeScreen() {
+  const query = useHomeReport();
+  const refreshBanks = useBankRefresh();
+
+  return (
+    <Screen
+      scroll="all"
+      header={<HomeHeader report={query.data} isLoading={query.isLoading} />}
+      onRefresh={refreshBanks}
+    >
+      <ReconnectBanners />
+      <QueryView query={query} skeleton={<HomeSkeleton />}>
+        {report => <HomeContent report={report} />}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,8 +1,9 @@
 """Percentages: change between months, cost ratios and card utilization."""
 
-from decimal import ROUND_HALF_UP, Decimal
+from decimal import ROUND_DOWN, Decimal
 
-PERCENT_PRECISION = Decimal("0.1")
+# Percentages are truncated, so that rounding them for display does not round twice.
+PERCENT_PRECISION = Decimal("0.01")
 
 
 def calculate_percent_change(first_amount: Decimal, second_amount: Decimal) -> Decimal | None:
@@ -25,5 +26,5 @@ def calculate_utilization_percent(balance: Decimal, credit_limit: Decimal | None
 
 
 def _calculate_percent(part: Decimal, whole: Decimal) -> Decimal:
-    percent = (part * 100 / whole).quantize(PERCENT_PRECISION, ROUND_HALF_UP)
+    percent = (part * 100 / whole).quantize(PERCENT_PRECISION, ROUND_DOWN)
     return percent if percent else abs(percent)
