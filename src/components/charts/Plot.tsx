@@ -22,6 +22,7 @@ interface Props {
 }
 
 const Y_KEYS: 'y'[] = ['y'];
+const HIDDEN_Y_AXIS = [{ tickCount: 0, lineWidth: 0 }];
 const DASH_INTERVALS = [3, 5];
 const CURSOR_INTERVALS = [2, 3];
 const MARKER_RADIUS = 4;
@@ -91,6 +92,7 @@ export function Plot({
         data={corners}
         xKey="x"
         yKeys={Y_KEYS}
+        yAxis={HIDDEN_Y_AXIS}
         padding={padding}
         onScaleChange={(xScale, yScale) => onScalesChange?.({ xScale, yScale })}
         renderOutside={({ xScale, yScale, chartBounds }) => (

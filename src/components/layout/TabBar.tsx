@@ -78,6 +78,8 @@ export function TabBar({ state, navigation, insets, reviewCount }: Props) {
           color={color}
           numberOfLines={1}
           allowFontScaling={false}
+          align="center"
+          style={styles.label}
         >
           {label}
         </AppText>
@@ -127,5 +129,7 @@ const useStyles = createStyles(({ colors }) => ({
     gap: 3,
     paddingBottom: 7,
   },
+  // Wider than a tab on a narrow phone, so that the longest label is not truncated.
+  label: { minWidth: 80 },
   raisedTab: { height: TAB_BAR_HEIGHT + REVIEW_BUTTON_RISE },
 }));

@@ -1,15 +1,16 @@
 import { View } from 'react-native';
 import { createStyles, radius, spacing } from '../../theme';
 import { AppText } from './AppText';
-import { Icon } from './Icon';
+import { Icon, type IconName } from './Icon';
 import { TapTarget, type TapTargetProps } from './TapTarget';
 
 interface Props extends Pick<TapTargetProps, 'aria-label' | 'testID'> {
   label: string;
   isSelected: boolean;
   onPress: () => void;
-  /** A `button` chip opens a sheet and shows a chevron. */
   role?: 'button' | 'checkbox' | 'radio';
+  /** Defaults to a chevron for a `button` chip. */
+  trailingIcon?: IconName;
 }
 
 export function ChoiceChip({
@@ -17,16 +18,16 @@ export function ChoiceChip({
   isSelected,
   onPress,
   role = 'checkbox',
+  trailingIcon = role === 'button' ? 'chevron-down' : undefined,
   ...targetProps
 }: Props) {
   const styles = useStyles();
   const color = isSelected ? 'primary' : 'text';
-  const opensSheet = role === 'button';
   return (
     <TapTarget
       {...targetProps}
       role={role}
-      aria-checked={opensSheet ? undefined : isSelected}
+      aria-checked={role === 'button' ? undefined : isSelected}
       onPress={() => onPress()}
       style={styles.target}
     >
@@ -39,7 +40,7 @@ export function ChoiceChip({
         >
           {label}
         </AppText>
-        {opensSheet && <Icon name="chevron-down" size={14} color={color} />}
+        {trailingIcon && <Icon name={trailingIcon} size={14} color={color} />}
       </View>
     </TapTarget>
   );
