@@ -38,7 +38,7 @@ def create_parser() -> argparse.ArgumentParser:
 def interrupt_once(*_: object) -> NoReturn:
     """Ctrl-C under npm delivers two signals, and the second must not abort the shutdown."""
     for stop_signal in STOP_SIGNALS:
-        signal.signal(stop_signal, signal.SIG_IGN)
+        signal.signal(stop_signal, lambda *_: None)
     raise KeyboardInterrupt
 
 

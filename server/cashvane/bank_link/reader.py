@@ -60,9 +60,9 @@ class ConsentReader:
     def _list_account_references(self) -> tuple[list[str], bool]:
         """Return the accounts that can be of a supported type, and whether the list is complete."""
         references: list[str] = []
-        complete = True
+        partial_flags: set[bool] = set()
         for page, partial in self._client.iterate_pages("/accounts", {}, AccountPagePayload):
-            complete = complete and not partial
+            partial_flags.add(partial)
             references += (
                 summary.account_id
                 for summary in page.accounts
@@ -70,7 +70,8 @@ class ConsentReader:
             )
             if len(references) > MAX_ACCOUNT_COUNT:
                 raise PermanentBankError(f"consent exceeds {MAX_ACCOUNT_COUNT} accounts")
-        return list(dict.fromkeys(references)), complete
+        # A reply of "no data" has no page, and is no evidence that the accounts are gone.
+        return list(dict.fromkeys(references)), partial_flags == {False}
 
     def _read_account(
         self, reference: str, start_dates: list[date]

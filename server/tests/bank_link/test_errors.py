@@ -83,8 +83,11 @@ def test_no_data_after_the_first_page_ends_the_list(scripted_bank):
     assert (len(snapshot.transactions), snapshot.complete) == (1, True)
 
 
-def test_partial_account_list_is_reported(scripted_bank):
-    scripted_bank.set_replies(ACCOUNTS_PATH, JSONResponse({"accounts": []}, 206))
+@pytest.mark.parametrize(
+    "reply", [JSONResponse({"accounts": []}, 206), JSONResponse({"code": 1107}, 404)]
+)
+def test_partial_or_missing_account_list_is_incomplete(scripted_bank, reply):
+    scripted_bank.set_replies(ACCOUNTS_PATH, reply)
 
     assert not scripted_bank.link().sync().account_list_complete
 

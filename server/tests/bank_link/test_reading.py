@@ -95,6 +95,7 @@ def test_all_pages_of_accounts_and_transactions_are_read(sync_once, empty_pages)
     result = sync_once(*accounts, page_size=2, empty_pages=empty_pages)
 
     assert [len(snapshot.transactions) for snapshot in result.snapshots] == [5, 5, 5]
+    assert result.account_list_complete
 
 
 def test_failure_on_a_later_page_fails_the_whole_read(sync_once):

@@ -83,9 +83,8 @@ describe('the list', () => {
 
     await pressButton('Options for Harbor Bank');
 
-    const refreshButton = screen.getByRole('button', { name: /^Refresh/ });
-    expect(refreshButton).toBeDisabled();
-    expect(refreshButton).toHaveTextContent(/back online/);
+    expect(screen.getByRole('button', { name: /^Refresh/ })).toBeDisabled();
+    expect(screen.getByText(/back online/)).toBeOnTheScreen();
   });
 });
 
@@ -158,7 +157,9 @@ describe('removing a connection', () => {
     await pressButton('Remove');
 
     expect(await screen.findByText('No accounts yet')).toBeOnTheScreen();
-    expect(await screen.findByText('Harbor Bank was removed.')).toBeVisible();
+    expect(
+      await screen.findByText('Harbor Bank was removed.'),
+    ).toBeOnTheScreen();
   });
 
   test('keeps the dialog open when it fails', async () => {

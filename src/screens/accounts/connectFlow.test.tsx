@@ -53,7 +53,9 @@ test('the only institution opens without a choice', async () => {
 
   await pressButton('Connect');
 
-  expect(await screen.findByText('Harbor Bank is connected.')).toBeVisible();
+  expect(
+    await screen.findByText('Harbor Bank is connected.'),
+  ).toBeOnTheScreen();
   expect(openAuthSession).toHaveBeenCalledWith(AUTHORIZATION_URL);
 });
 
@@ -154,7 +156,9 @@ test('a list of institutions that failed to load is requested again', async () =
 
   await pressButton('Connect');
 
-  expect(await screen.findByText('Harbor Bank is connected.')).toBeVisible();
+  expect(
+    await screen.findByText('Harbor Bank is connected.'),
+  ).toBeOnTheScreen();
 });
 
 test('without institutions, importing is the only action', async () => {

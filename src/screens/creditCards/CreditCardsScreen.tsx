@@ -9,9 +9,9 @@ import {
   Screen,
   ScreenHeader,
 } from '../../components';
-import { OmittedCurrenciesBanner } from '../../components/banking/OmittedCurrenciesBanner';
 import { ReconnectBanners } from '../../components/banking/ReconnectBanners';
 import { QueryView } from '../../components/query';
+import { ReportNotices } from '../../components/reports';
 import { useFormat } from '../../utils';
 import { CardPanel } from './components/CardPanel';
 import { CardsSkeleton } from './components/CardsSkeleton';
@@ -42,8 +42,8 @@ export function CreditCardsScreen() {
   const query = useCreditCards();
   const refreshBanks = useBankRefresh();
 
-  function renderCards({ cards, omitted_currencies }: CreditCardsReport) {
-    if (cards.length === 0) {
+  function renderCards(report: CreditCardsReport) {
+    if (report.cards.length === 0) {
       return (
         <EmptyView
           icon="card"
@@ -59,8 +59,8 @@ export function CreditCardsScreen() {
     return (
       <>
         <ReconnectBanners />
-        <OmittedCurrenciesBanner currencies={omitted_currencies} />
-        {cards.map((card, index) => (
+        <ReportNotices report={report} />
+        {report.cards.map((card, index) => (
           <CardPanel key={card.account_id} card={card} index={index} />
         ))}
       </>

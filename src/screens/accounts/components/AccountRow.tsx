@@ -1,11 +1,14 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Account } from '../../../api/accounts';
 import { AppText, FittedText, IconCircle, ListRow } from '../../../components';
+import { useOpenTransactions } from '../../../components/reports';
 import { palette } from '../../../theme';
 import { useFormat } from '../../../utils';
+
+/** On a narrower screen, or with larger text, the name needs the icon's space. */
+const MIN_WIDTH_WITH_ICON = 340;
 
 const TYPE_APPEARANCES = {
   checking: { icon: 'wallet', color: palette.green },
@@ -44,7 +47,8 @@ function Balance({ account }: { account: Account }) {
 export function AccountRow({ account }: { account: Account }) {
   const { t } = useTranslation();
   const { formatShortDate } = useFormat();
-  const navigation = useNavigation();
+  const openTransactions = useOpenTransactions();
+  const { width, fontScale } = useWindowDimensions();
   const { icon, color } = TYPE_APPEARANCES[account.type];
 
   function getStatusText(): string | null {
@@ -70,19 +74,17 @@ export function AccountRow({ account }: { account: Account }) {
         .join(' · ')}
       numberOfLines={3}
       leading={
-        <IconCircle
-          icon={icon}
-          color={account.is_closed ? palette.gray : color}
-          size={36}
-        />
+        width / fontScale >= MIN_WIDTH_WITH_ICON && (
+          <IconCircle
+            icon={icon}
+            color={account.is_closed ? palette.gray : color}
+            size={36}
+          />
+        )
       }
       trailing={<Balance account={account} />}
       accessibilityHint={t('accounts.hints.openTransactions')}
-      onPress={() =>
-        navigation.navigate('FilteredTransactions', {
-          filters: { account: account.id },
-        })
-      }
+      onPress={() => openTransactions({ account: account.id })}
     />
   );
 }

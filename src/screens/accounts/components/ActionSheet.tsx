@@ -1,12 +1,12 @@
 import type { ComponentProps } from 'react';
 
-import { IconCircle, OptionSheet } from '../../../components';
+import { Banner, IconCircle, OptionSheet } from '../../../components';
 import { palette } from '../../../theme';
 import { useOfflineReason } from '../useOfflineReason';
 
 export interface SheetAction {
   label: string;
-  description?: string;
+  description: string;
   icon: ComponentProps<typeof IconCircle>['icon'];
   onPress: () => void;
   isDestructive?: boolean;
@@ -20,13 +20,13 @@ interface Props {
   onClose: () => void;
 }
 
-/** A menu of actions that need the server. Offline, each is disabled and says why. */
+/** A menu of actions that need the server. Offline, all are disabled, with the reason. */
 export function ActionSheet({ actions, ...sheetProps }: Props) {
   const offlineReason = useOfflineReason();
   const options = actions.map((action, index) => ({
     value: index,
     label: action.label,
-    description: offlineReason ?? action.description,
+    description: action.description,
     leading: (
       <IconCircle
         icon={action.icon}
@@ -42,6 +42,11 @@ export function ActionSheet({ actions, ...sheetProps }: Props) {
       {...sheetProps}
       options={options}
       onSelect={index => actions[index]?.onPress()}
+      footer={
+        offlineReason && (
+          <Banner tone="neutral" icon="cloud-offline" message={offlineReason} />
+        )
+      }
     />
   );
 }

@@ -1,10 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { CreditCard } from '../../../api/creditCards';
 import type { TransactionFilters } from '../../../app/navigation/types';
 import { AppText, Icon, Panel, TapTarget } from '../../../components';
+import { useOpenTransactions } from '../../../components/reports';
 import { sizes, spacing } from '../../../theme';
 import { useFormat } from '../../../utils';
 import { CardFace } from './CardFace';
@@ -48,24 +48,19 @@ export function CardPanel({
 }) {
   const { t } = useTranslation();
   const { formatMoney, formatShortDate } = useFormat();
-  const navigation = useNavigation();
+  const openTransactions = useOpenTransactions();
   const cycleFilters: TransactionFilters = {
+    account: card.account_id,
     flow: 'spend',
     start_date: card.cycle_start_date,
   };
-
-  function openTransactions(filters: TransactionFilters) {
-    navigation.navigate('FilteredTransactions', {
-      filters: { account: card.account_id, ...filters },
-    });
-  }
 
   return (
     <Panel style={styles.panel}>
       <CardFace
         card={card}
         index={index}
-        onPress={() => openTransactions({})}
+        onPress={() => openTransactions({ account: card.account_id })}
       />
       <View style={styles.details}>
         {card.utilization_percent !== null && card.credit_limit !== null && (
