@@ -2,6 +2,7 @@ import { combineReducers, configureStore } from '@reduxjs/toolkit';
 import { FLUSH, PERSIST, REHYDRATE } from 'redux-persist';
 
 import { connectivitySlice } from './connectivitySlice';
+import { editQueueSlice } from './editQueueSlice';
 import { createSlicePersister } from './persistence';
 import { preferencesSlice } from './preferencesSlice';
 import { queryCacheSlice } from './queryCacheSlice';
@@ -12,6 +13,9 @@ function createRootReducer(onWriteError: () => void) {
   const persistSlice = createSlicePersister(onWriteError);
   return combineReducers({
     connectivity: connectivitySlice.reducer,
+    editQueue: persistSlice('editQueue', editQueueSlice.reducer, {
+      version: 1,
+    }),
     preferences: persistSlice('preferences', preferencesSlice.reducer, {
       version: 1,
     }),

@@ -13,8 +13,13 @@ import type { RootState } from '../../state/store';
 import { applyLanguage } from './applyLanguage';
 import { startConnectivityMonitor } from './connectivity';
 import type { Runtime } from './createRuntime';
+import { startEditPersistence, startEditReplay } from './editReplay';
 import { startLiveUpdates } from './liveUpdates';
 import { startQueryPersistence } from './queryPersistence';
+
+function selectCanSendEdits(state: RootState): boolean {
+  return selectIsSignedIn(state) && selectIsOnline(state);
+}
 
 function selectCanReceiveEvents(state: RootState): boolean {
   return (
@@ -30,6 +35,8 @@ export function startBackgroundTasks(runtime: Runtime): Stop {
     observeStore(store, state => state.preferences.language, applyLanguage),
     startConnectivityMonitor(runtime),
     runWhile(store, selectIsSignedIn, () => startQueryPersistence(runtime)),
+    startEditPersistence(runtime),
+    runWhile(store, selectCanSendEdits, () => startEditReplay(runtime)),
     runWhile(store, selectCanReceiveEvents, () => startLiveUpdates(runtime)),
   ]);
 }

@@ -1,0 +1,83 @@
+import { getRelativeDate } from '../support/dates';
+import { buildCharge, getTransactionRow } from '../support/transactions';
+import { expect, test } from './fixtures';
+
+test('list and detail', async ({
+  app,
+  capture,
+  context,
+  createOwner,
+  page,
+  t,
+}) => {
+  const pressButton = (name: string) =>
+    page.getByRole('button', { name, exact: true }).click();
+  const owner = await createOwner({ business_type: 'hospitality' });
+  await owner.linkBank({ template: 'restaurant' });
+  await app.launch(owner);
+  await page.getByTestId('tab-Transactions').click();
+  await expect(page.getByTestId('transaction-row').first()).toBeVisible();
+  await capture('list');
+
+  await pressButton(t('transactions.filters.category'));
+  await capture('category-filter');
+  await pressButton(t('common.actions.close'));
+  await expect(page.getByRole('dialog')).toBeHidden();
+
+  await page.getByLabel(t('transactions.search')).fill('zzz');
+  await expect(page.getByText(t('transactions.noResults.title'))).toBeVisible();
+  await capture('no-results');
+
+  await page.getByLabel(t('transactions.search')).fill('sysco');
+  await getTransactionRow(page, 'Sysco').click();
+  await page.getByLabel(t('transactions.detail.note')).fill('Lunar New Year');
+  await context.setOffline(true);
+  await capture('detail');
+  await page.getByTestId('category-row').click();
+  await capture('picker');
+});
+
+test('extreme values', async ({ app, capture, createOwner, page, t }) => {
+  const owner = await createOwner();
+  await app.launch(owner);
+  await page.getByTestId('tab-Transactions').click();
+  await expect(page.getByText(t('transactions.empty.title'))).toBeVisible();
+  await capture('empty');
+
+  const description =
+    'NORTHERN CALIFORNIA NEIGHBORHOOD BAKERY AND CATERING EQUIPMENT LEASING COMPANY L';
+  await owner.linkBank({
+    accounts: [
+      {
+        name: 'Business Advantage Relationship Checking for the Second Location',
+        transactions: [
+          buildCharge(description, 0, '-999999999.99'),
+          { ...buildCharge('ADOBE CREATIVE CLOUD'), pending: true },
+          buildCharge('ONLINE TRANSFER TO SAVINGS', 2, '-500.00'),
+        ],
+      },
+      {
+        reference: 'savings',
+        name: 'Reserve',
+        type: 'SAVINGS',
+        transactions: [buildCharge('ONLINE TRANSFER FROM CHK', 2, '500.00')],
+      },
+      {
+        reference: 'taipei',
+        name: '台北分店',
+        currency: 'TWD',
+        transactions: [
+          {
+            description: '全聯福利中心',
+            amount: '-2380',
+            posted_date: getRelativeDate(-1),
+          },
+        ],
+      },
+    ],
+  });
+  await expect(page.getByTestId('transaction-row')).toHaveCount(5);
+  await capture('extreme-list');
+  await getTransactionRow(page, '999,999,999.99').click();
+  await capture('extreme-detail');
+});

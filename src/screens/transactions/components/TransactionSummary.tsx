@@ -1,0 +1,100 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Category } from '../../../api/categories';
+import type { Transaction } from '../../../api/editOverlay';
+import {
+  AmountText,
+  AppText,
+  Badge,
+  CategoryIcon,
+  RowGroup,
+} from '../../../components';
+import { spacing } from '../../../theme';
+import { useFormat } from '../../../utils';
+import {
+  formatAccountName,
+  getTransactionTitle,
+} from '../../../utils/transactions';
+
+function FieldRow({ label, value }: { label: string; value: string }) {
+  return (
+    <View accessible style={styles.field}>
+      <AppText color="textSecondary">{label}</AppText>
+      <AppText
+        selectable
+        variant="bodyMedium"
+        align="right"
+        style={styles.value}
+      >
+        {value}
+      </AppText>
+    </View>
+  );
+}
+
+interface Props {
+  transaction: Transaction;
+  category: Category | undefined;
+}
+
+/** What the bank reported, which the owner cannot change. */
+export function TransactionSummary({ transaction, category }: Props) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormat();
+  const { is_transfer: isTransfer, transfer_account_name: otherAccountName } =
+    transaction;
+  const direction = Number(transaction.amount) < 0 ? 'to' : 'from';
+  return (
+    <>
+      <View style={styles.headline}>
+        <CategoryIcon category={category} isTransfer={isTransfer} size={56} />
+        <AmountText
+          isSigned
+          variant="hero"
+          align="center"
+          amount={transaction.amount}
+          currency={transaction.currency}
+        />
+        <AppText variant="section" align="center" numberOfLines={2}>
+          {getTransactionTitle(transaction)}
+        </AppText>
+        {transaction.pending && (
+          <Badge label={t('transactions.status.pending')} tone="warning" />
+        )}
+      </View>
+      <RowGroup>
+        <FieldRow
+          label={t('transactions.detail.date')}
+          value={formatDate(transaction.posted_date, 'date')}
+        />
+        <FieldRow
+          label={t('transactions.detail.account')}
+          value={formatAccountName(
+            transaction.account_name,
+            transaction.account_mask,
+          )}
+        />
+        {isTransfer && otherAccountName !== null && (
+          <FieldRow
+            label={t(`transactions.detail.transferAccount.${direction}`)}
+            value={formatAccountName(
+              otherAccountName,
+              transaction.transfer_account_mask,
+            )}
+          />
+        )}
+        <FieldRow
+          label={t('transactions.detail.description')}
+          value={transaction.description}
+        />
+      </RowGroup>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  headline: { alignItems: 'center', gap: spacing.xs },
+  field: { flexDirection: 'row', gap: spacing.lg, paddingVertical: 13 },
+  value: { flex: 1 },
+});
