@@ -6,6 +6,8 @@ from celery import Celery
 
 from cashvane.settings import Settings
 
+BROKER_TIMEOUT_SECONDS = 2
+
 
 class JobName(StrEnum):
     SYNC_CONNECTION = "sync_connection"
@@ -17,9 +19,14 @@ class JobName(StrEnum):
 def create_celery(settings: Settings) -> Celery:
     celery = Celery("cashvane", broker=settings.redis_url, set_as_current=False)
     celery.conf.update(
-        broker_transport_options={"global_keyprefix": settings.redis_key_prefix},
+        # A request must not wait for Redis: the scheduler enqueues a job that could not be sent.
+        broker_transport_options={
+            "global_keyprefix": settings.redis_key_prefix,
+            "max_retries": 0,
+            "socket_timeout": BROKER_TIMEOUT_SECONDS,
+            "socket_connect_timeout": BROKER_TIMEOUT_SECONDS,
+        },
         task_ignore_result=True,
         task_publish_retry=False,
-        worker_hijack_root_logger=False,
     )
     return celery

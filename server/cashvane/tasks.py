@@ -1,5 +1,6 @@
 """The Celery worker application, shared by the production and development entry points."""
 
+import gc
 import logging
 from collections.abc import Callable
 from uuid import UUID
@@ -66,3 +67,9 @@ def _register_job(celery: Celery, name: JobName, job: Callable[..., None]) -> No
 def _keep_logging_configuration(**_: object) -> None:
     """A receiver of this signal stops Celery from configuring logging itself."""
     logging.getLogger("celery").setLevel(logging.WARNING)
+
+
+@signals.worker_init.connect
+def _freeze_startup_objects(**_: object) -> None:
+    """Exclude modules and classifier data from the collections that a large sync triggers."""
+    gc.freeze()

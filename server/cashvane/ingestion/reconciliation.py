@@ -112,21 +112,23 @@ def _match_pending(
 ) -> list[Match]:
     """Match one-to-one: by the bank's link, then by merchant and amount, closest date first."""
     rows_by_reference = {row.reference: row for row in pending_rows}
-    rows_by_amount: defaultdict[Decimal, list[StoredTransaction]] = defaultdict(list)
-    for row in pending_rows:
-        rows_by_amount[row.amount].append(row)
+    linked_matches = [
+        (rows_by_reference[item.linked_reference], item)
+        for item in transactions
+        if item.linked_reference in rows_by_reference
+    ]
 
-    linked_matches: list[Match] = []
-    similar_matches: list[Match] = []
-    for item in transactions:
-        if item.linked_reference in rows_by_reference:
-            linked_matches.append((rows_by_reference[item.linked_reference], item))
-        similar_matches.extend(
-            (row, item)
-            for row in rows_by_amount.get(item.amount, ())
-            if _get_distance_days(row, item) <= MAX_POSTING_DELAY_DAYS
-            and _get_merchant(row.description) == _get_merchant(item.description)
-        )
+    rows_by_key: defaultdict[tuple[Decimal, str], list[StoredTransaction]] = defaultdict(list)
+    for row in pending_rows:
+        rows_by_key[row.amount, _get_merchant(row.description)].append(row)
+    pending_amounts = {row.amount for row in pending_rows}
+    similar_matches = [
+        (row, item)
+        for item in transactions
+        if item.amount in pending_amounts
+        for row in rows_by_key[item.amount, _get_merchant(item.description)]
+        if _get_distance_days(row, item) <= MAX_POSTING_DELAY_DAYS
+    ]
     similar_matches.sort(key=lambda match: (match[1].pending, _get_distance_days(*match)))
 
     matches_by_row_id: dict[UUID, Match] = {}

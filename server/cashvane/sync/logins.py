@@ -17,14 +17,14 @@ def resolve_login(
     runtime: Runtime,
     connection: Connection,
     stored_accounts: Sequence[Account],
-    matched_accounts: Iterable[Account],
+    listed_accounts: Iterable[Account],
 ) -> Connection:
     """Return the connection that owns the login whose tokens `connection` holds.
 
-    `stored_accounts` are the user's accounts at the institution, and `matched_accounts` those that
-    the login returned. If the owner is another connection, the tokens move to it.
+    `stored_accounts` are the user's accounts at the institution, and `listed_accounts` those that
+    the login lists. If the owner is another connection, the tokens move to it.
     """
-    match_counts = Counter(account.connection_id for account in matched_accounts)
+    match_counts = Counter(account.connection_id for account in listed_accounts)
     has_accounts = any(account.connection_id == connection.id for account in stored_accounts)
     if connection.id in match_counts or not (match_counts or has_accounts):
         return connection

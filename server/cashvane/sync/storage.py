@@ -35,13 +35,16 @@ def store_sync_result(
     Return the connection that received them, which for a new link can be another one.
     """
     stored_accounts = _load_institution_accounts(session, connection)
+    skipped_references = {account.reference for account in result.skipped_accounts}
     matches = match_accounts(
-        [snapshot.account for snapshot in result.snapshots],
-        stored_accounts,
-        {account.reference for account in result.skipped_accounts},
+        [snapshot.account for snapshot in result.snapshots], stored_accounts, skipped_references
     )
     if is_new_link:
-        connection = resolve_login(session, runtime, connection, stored_accounts, matches.values())
+        listed_accounts = [
+            *matches.values(),
+            *(item for item in stored_accounts if item.provider_account_ref in skipped_references),
+        ]
+        connection = resolve_login(session, runtime, connection, stored_accounts, listed_accounts)
 
     own_accounts = [item for item in stored_accounts if item.connection_id == connection.id]
     for own_account in own_accounts:

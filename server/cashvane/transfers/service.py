@@ -54,7 +54,7 @@ def match_transfers(
     currencies = _load_account_currencies(session, user_id)
     candidates = []
     stored_pair_ids: dict[UUID, UUID | None] = {}
-    for row in session.connection().execute(query):
+    for row in session.connection().execute(query).all():
         row_id, account_id, posted_date, amount, pair_id, is_eligible, is_paired = row
         if is_eligible:
             currency = currencies[account_id]

@@ -2,17 +2,18 @@ from datetime import UTC, datetime
 
 import pytest
 from cryptography.fernet import Fernet, InvalidToken
-from pydantic import SecretStr
+from pydantic import ValidationError
 
 from cashvane.bank_link.interface import BankTokens
 from cashvane.connections.encryption import decrypt_tokens, encrypt_tokens
+from cashvane.settings import Settings
 
 TOKENS = BankTokens("access-secret", "refresh-secret", datetime(2026, 6, 15, tzinfo=UTC))
 NEW_KEY = Fernet.generate_key().decode()
 
 
 def replace_key(settings, key):
-    return settings.model_copy(update={"token_encryption_key": SecretStr(key)})
+    return Settings(**settings.model_dump() | {"token_encryption_key": key})
 
 
 def test_decryption_returns_the_encrypted_tokens(settings):
@@ -28,6 +29,11 @@ def test_previous_key_still_decrypts_after_rotation(settings):
     keys = f"{NEW_KEY},{settings.token_encryption_key.get_secret_value()}"
 
     assert decrypt_tokens(replace_key(settings, keys), encrypt_tokens(settings, TOKENS)) == TOKENS
+
+
+def test_malformed_key_is_refused_at_startup(settings):
+    with pytest.raises(ValidationError, match="token_encryption_key"):
+        replace_key(settings, "too-short")
 
 
 def test_stored_connection_holds_no_readable_token(connect_bank, settings):

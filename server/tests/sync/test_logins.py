@@ -198,6 +198,15 @@ def test_reconnect_that_reads_no_account_is_retried_on_the_same_connection(owner
     assert [item["status"] for item in list_connections(owner)] == ["syncing"]
 
 
+def test_reconnect_identifies_the_login_by_a_closed_account(owner, bank):
+    bank.expire_consent()
+    bank.login.update_account("checking", error_code=705)
+
+    bank.reconnect()
+
+    assert [item["status"] for item in list_connections(owner)] == ["active"]
+
+
 @pytest.fixture
 def logins_sharing_a_card(connect_bank):
     card = build_card(build_transaction("t1", posted_date="2025-01-10"))

@@ -1,3 +1,4 @@
+import socket
 from datetime import timedelta
 
 from cashvane.jobs import JobName, create_celery
@@ -70,12 +71,12 @@ def test_first_sync_lost_from_redis_is_enqueued_again(create_bank, worker):
     assert bank.get_status() == "active"
 
 
-def test_refresh_requested_while_redis_is_down_runs_when_it_returns(
-    connect_bank, worker, runtime, monkeypatch, tmp_path
+def test_refresh_requested_while_redis_is_unresponsive_runs_when_it_returns(
+    connect_bank, worker, runtime, monkeypatch
 ):
     bank = connect_bank()
-    redis_url = f"redis+socket://{tmp_path}/missing.sock"
-    with monkeypatch.context() as patch:
+    with socket.create_server(("127.0.0.1", 0)) as listener, monkeypatch.context() as patch:
+        redis_url = f"redis://127.0.0.1:{listener.getsockname()[1]}"
         celery = create_celery(runtime.settings.model_copy(update={"redis_url": redis_url}))
         patch.setattr(runtime, "celery", celery)
         bank.request_refresh()
