@@ -1,28 +1,25 @@
-const DISPLAY_DURATION_MS = 30_000;
+const notice = document.createElement('div');
+notice.className = 'preview-mail';
 
 async function showCode(email: string): Promise<void> {
-  const response = await fetch(
-    `/api/dev/mailbox?${new URLSearchParams({ email })}`,
-  );
-  const { code } = await response.json();
-  const notice = document.createElement('div');
-  notice.className = 'preview-mail';
-  notice.textContent = `Dev mailbox: ${code}`;
-  document.querySelector('.preview-mail')?.remove();
+  const query = new URLSearchParams({ email: email.trim().toLowerCase() });
+  const response = await fetch(`/api/dev/mailbox?${query}`);
+  notice.textContent = `Dev mailbox: ${(await response.json()).code}`;
   document.body.append(notice);
-  setTimeout(() => notice.remove(), DISPLAY_DURATION_MS);
 }
 
-/** Shows each emailed code over the app, as a phone's mail notification would. */
+/** Shows the emailed code over the app until it is accepted. */
 export function installSignInCodeNotice(): void {
   const sendRequest = window.fetch;
   window.fetch = async (input, init) => {
-    const isCodeRequest =
-      input instanceof Request && input.url.endsWith('/auth/code');
-    const body = isCodeRequest ? await input.clone().json() : null;
-    const response = await sendRequest(input, init);
-    if (body !== null && response.ok) {
-      void showCode(body.email.trim().toLowerCase());
+    const request = new Request(input, init);
+    const isCodeRequest = request.url.endsWith('/auth/code');
+    const body = isCodeRequest ? await request.clone().json() : null;
+    const response = await sendRequest(request);
+    if (response.ok && isCodeRequest) {
+      void showCode(body.email);
+    } else if (response.ok && request.url.endsWith('/auth/verify')) {
+      notice.remove();
     }
     return response;
   };
