@@ -1,6 +1,5 @@
-"""Each test acts while a sync in another thread is waiting for the bank."""
+"""Each test acts while a sync is waiting for the bank."""
 
-import time
 from concurrent.futures import ThreadPoolExecutor
 from contextlib import contextmanager
 from uuid import UUID
@@ -14,16 +13,8 @@ from cashvane.bank_link.interface import TransientBankError
 from cashvane.sync.job import sync_connection
 from cashvane.transactions.models import Transaction
 from dev.fake_bank.schemas import Faults
+from dev.processes import wait_until
 from tests.fixtures.sync import build_checking, build_transaction, load_table
-
-TIMEOUT_SECONDS = 30
-
-
-def wait_until(condition):
-    deadline = time.monotonic() + TIMEOUT_SECONDS
-    while not condition():
-        assert time.monotonic() < deadline
-        time.sleep(0.01)
 
 
 @pytest.fixture
@@ -42,7 +33,7 @@ def block_sync(bank):
     with ThreadPoolExecutor() as executor:
         future = executor.submit(sync_connection, bank.owner.runtime, UUID(bank.connection_id))
         try:
-            wait_until(lambda: bank.login.get_status().hanging_request_count)
+            wait_until(lambda: bank.login.get_status().hanging_request_count > 0, "the request")
             yield
         finally:
             bank.login.set_faults(Faults())

@@ -1,10 +1,9 @@
-import logging
 from datetime import timedelta
 
 import pytest
+from structlog.testing import capture_logs
 
 from cashvane.jobs import JobName
-from cashvane.logs import configure_logging
 from cashvane.sync import storage
 from dev.fake_bank.schemas import Faults
 from tests.fixtures.sync import build_checking, build_transaction
@@ -214,14 +213,12 @@ def test_attempts_that_end_without_a_result_lead_to_error(bank, failing_ingestio
     assert bank.get_status() == "error"
 
 
-def test_failure_log_holds_no_financial_content(bank, failing_ingestion, capsys, monkeypatch):
-    monkeypatch.setattr(logging.root, "handlers", [])
-    configure_logging()
+def test_logs_hold_no_financial_content(bank, failing_ingestion):
     bank.login.put_transactions("checking", [build_transaction("t1", "-4321.09", text="PAYEE")])
 
-    bank.sync()
+    with capture_logs() as events:
+        bank.sync()
 
-    log = capsys.readouterr().err
-    assert "job_failed" in log
-    assert "PAYEE" not in log
-    assert "4321.09" not in log
+    assert "job_failed" in str(events)
+    assert "PAYEE" not in str(events)
+    assert "4321.09" not in str(events)
