@@ -10,6 +10,7 @@ export * from './forms/SearchField';
 export * from './forms/SelectField';
 export * from './forms/TextField';
 export * from './forms/UnsavedChangesGuard';
+export * from './layout/FormScrollView';
 export * from './layout/HeaderFigure';
 export * from './layout/Screen';
 export * from './layout/ScreenHeader';

@@ -11,6 +11,7 @@ const TEXT_PAIRS: [ColorName, ColorName][] = [
   ['textSecondary', 'background'],
   ['textSecondary', 'surface'],
   ['textSecondary', 'surfaceVariant'],
+  ['textSecondary', 'notice'],
   ['primary', 'background'],
   ['primary', 'primaryTint'],
   ['negative', 'surface'],

@@ -35,7 +35,7 @@ const useStyles = createStyles(({ colors }) => ({
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
-    backgroundColor: colors.skeleton,
+    backgroundColor: colors.notice,
   },
   message: { flex: 1 },
 }));

@@ -32,6 +32,7 @@ export function SearchField({
         aria-label={label}
         placeholder={label}
         placeholderTextColor={colors[hintColor]}
+        cursorColor={isOnHeader ? colors.onHeader : colors.primary}
         autoCapitalize="none"
         returnKeyType="search"
         style={isOnHeader && styles.inputOnHeader}

@@ -1,4 +1,5 @@
 import { StyleSheet, View, type ViewProps } from 'react-native';
+import { spacing } from '../../theme';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { TapTarget } from '../ui/TapTarget';
@@ -38,7 +39,11 @@ export function SelectField({
         aria-label={`${label}, ${value}`}
         disabled={isDisabled}
         onPress={() => onPress()}
-        style={[fieldStyles.frame, Boolean(error) && fieldStyles.invalid]}
+        style={[
+          fieldStyles.frame,
+          styles.frame,
+          Boolean(error) && fieldStyles.invalid,
+        ]}
         testID={testID}
       >
         <AppText variant="bodyMedium" numberOfLines={2} style={styles.value}>
@@ -52,5 +57,6 @@ export function SelectField({
 }
 
 const styles = StyleSheet.create({
+  frame: { gap: spacing.xs, paddingRight: spacing.md },
   value: { flex: 1 },
 });

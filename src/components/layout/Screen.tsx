@@ -1,12 +1,8 @@
 import { createContext, useContext, useState, type ReactNode } from 'react';
-import {
-  KeyboardAvoidingView,
-  RefreshControl,
-  ScrollView,
-  View,
-} from 'react-native';
+import { KeyboardAvoidingView, RefreshControl, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles, radius, spacing, useTheme } from '../../theme';
+import { FormScrollView } from './FormScrollView';
 import { useBottomClearance } from './useBottomClearance';
 import { usePullToRefresh } from './usePullToRefresh';
 
@@ -51,6 +47,7 @@ export function Screen({
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
       style={styles.screen}
       testID={testID}
     >
@@ -59,8 +56,7 @@ export function Screen({
       {scroll === 'none' ? (
         <View style={styles.body}>{children}</View>
       ) : (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
+        <FormScrollView
           refreshControl={
             onRefresh && (
               <RefreshControl
@@ -70,13 +66,9 @@ export function Screen({
               />
             )
           }
-          onScroll={
-            scrollsHeader
-              ? event => setIsScrolled(event.nativeEvent.contentOffset.y > 0)
-              : undefined
+          onOffsetChange={
+            scrollsHeader ? offset => setIsScrolled(offset > 0) : undefined
           }
-          scrollEventThrottle={32}
-          contentContainerStyle={styles.scrollContent}
         >
           {scrollsHeader && <View style={styles.overscroll} />}
           {scrollsHeader && header}
@@ -92,7 +84,7 @@ export function Screen({
             ) : null}
             {children}
           </View>
-        </ScrollView>
+        </FormScrollView>
       )}
       {footer ? (
         <View style={[styles.footer, { paddingBottom: bottomClearance }]}>
@@ -109,7 +101,6 @@ export function Screen({
 const useStyles = createStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   body: { flex: 1 },
-  scrollContent: { flexGrow: 1 },
   content: { flexGrow: 1, gap: spacing.md, padding: spacing.lg },
   contentAfterHeader: { paddingTop: spacing.md },
   inlineNotice: { borderRadius: radius.md, overflow: 'hidden' },

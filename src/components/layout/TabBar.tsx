@@ -108,6 +108,7 @@ const useStyles = createStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'flex-end',
     paddingHorizontal: spacing.xs,
+    overflow: 'hidden',
     pointerEvents: 'box-none',
   },
   background: {

@@ -53,13 +53,21 @@ export function ListRow({
         <View style={isDisabled && styles.dimmed}>{leading}</View>
       ) : null}
       <View style={styles.labels}>
-        <AppText
-          variant="bodyMedium"
-          color={isDisabled ? 'textSecondary' : titleColor}
-          numberOfLines={numberOfLines}
-        >
-          {title}
-        </AppText>
+        <View style={styles.titleLine}>
+          <AppText
+            variant="bodyMedium"
+            color={isDisabled ? 'textSecondary' : titleColor}
+            numberOfLines={numberOfLines}
+            style={styles.shrinkable}
+          >
+            {title}
+          </AppText>
+          {value ? (
+            <AppText color="textSecondary" style={styles.shrinkable}>
+              {value}
+            </AppText>
+          ) : null}
+        </View>
         {subtitle ? (
           <AppText
             variant="secondary"
@@ -70,16 +78,6 @@ export function ListRow({
           </AppText>
         ) : null}
       </View>
-      {value ? (
-        <AppText
-          color="textSecondary"
-          align="right"
-          numberOfLines={2}
-          style={styles.value}
-        >
-          {value}
-        </AppText>
-      ) : null}
       {trailing}
       {isPending && (
         <ActivityIndicator aria-hidden color={colors.textSecondary} />
@@ -120,6 +118,13 @@ const styles = StyleSheet.create({
   },
   dimmed: { opacity: 0.45 },
   labels: { flex: 1 },
-  value: { maxWidth: '45%' },
+  // The value moves below the title when the two do not fit side by side.
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  shrinkable: { flexShrink: 1 },
   chevron: { marginLeft: -spacing.sm, marginRight: -spacing.xs },
 });

@@ -17,6 +17,7 @@ export function FittedText({ align, ...textProps }: AppTextProps) {
     <ScrollView
       horizontal
       scrollEnabled={false}
+      scrollsToTop={false}
       showsHorizontalScrollIndicator={false}
       onLayout={event => setAvailableWidth(event.nativeEvent.layout.width)}
       onContentSizeChange={setContentWidth}

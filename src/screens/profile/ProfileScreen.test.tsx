@@ -1,6 +1,7 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setDeviceConnected } from '../../../dev/jest/device';
 import { renderScreen } from '../../../dev/jest/renderScreen';
+import { editQueued } from '../../state/editQueueSlice';
 import { ProfileScreen } from './ProfileScreen';
 
 async function pressText(text: string) {
@@ -47,6 +48,24 @@ it('signs out without a question when every edit is sent', async () => {
   await waitFor(() =>
     expect(store.getState().session.status).toBe('signedOut'),
   );
+});
+
+it('asks before signing out with an unsent edit', async () => {
+  const { store } = await renderScreen(ProfileScreen);
+  await setDeviceConnected(false);
+  act(() => {
+    store.dispatch(
+      editQueued({
+        transactionIds: ['transaction-1'],
+        changes: { note: 'Flyers' },
+      }),
+    );
+  });
+  await pressText('Sign out');
+  expect(
+    await screen.findByText(/1 change hasn’t been sent/),
+  ).toBeOnTheScreen();
+  expect(store.getState().session.status).toBe('signedIn');
 });
 
 it('deletes the account only after confirmation', async () => {

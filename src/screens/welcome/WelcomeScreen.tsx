@@ -1,14 +1,7 @@
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Keyboard,
-  KeyboardAvoidingView,
-  ScrollView,
-  StatusBar,
-  View,
-} from 'react-native';
+import { Keyboard, KeyboardAvoidingView, StatusBar, View } from 'react-native';
 import type { StackScreenProps } from '../../app/navigation/types';
-import { AppText, useBottomClearance } from '../../components';
+import { AppText, FormScrollView, useBottomClearance } from '../../components';
 import { createStyles, radius, spacing } from '../../theme';
 import { EmailForm } from './components/EmailForm';
 import { LanguageChips } from './components/LanguageChips';
@@ -18,19 +11,6 @@ export function WelcomeScreen({ navigation }: StackScreenProps<'Welcome'>) {
   const { t } = useTranslation();
   const styles = useStyles();
   const bottomClearance = useBottomClearance();
-  const scrollRef = useRef<ScrollView>(null);
-  const maxViewportHeight = useRef(0);
-
-  // The viewport shrinks when the keyboard opens, and the form is at the end of the content.
-  function revealForm(viewportHeight: number) {
-    if (viewportHeight < maxViewportHeight.current) {
-      scrollRef.current?.scrollToEnd();
-    }
-    maxViewportHeight.current = Math.max(
-      maxViewportHeight.current,
-      viewportHeight,
-    );
-  }
 
   function openCodeEntry(email: string) {
     Keyboard.dismiss();
@@ -40,13 +20,7 @@ export function WelcomeScreen({ navigation }: StackScreenProps<'Welcome'>) {
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <StatusBar barStyle="light-content" />
-      <ScrollView
-        ref={scrollRef}
-        bounces={false}
-        keyboardShouldPersistTaps="handled"
-        onLayout={event => revealForm(event.nativeEvent.layout.height)}
-        contentContainerStyle={styles.content}
-      >
+      <FormScrollView bounces={false}>
         <WelcomeHero />
         <View style={[styles.form, { paddingBottom: bottomClearance }]}>
           <View style={styles.heading}>
@@ -58,14 +32,13 @@ export function WelcomeScreen({ navigation }: StackScreenProps<'Welcome'>) {
           <EmailForm onCodeSent={openCodeEntry} />
           <LanguageChips />
         </View>
-      </ScrollView>
+      </FormScrollView>
     </KeyboardAvoidingView>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.surface },
-  content: { flexGrow: 1 },
   form: {
     gap: spacing.md,
     marginTop: -radius.sheet,
