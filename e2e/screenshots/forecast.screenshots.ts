@@ -39,7 +39,7 @@ test('shortfall with long values', async ({
   t,
 }) => {
   const account = buildShortfallAccount();
-  const amounts = ['-900000.00', '-900000.00', '-999999999.99'];
+  const amounts = ['-900000000.00', '-900000000.00', '-999999999.99'];
   account.transactions?.push(...buildBiweeklyRows(LONG_NAME, amounts, 12));
   const owner = await createOwner();
   await owner.linkBank({ accounts: [account] });

@@ -9,7 +9,7 @@ import { renderElement } from '../../../dev/jest/renderScreen';
 import { ForecastEntry } from './ForecastEntry';
 import { LowCashWarning } from './LowCashWarning';
 
-const MESSAGE = 'Cash may go below zero on Fri, Jul 3.';
+const MESSAGE = 'Cash may go below zero on Fri, Jul 3';
 
 async function renderLoadedWarning(hasWarning: boolean) {
   const projection = buildCashProjection({

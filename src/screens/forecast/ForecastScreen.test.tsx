@@ -35,7 +35,10 @@ test('leads with the lowest point and its date', async () => {
 });
 
 test.each([
-  ['4000.00', 'Should be covered, with $4,000 left'],
+  [
+    '4000.00',
+    'Should be covered, with $4,000 left across checking and savings',
+  ],
   ['-2000.00', 'You may be $2,000 short that day'],
 ])('with %s after the largest bill, says "%s"', async (balance, message) => {
   await renderProjection({

@@ -23,6 +23,7 @@ export function ForecastChartCard({ report, projection }: Props) {
     point => point.date === lowestPoint.date,
   );
   const lowestBalance = Number(lowestPoint.balance);
+  const color = lowestBalance < 0 ? palette.red : palette.green;
 
   function describePoint({ date, balance }: typeof lowestPoint) {
     return {
@@ -38,7 +39,7 @@ export function ForecastChartCard({ report, projection }: Props) {
           {
             id: 'cash',
             points: points.map((point, x) => ({ x, y: Number(point.balance) })),
-            color: palette.green,
+            color,
             hasArea: true,
           },
         ]}
@@ -46,7 +47,7 @@ export function ForecastChartCard({ report, projection }: Props) {
           {
             x: lowestIndex,
             y: lowestBalance,
-            color: lowestBalance < 0 ? palette.red : palette.green,
+            color,
           },
         ]}
         xTicks={points

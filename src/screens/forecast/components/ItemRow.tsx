@@ -23,6 +23,7 @@ interface Props {
   subtitle: string;
   amount: string;
   currency: string;
+  precision?: 'exact' | 'whole';
   /** Secondary text below the amount. */
   caption?: string;
   captionColor?: ColorName;
@@ -37,6 +38,7 @@ export function ItemRow({
   subtitle,
   amount,
   currency,
+  precision,
   caption,
   captionColor = 'textSecondary',
   badge,
@@ -47,17 +49,28 @@ export function ItemRow({
       <IconCircle {...ITEM_ICONS[icon]} size={36} />
       <View style={styles.lines}>
         <View style={styles.line}>
-          <AppText variant="bodyMedium" numberOfLines={1} style={styles.name}>
+          <AppText variant="bodyMedium" numberOfLines={2} style={styles.name}>
             {name}
           </AppText>
-          <AmountText isSigned amount={amount} currency={currency} />
+          <AmountText
+            isSigned
+            amount={amount}
+            currency={currency}
+            precision={precision}
+            style={styles.figure}
+          />
         </View>
-        <View style={[styles.line, styles.wrappingLine]}>
+        <View style={styles.line}>
           <AppText variant="secondary" color="textSecondary">
             {subtitle}
           </AppText>
           {caption ? (
-            <AppText isTabular variant="secondary" color={captionColor}>
+            <AppText
+              isTabular
+              variant="secondary"
+              color={captionColor}
+              style={styles.figure}
+            >
               {caption}
             </AppText>
           ) : null}
@@ -87,10 +100,11 @@ const styles = StyleSheet.create({
   lines: { flex: 1 },
   line: {
     flexDirection: 'row',
-    justifyContent: 'space-between',
+    flexWrap: 'wrap',
     columnGap: spacing.sm,
   },
-  wrappingLine: { flexWrap: 'wrap' },
-  name: { flex: 1 },
+  figure: { marginLeft: 'auto' },
+  // A figure that leaves the name less than flexBasis wraps onto its own line.
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: 80 },
   badge: { alignItems: 'flex-start', marginTop: spacing.xs },
 });

@@ -40,6 +40,7 @@ export function UpcomingItemRow({ item, currency, hasBalance = true }: Props) {
       }
       amount={item.amount}
       currency={currency}
+      precision="whole"
       caption={
         hasBalance
           ? t('forecast.upcoming.balanceAfter', { amount: balance })
