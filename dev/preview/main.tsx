@@ -6,6 +6,7 @@ import { TextInput } from 'react-native';
 
 import type { Services } from '../../src/services/types';
 import { createFakeServices } from '../services/createFakeServices';
+import { downloadShareSheet, fileInputDocumentPicker } from './browserFiles';
 import { iframeAuthBrowser } from './iframeAuthBrowser';
 import { localTokenStorage } from './localTokenStorage';
 import { installSignInCodeNotice } from './signInCodeNotice';
@@ -13,6 +14,8 @@ import { installSignInCodeNotice } from './signInCodeNotice';
 const services: Services = {
   ...createFakeServices(),
   authBrowser: iframeAuthBrowser,
+  documentPicker: fileInputDocumentPicker,
+  shareSheet: downloadShareSheet,
   tokenStorage: localTokenStorage,
 };
 

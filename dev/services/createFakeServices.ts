@@ -5,6 +5,8 @@ import { createFakeTokenStorage } from './fakeTokenStorage';
 export function createFakeServices(): Services {
   return {
     authBrowser: { openAuthSession: async () => ({ type: 'cancelled' }) },
+    documentPicker: { pickDocument: async () => null },
+    shareSheet: { shareFile: async () => {} },
     splash: { hide: async () => {} },
     tokenStorage: createFakeTokenStorage(),
   };

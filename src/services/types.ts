@@ -1,10 +1,14 @@
 import type { AuthBrowser } from './authBrowser';
+import type { DocumentPicker } from './documentPicker';
+import type { ShareSheet } from './shareSheet';
 import type { Splash } from './splash';
 import type { TokenStorage } from './tokenStorage';
 
 /** The native capabilities that an entry point passes to `App`. */
 export interface Services {
   authBrowser: AuthBrowser;
+  documentPicker: DocumentPicker;
+  shareSheet: ShareSheet;
   splash: Splash;
   tokenStorage: TokenStorage;
 }
