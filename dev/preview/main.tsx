@@ -6,14 +6,17 @@ import { TextInput } from 'react-native';
 
 import type { Services } from '../../src/services/types';
 import { createFakeServices } from '../services/createFakeServices';
+import { createFakeBiometrics } from '../services/fakeBiometrics';
 import { downloadShareSheet, fileInputDocumentPicker } from './browserFiles';
 import { iframeAuthBrowser } from './iframeAuthBrowser';
 import { localTokenStorage } from './localTokenStorage';
+import { previewPhone } from './previewPhone';
 import { installSignInCodeNotice } from './signInCodeNotice';
 
 const services: Services = {
   ...createFakeServices(),
   authBrowser: iframeAuthBrowser,
+  biometrics: createFakeBiometrics(previewPhone),
   documentPicker: fileInputDocumentPicker,
   shareSheet: downloadShareSheet,
   tokenStorage: localTokenStorage,

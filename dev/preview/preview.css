@@ -89,3 +89,18 @@ textarea {
   color: #fff;
   font: 14px system-ui;
 }
+
+.preview-prompt {
+  display: grid;
+  gap: 8px;
+  width: 220px;
+  border: 0;
+  border-radius: 14px;
+  font: 15px system-ui;
+  text-align: center;
+}
+
+.preview-prompt > button {
+  min-height: 44px;
+  font: inherit;
+}

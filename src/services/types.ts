@@ -1,4 +1,6 @@
 import type { AuthBrowser } from './authBrowser';
+import type { Biometrics } from './biometrics';
+import type { CrashReporter } from './crashReporter';
 import type { DocumentPicker } from './documentPicker';
 import type { ShareSheet } from './shareSheet';
 import type { Splash } from './splash';
@@ -7,6 +9,8 @@ import type { TokenStorage } from './tokenStorage';
 /** The native capabilities that an entry point passes to `App`. */
 export interface Services {
   authBrowser: AuthBrowser;
+  biometrics: Biometrics;
+  crashReporter: CrashReporter;
   documentPicker: DocumentPicker;
   shareSheet: ShareSheet;
   splash: Splash;
