@@ -13,6 +13,7 @@ import {
   Skeleton,
   SkeletonRows,
 } from '../../components';
+import { ExportAllRow } from '../../components/export/ExportAllRow';
 import { QueryView } from '../../components/query';
 import { palette } from '../../theme';
 import { AppearanceRow } from './components/AppearanceRow';
@@ -72,6 +73,7 @@ export function ProfileScreen() {
                   }
                   onPress={() => navigation.navigate('Categories')}
                 />
+                <ExportAllRow />
               </RowGroup>
             </>
           )

@@ -2,23 +2,23 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconCircle, ListRow } from '../../../components';
 import { CurrencySheet } from '../../../components/forms/CurrencySheet';
-import { useIsOnline } from '../../../state/hooks';
+import { useOfflineReason } from '../../../components/query';
 import { palette } from '../../../theme';
 import { useSaveProfile } from '../useSaveProfile';
 
 export function BaseCurrencyRow({ baseCurrency }: { baseCurrency: string }) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason();
   const { saveProfile, isPending } = useSaveProfile();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <>
       <ListRow
         title={t('common.business.currency')}
-        subtitle={isOnline ? undefined : t('common.offline.actionUnavailable')}
+        subtitle={offlineReason}
         value={baseCurrency}
         leading={<IconCircle icon="cash" color={palette.green} />}
-        isDisabled={!isOnline}
+        isDisabled={offlineReason !== undefined}
         isPending={isPending}
         onPress={() => setIsSheetOpen(true)}
       />

@@ -16,7 +16,7 @@ import {
   type BusinessFormValues,
 } from '../../../components/business';
 import { useFieldStyles } from '../../../components/forms/fieldStyles';
-import { useIsOnline } from '../../../state/hooks';
+import { useOfflineReason } from '../../../components/query';
 import { spacing } from '../../../theme';
 import { useSaveProfile } from '../useSaveProfile';
 
@@ -28,7 +28,7 @@ interface Props {
 export function BusinessForm({ profile, onSaved }: Props) {
   const { t } = useTranslation();
   const fieldStyles = useFieldStyles();
-  const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason();
   const { saveProfile, isPending, isSuccess } = useSaveProfile();
   const {
     control,
@@ -85,9 +85,7 @@ export function BusinessForm({ profile, onSaved }: Props) {
         label={t('common.actions.save')}
         isPending={isPending}
         isDisabled={!isDirty}
-        disabledReason={
-          isOnline ? undefined : t('common.offline.actionUnavailable')
-        }
+        disabledReason={offlineReason}
         onPress={submitChanges}
       />
       <UnsavedChangesGuard hasChanges={isDirty && !isSuccess} />

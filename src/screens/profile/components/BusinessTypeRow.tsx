@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Profile } from '../../../api/profile';
 import { Banner, IconCircle, ListRow, OptionSheet } from '../../../components';
 import { BUSINESS_TYPES } from '../../../components/business';
-import { useIsOnline } from '../../../state/hooks';
+import { useOfflineReason } from '../../../components/query';
 import { palette } from '../../../theme';
 import { useSaveProfile } from '../useSaveProfile';
 
@@ -13,17 +13,17 @@ export function BusinessTypeRow({
   businessType: Profile['business_type'];
 }) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason();
   const { saveProfile, isPending } = useSaveProfile();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <>
       <ListRow
         title={t('common.business.type')}
-        subtitle={isOnline ? undefined : t('common.offline.actionUnavailable')}
+        subtitle={offlineReason}
         value={t(`common.business.types.${businessType}.name`)}
         leading={<IconCircle icon="storefront" color={palette.orange} />}
-        isDisabled={!isOnline}
+        isDisabled={offlineReason !== undefined}
         isPending={isPending}
         onPress={() => setIsSheetOpen(true)}
       />

@@ -9,12 +9,12 @@ import {
   showErrorToast,
   showToast,
 } from '../../../components';
-import { useIsOnline } from '../../../state/hooks';
+import { useOfflineReason } from '../../../components/query';
 import { palette } from '../../../theme';
 
 export function DeleteAccountRow() {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason();
   const { deleteAccount } = useSessionActions();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const deletion = useMutation({
@@ -31,10 +31,10 @@ export function DeleteAccountRow() {
       <ListRow
         title={t('profile.deleteAccount.action')}
         titleColor="negative"
-        subtitle={isOnline ? undefined : t('common.offline.actionUnavailable')}
+        subtitle={offlineReason}
         leading={<IconCircle icon="trash" color={palette.red} />}
         hasChevron={false}
-        isDisabled={!isOnline}
+        isDisabled={offlineReason !== undefined}
         onPress={() => setIsDialogOpen(true)}
       />
       <ConfirmDialog
