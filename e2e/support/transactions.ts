@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { Locator, Page } from '@playwright/test';
 
 import { unwrap } from '../../src/api/client';
@@ -21,6 +22,22 @@ export async function listTransactions({ api }: Owner) {
     ...row,
     categoryKey: categories.items.find(({ id }) => id === row.category_id)?.key,
   }));
+}
+
+/** Applies `changes` to every row, as another device would. */
+export async function editTransactions(
+  owner: Owner,
+  changes: { category_id?: string; note?: string },
+): Promise<void> {
+  const rows = await listTransactions(owner);
+  await owner.api.POST('/transactions/edits', {
+    body: {
+      ...changes,
+      client_id: randomUUID(),
+      updated_at: new Date().toISOString(),
+      transaction_ids: rows.map(row => row.id),
+    },
+  });
 }
 
 export function getTransactionRow(page: Page, text: string): Locator {

@@ -21,8 +21,7 @@ import {
   Skeleton,
   SkeletonRows,
 } from '../../components';
-import { QueryView } from '../../components/query';
-import { useOfflineReason } from '../accounts/useOfflineReason';
+import { QueryView, useOfflineReason } from '../../components/query';
 import { palette } from '../../theme';
 import { useFormat } from '../../utils';
 import {

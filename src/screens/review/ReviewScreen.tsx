@@ -123,6 +123,7 @@ export function ReviewScreen() {
             <>
               <ReviewDeck
                 transaction={currentRow}
+                nextRow={queue.items.find(row => row !== currentRow)}
                 remainingCount={queue.unreviewedCount}
                 categories={queue.categories}
                 onCategorize={(row, categoryId) =>

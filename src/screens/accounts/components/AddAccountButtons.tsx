@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '../../../components';
 import type { AddAccountProps } from '../useConnectFlow';
-import { useOfflineReason } from '../useOfflineReason';
+import { useOfflineReason } from '../../../components/query';
 
 export function AddAccountButtons({ connectFlow, onImport }: AddAccountProps) {
   const { t } = useTranslation();

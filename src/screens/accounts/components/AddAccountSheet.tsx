@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { AddAccountProps } from '../useConnectFlow';
-import { ActionSheet } from './ActionSheet';
+import { ActionSheet } from '../../../components/query';
 
 interface Props extends AddAccountProps {
   isOpen: boolean;

@@ -19,7 +19,7 @@ import { useIsOnline } from '../../../state/hooks';
 import { spacing, useTheme } from '../../../theme';
 import { useFormat } from '../../../utils';
 import { AccountRow } from './AccountRow';
-import type { SheetAction } from './ActionSheet';
+import type { SheetAction } from '../../../components/query';
 import { RemovalDialog } from './RemovalDialog';
 import { SourceHeader } from './SourceHeader';
 

@@ -6,7 +6,7 @@ import { useRemoveAccount, type Account } from '../../../api/accounts';
 import { RowGroup } from '../../../components';
 import { useFormat } from '../../../utils';
 import { AccountRow } from './AccountRow';
-import type { SheetAction } from './ActionSheet';
+import type { SheetAction } from '../../../components/query';
 import { RemovalDialog } from './RemovalDialog';
 import { SourceHeader } from './SourceHeader';
 

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyView, TextButton } from '../../../components';
 import type { AddAccountProps } from '../useConnectFlow';
-import { useOfflineReason } from '../useOfflineReason';
+import { useOfflineReason } from '../../../components/query';
 
 export function NoAccountsView({ connectFlow, onImport }: AddAccountProps) {
   const { t } = useTranslation();

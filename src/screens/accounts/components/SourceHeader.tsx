@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText, IconButton } from '../../../components';
 import { spacing } from '../../../theme';
-import { ActionSheet, type SheetAction } from './ActionSheet';
+import { ActionSheet, type SheetAction } from '../../../components/query';
 
 interface Props {
   title: string;

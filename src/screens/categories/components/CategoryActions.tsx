@@ -10,7 +10,7 @@ import {
 } from '../../../api/categories';
 import { ConfirmDialog } from '../../../components';
 import { CategoryPicker } from '../../../components/categories/CategoryPicker';
-import { ActionSheet } from '../../accounts/components/ActionSheet';
+import { ActionSheet } from '../../../components/query';
 import { useFormat } from '../../../utils';
 import { reportResult } from '../reportResult';
 import { CategoryNameSheet } from './CategoryNameSheet';

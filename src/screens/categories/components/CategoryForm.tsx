@@ -16,7 +16,7 @@ import {
   showToast,
   TextField,
 } from '../../../components';
-import { useOfflineReason } from '../../accounts/useOfflineReason';
+import { useOfflineReason } from '../../../components/query';
 import { getErrorMessage } from '../../../i18n';
 import { useFormat } from '../../../utils';
 

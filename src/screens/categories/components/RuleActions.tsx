@@ -4,7 +4,7 @@ import type { Category } from '../../../api/categories';
 import { useDeleteRule, useUpdateRule, type Rule } from '../../../api/rules';
 import { ConfirmDialog } from '../../../components';
 import { CategoryPicker } from '../../../components/categories/CategoryPicker';
-import { ActionSheet } from '../../accounts/components/ActionSheet';
+import { ActionSheet } from '../../../components/query';
 import { reportResult } from '../reportResult';
 
 export interface RuleSelection {

@@ -15,10 +15,11 @@ import {
 } from '../../../theme';
 import { getTransactionTitle } from '../../../utils/transactions';
 import { ReviewCard } from './ReviewCard';
-import { SwipeableCard } from './SwipeableCard';
+import { SwipeableCard, type CardPosition } from './SwipeableCard';
 
 interface Props {
   transaction: Transaction;
+  nextRow: Transaction | undefined;
   remainingCount: number;
   categories: readonly Category[];
   onCategorize: (transaction: Transaction, categoryId: string) => void;
@@ -27,6 +28,7 @@ interface Props {
 /** The current card and its two actions. An accepted card slides out over the next one. */
 export function ReviewDeck({
   transaction,
+  nextRow,
   remainingCount,
   categories,
   onCategorize,
@@ -72,34 +74,44 @@ export function ReviewDeck({
     }
   }
 
-  const rows =
-    exitingRow && exitingRow.id !== transaction.id
-      ? [transaction, exitingRow]
-      : [transaction];
+  // Bottom to top. A card keeps its key as it moves up, so its animation continues.
+  const cards: [Transaction | undefined, CardPosition][] = [
+    [nextRow, 'next'],
+    [transaction, 'current'],
+    [exitingRow, 'exiting'],
+  ];
+
+  function renderCard([row, position]: (typeof cards)[number]) {
+    const isRestored =
+      position === 'exiting' &&
+      (row?.id === transaction.id || row?.id === nextRow?.id);
+    if (!row || isRestored) {
+      return null;
+    }
+    return (
+      <SwipeableCard
+        key={row.id}
+        position={position}
+        onSwipeRight={acceptCard}
+        onSwipeLeft={openPicker}
+      >
+        <ReviewCard
+          transaction={row}
+          category={getProposedCategory(row)}
+          onOpenDetail={() =>
+            navigation.navigate('TransactionDetail', { transactionId: row.id })
+          }
+        />
+      </SwipeableCard>
+    );
+  }
 
   return (
     <>
       <View style={styles.deck}>
         {remainingCount > 2 && <View style={[styles.edge, styles.thirdEdge]} />}
         {remainingCount > 1 && <View style={styles.edge} />}
-        {rows.map(row => (
-          <SwipeableCard
-            key={row.id}
-            isExiting={row !== transaction}
-            onSwipeRight={acceptCard}
-            onSwipeLeft={openPicker}
-          >
-            <ReviewCard
-              transaction={row}
-              category={getProposedCategory(row)}
-              onOpenDetail={() =>
-                navigation.navigate('TransactionDetail', {
-                  transactionId: row.id,
-                })
-              }
-            />
-          </SwipeableCard>
-        ))}
+        <View>{cards.map(renderCard)}</View>
       </View>
       <View style={styles.buttons}>
         <ActionButton
@@ -134,7 +146,7 @@ export function ReviewDeck({
 const EDGE_HEIGHT = 10;
 
 const useStyles = createStyles(({ colors }) => ({
-  deck: { paddingBottom: 2 * EDGE_HEIGHT },
+  deck: { marginTop: spacing.xs, paddingBottom: 2 * EDGE_HEIGHT },
   // The lower edge of a card that waits behind the current one.
   edge: {
     position: 'absolute',

@@ -26,22 +26,26 @@ const FLICK_SECONDS = 0.08;
 const DEGREES_PER_POINT = 0.04;
 const TIMING = { duration: TRANSITION_DURATION_MS };
 
+export type CardPosition = 'next' | 'current' | 'exiting';
+
 interface Props {
-  /** Slides the card off to the right, above the next card. */
-  isExiting: boolean;
+  /** Only the current card responds. The next waits below it, and an exiting one slides off above it. */
+  position: CardPosition;
   onSwipeRight: () => void;
   onSwipeLeft: () => void;
   children: ReactNode;
 }
 
 export function SwipeableCard({
-  isExiting,
+  position,
   onSwipeRight,
   onSwipeLeft,
   children,
 }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isCurrent = position === 'current';
+  const isExiting = position === 'exiting';
   const exitOffset = useWindowDimensions().width * 1.25;
   const degreesPerPoint = useReducedMotion() ? 0 : DEGREES_PER_POINT;
   const offset = useSharedValue(0);
@@ -62,8 +66,8 @@ export function SwipeableCard({
   }
 
   const pan = Gesture.Pan()
-    .withTestId(isExiting ? 'exiting-card' : 'review-card')
-    .enabled(!isExiting)
+    .withTestId(`${position}-card`)
+    .enabled(isCurrent)
     .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .onUpdate(({ translationX }) => {
       offset.set(translationX);
@@ -91,9 +95,9 @@ export function SwipeableCard({
   return (
     <GestureDetector gesture={pan} touchAction="pan-y">
       <Animated.View
-        aria-hidden={isExiting}
-        testID={isExiting ? undefined : 'review-card'}
-        style={[styles.card, isExiting && styles.exiting, cardStyle]}
+        aria-hidden={!isCurrent}
+        testID={isCurrent ? 'review-card' : undefined}
+        style={[styles.card, styles[position], cardStyle]}
       >
         {children}
         <Animated.View
@@ -121,9 +125,16 @@ const useStyles = createStyles(({ colors }) => ({
   card: {
     borderRadius: radius.sheet,
     backgroundColor: colors.surface,
-    boxShadow: shadows.floating,
   },
+  next: {
+    position: 'absolute',
+    inset: 0,
+    overflow: 'hidden',
+    pointerEvents: 'none',
+  },
+  current: { boxShadow: shadows.floating },
   exiting: {
+    boxShadow: shadows.floating,
     position: 'absolute',
     top: 0,
     left: 0,

@@ -1,9 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { hasFilters } from '../../../api/transactions';
 import type { TransactionFilters } from '../../../app/navigation/types';
-import { EmptyView } from '../../../components';
+import {
+  AppText,
+  EmptyView,
+  IconCircle,
+  TextButton,
+} from '../../../components';
+import { palette, spacing } from '../../../theme';
 
 interface Props {
   filters: TransactionFilters;
@@ -14,17 +21,20 @@ export function NoTransactionsView({ filters, onClearFilters }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return hasFilters(filters) ? (
-    <EmptyView
-      icon="search"
-      tone="neutral"
-      title={t('transactions.noResults.title')}
-      message={t('transactions.noResults.message')}
-      action={{
-        label: t('transactions.noResults.action'),
-        variant: 'secondary',
-        onPress: onClearFilters,
-      }}
-    />
+    // Shorter than EmptyView, so that it fits above the keyboard.
+    <View style={styles.noResults}>
+      <IconCircle icon="search" color={palette.gray} size={56} />
+      <AppText role="heading" variant="section" align="center">
+        {t('transactions.noResults.title')}
+      </AppText>
+      <AppText color="textSecondary" align="center">
+        {t('transactions.noResults.message')}
+      </AppText>
+      <TextButton
+        label={t('transactions.noResults.action')}
+        onPress={onClearFilters}
+      />
+    </View>
   ) : (
     <EmptyView
       icon="receipt"
@@ -37,3 +47,7 @@ export function NoTransactionsView({ filters, onClearFilters }: Props) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  noResults: { alignItems: 'center', gap: spacing.sm, padding: spacing.xxl },
+});

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { TransactionFilters } from '../../../app/navigation/types';
 import { Screen, ScreenHeader } from '../../../components';
+import { ExportButton } from '../../../components/export/ExportButton';
 import { FilterBar } from './FilterBar';
 import { TransactionList } from './TransactionList';
 import { TransactionSearch } from './TransactionSearch';
@@ -37,7 +38,11 @@ export function TransactionBrowser({ initialFilters, onBack }: Props) {
     <Screen
       scroll="none"
       header={
-        <ScreenHeader title={t('transactions.title')} onBack={onBack}>
+        <ScreenHeader
+          title={t('transactions.title')}
+          onBack={onBack}
+          action={<ExportButton filters={filters} />}
+        >
           <TransactionSearch
             key={searchKey}
             submittedText={filters.search ?? ''}

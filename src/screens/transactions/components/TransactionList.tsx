@@ -1,7 +1,7 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
-import { RefreshControl, StyleSheet, View } from 'react-native';
+import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 
 import { findCategory } from '../../../api/categories';
 import { useBankRefresh } from '../../../api/connections';
@@ -124,12 +124,23 @@ export function TransactionList({ filters, onClearFilters }: Props) {
     );
   }
 
-  return (
-    <View style={styles.container}>
-      <QueryView query={query} skeleton={<ListSkeleton />}>
-        {renderList}
-      </QueryView>
-    </View>
+  const content = (
+    <QueryView query={query} skeleton={<ListSkeleton />}>
+      {renderList}
+    </QueryView>
+  );
+  return data ? (
+    <View style={styles.container}>{content}</View>
+  ) : (
+    <ScrollView
+      contentContainerStyle={[
+        styles.content,
+        styles.stateContent,
+        { paddingBottom },
+      ]}
+    >
+      {content}
+    </ScrollView>
   );
 }
 
@@ -138,6 +149,7 @@ const styles = StyleSheet.create({
   // The scroll indicator belongs at the screen's edge, outside the gutter.
   list: { flex: 1, marginHorizontal: -spacing.lg },
   content: { paddingHorizontal: spacing.lg },
+  stateContent: { flexGrow: 1 },
   outdated: { opacity: 0.5 },
   dayHeading: { paddingTop: spacing.md },
   skeleton: { paddingTop: spacing.md },

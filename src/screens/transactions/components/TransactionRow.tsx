@@ -1,18 +1,28 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
 import type { Category } from '../../../api/categories';
 import { needsReview, type Transaction } from '../../../api/editOverlay';
-import { AmountText, Badge, CategoryIcon, ListRow } from '../../../components';
+import {
+  AmountText,
+  AppText,
+  Badge,
+  CategoryIcon,
+  TapTarget,
+} from '../../../components';
 import { CardCell } from '../../../components/lists/CardCell';
+import { spacing } from '../../../theme';
 import { useFormat } from '../../../utils';
 import {
   formatAccountName,
   getTransactionTitle,
+  getTransferSide,
   joinDetails,
 } from '../../../utils/transactions';
+
+const MIN_WIDE_WINDOW_WIDTH = 360;
 
 interface Props {
   transaction: Transaction;
@@ -36,46 +46,70 @@ function getStatus(transaction: Transaction) {
   return transaction.is_one_time ? 'oneTime' : null;
 }
 
-function describeTransfer(transaction: Transaction, account: string): string {
-  const { transfer_account_name: name, transfer_account_mask: mask } =
-    transaction;
-  if (name === null) {
-    return account;
+function useSubtitle(
+  transaction: Transaction,
+  category: Category | undefined,
+): string {
+  const { t } = useTranslation();
+  const { getCategoryName } = useFormat();
+  const account = formatAccountName(
+    transaction.account_name,
+    transaction.account_mask,
+  );
+  if (!transaction.is_transfer) {
+    return joinDetails([getCategoryName(category), account]);
   }
-  const otherAccount = formatAccountName(name, mask);
-  return Number(transaction.amount) < 0
-    ? `${account} → ${otherAccount}`
-    : `${otherAccount} → ${account}`;
+  const otherSide = getTransferSide(transaction);
+  return otherSide
+    ? t(`transactions.transfer.${otherSide.direction}`, {
+        account: otherSide.account,
+      })
+    : account;
 }
 
 function Row({ transaction, category, isFirst, isLast, onPress }: Props) {
   const { t } = useTranslation();
-  const { getCategoryName } = useFormat();
-  const { account_name, account_mask, is_transfer: isTransfer } = transaction;
-  const account = formatAccountName(account_name, account_mask);
+  const isNarrow = useWindowDimensions().width < MIN_WIDE_WINDOW_WIDTH;
+  const subtitle = useSubtitle(transaction, category);
+  const isTransfer = transaction.is_transfer;
   const status = getStatus(transaction);
   return (
     <CardCell isFirst={isFirst} isLast={isLast}>
-      <ListRow
+      <TapTarget
         testID="transaction-row"
-        title={getTransactionTitle(transaction)}
-        subtitle={
-          isTransfer
-            ? describeTransfer(transaction, account)
-            : joinDetails([getCategoryName(category), account])
-        }
-        numberOfLines={1}
-        leading={
-          <CategoryIcon category={category} isTransfer={isTransfer} size={40} />
-        }
-        trailing={
-          <View style={styles.trailing}>
+        onPress={() => onPress(transaction.id)}
+        style={styles.row}
+      >
+        <CategoryIcon
+          category={category}
+          isTransfer={isTransfer}
+          size={isNarrow ? 32 : 40}
+        />
+        <View style={styles.lines}>
+          <View style={[styles.line, styles.wrappingLine]}>
+            <AppText
+              variant="bodyMedium"
+              numberOfLines={1}
+              style={styles.title}
+            >
+              {getTransactionTitle(transaction)}
+            </AppText>
             <AmountText
               isSigned
               amount={transaction.amount}
               currency={transaction.currency}
               color={isTransfer ? 'textSecondary' : undefined}
             />
+          </View>
+          <View style={styles.line}>
+            <AppText
+              variant="secondary"
+              color="textSecondary"
+              numberOfLines={1}
+              style={styles.subtitle}
+            >
+              {subtitle}
+            </AppText>
             {status && (
               <Badge
                 label={t(`transactions.status.${status}`)}
@@ -83,10 +117,8 @@ function Row({ transaction, category, isFirst, isLast, onPress }: Props) {
               />
             )}
           </View>
-        }
-        onPress={() => onPress(transaction.id)}
-        style={styles.row}
-      />
+        </View>
+      </TapTarget>
     </CardCell>
   );
 }
@@ -104,6 +136,17 @@ function arePropsEqual(
 export const TransactionRow = memo(Row, arePropsEqual);
 
 const styles = StyleSheet.create({
-  row: { minHeight: 64 },
-  trailing: { alignItems: 'flex-end' },
+  row: {
+    minHeight: 64,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: 10,
+  },
+  lines: { flex: 1, gap: 1 },
+  line: { flexDirection: 'row', alignItems: 'center', columnGap: spacing.sm },
+  // An amount that would leave the title less than its basis moves to its own line.
+  wrappingLine: { flexWrap: 'wrap' },
+  title: { flexGrow: 1, flexBasis: 72 },
+  subtitle: { flex: 1 },
 });

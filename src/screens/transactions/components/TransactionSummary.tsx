@@ -15,6 +15,7 @@ import { useFormat } from '../../../utils';
 import {
   formatAccountName,
   getTransactionTitle,
+  getTransferSide,
 } from '../../../utils/transactions';
 
 function FieldRow({ label, value }: { label: string; value: string }) {
@@ -42,13 +43,15 @@ interface Props {
 export function TransactionSummary({ transaction, category }: Props) {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
-  const { is_transfer: isTransfer, transfer_account_name: otherAccountName } =
-    transaction;
-  const direction = Number(transaction.amount) < 0 ? 'to' : 'from';
+  const otherSide = getTransferSide(transaction);
   return (
     <>
       <View style={styles.headline}>
-        <CategoryIcon category={category} isTransfer={isTransfer} size={56} />
+        <CategoryIcon
+          category={category}
+          isTransfer={transaction.is_transfer}
+          size={56}
+        />
         <AmountText
           isSigned
           variant="hero"
@@ -75,13 +78,12 @@ export function TransactionSummary({ transaction, category }: Props) {
             transaction.account_mask,
           )}
         />
-        {isTransfer && otherAccountName !== null && (
+        {otherSide && (
           <FieldRow
-            label={t(`transactions.detail.transferAccount.${direction}`)}
-            value={formatAccountName(
-              otherAccountName,
-              transaction.transfer_account_mask,
+            label={t(
+              `transactions.detail.transferAccount.${otherSide.direction}`,
             )}
+            value={otherSide.account}
           />
         )}
         <FieldRow

@@ -1,8 +1,10 @@
 import type { ComponentProps } from 'react';
 
-import { Banner, IconCircle, OptionSheet } from '../../../components';
-import { palette } from '../../../theme';
-import { useOfflineReason } from '../useOfflineReason';
+import { Banner } from '../feedback/Banner';
+import { OptionSheet } from '../overlays/OptionSheet';
+import { IconCircle } from '../ui/IconCircle';
+import { palette } from '../../theme';
+import { useOfflineReason } from './useOfflineReason';
 
 export interface SheetAction {
   label: string;
