@@ -49,6 +49,11 @@ test('connecting', async ({ app, capture, createOwner, page, t }) => {
   await page.getByText(t('accounts.firstSync.openRunway')).waitFor();
   await expect(page.getByTestId('toast')).not.toBeInViewport();
   await capture('connected');
+
+  await page.getByRole('button', { name: t('accounts.actions.add') }).click();
+  await capture('add');
+  await page.getByText(t('accounts.hints.connect')).click();
+  await expect(page.getByText('Summit Credit Union')).toBeInViewport();
 });
 
 test('managing', async ({ app, capture, context, createOwner, page, t }) => {

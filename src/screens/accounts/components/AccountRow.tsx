@@ -2,19 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Account } from '../../../api/accounts';
-import { AppText, FittedText, IconCircle, ListRow } from '../../../components';
+import { AppText, FittedText, ListRow } from '../../../components';
+import { AccountTypeIcon } from '../../../components/banking/AccountTypeIcon';
 import { useOpenTransactions } from '../../../components/reports';
-import { palette } from '../../../theme';
 import { useFormat } from '../../../utils';
 
 /** On a narrower screen, or with larger text, the name needs the icon's space. */
 const MIN_WIDTH_WITH_ICON = 340;
-
-const TYPE_APPEARANCES = {
-  checking: { icon: 'wallet', color: palette.green },
-  savings: { icon: 'shield-checkmark', color: palette.blue },
-  credit: { icon: 'card', color: palette.indigo },
-} as const;
 
 function Balance({ account }: { account: Account }) {
   const { t } = useTranslation();
@@ -49,7 +43,6 @@ export function AccountRow({ account }: { account: Account }) {
   const { formatShortDate } = useFormat();
   const openTransactions = useOpenTransactions();
   const { width, fontScale } = useWindowDimensions();
-  const { icon, color } = TYPE_APPEARANCES[account.type];
 
   function getStatusText(): string | null {
     if (account.is_closed) {
@@ -75,11 +68,7 @@ export function AccountRow({ account }: { account: Account }) {
       numberOfLines={3}
       leading={
         width / fontScale >= MIN_WIDTH_WITH_ICON && (
-          <IconCircle
-            icon={icon}
-            color={account.is_closed ? palette.gray : color}
-            size={36}
-          />
+          <AccountTypeIcon type={account.type} isClosed={account.is_closed} />
         )
       }
       trailing={<Balance account={account} />}
