@@ -12,6 +12,7 @@ test('acceptance 1: a new account has no accounts, zero cash and no runway', asy
   await page.getByRole('button', { name: 'Continue' }).click();
   await page.getByRole('radio', { name: 'Hospitality' }).click();
   await page.getByRole('button', { name: 'Continue' }).click();
+  await page.getByRole('button', { name: 'Continue' }).click();
   await page.getByRole('button', { name: 'Finish' }).click();
 
   await expect(

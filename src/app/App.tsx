@@ -11,6 +11,7 @@ import { AppThemeProvider } from '../theme';
 import { AppContent } from './AppContent';
 import { AppProviders } from './AppProviders';
 import type { AppConfig } from './config';
+import { CrashBoundary } from './CrashBoundary';
 import { StartupErrorScreen } from './StartupErrorScreen';
 import { useRuntimeLoader } from './useRuntimeLoader';
 
@@ -42,7 +43,9 @@ export function App({ services, config }: Props) {
         )}
         {state.status === 'ready' && (
           <AppProviders runtime={state.runtime} services={services}>
-            <AppContent />
+            <CrashBoundary crashReporter={services.crashReporter}>
+              <AppContent />
+            </CrashBoundary>
           </AppProviders>
         )}
       </SafeAreaProvider>

@@ -1,6 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 
 import { OverlayHost } from '../components';
+import { LockGate } from '../screens/lock/LockGate';
 import { useAppSelector } from '../state/hooks';
 import { selectIsSignedIn } from '../state/sessionSlice';
 import { useNavigationTheme } from '../theme';
@@ -20,11 +21,14 @@ export function AppContent() {
   useStatusToasts();
 
   return (
-    <OverlayHost>
-      {isSignedIn && <SignedInEffects />}
-      <NavigationContainer theme={navigationTheme}>
-        <RootNavigator />
-      </NavigationContainer>
-    </OverlayHost>
+    <LockGate>
+      <OverlayHost>
+        {isSignedIn && <SignedInEffects />}
+        {/* Without the key, a session that ends while locked would show its last screen during the transition. */}
+        <NavigationContainer key={String(isSignedIn)} theme={navigationTheme}>
+          <RootNavigator />
+        </NavigationContainer>
+      </OverlayHost>
+    </LockGate>
   );
 }

@@ -4,6 +4,7 @@ import { getTimeZone } from 'react-native-localize';
 import { useProfile, useUpdateProfile } from '../api/profile';
 import { selectIsForeground } from '../state/connectivitySlice';
 import { useAppDispatch, useAppSelector, useIsOnline } from '../state/hooks';
+import { profileLockUpdated } from '../state/lockSlice';
 import {
   profileLanguageReceived,
   timeZoneReported,
@@ -21,6 +22,24 @@ function useSendLanguage(canSend: boolean): void {
       updateProfile({ language: pendingLanguage });
     }
   }, [canSend, pendingLanguage, updateProfile]);
+}
+
+/** The lock belongs to this phone. The profile only tells a new phone to offer it. */
+function useSendLockSetting(canSend: boolean): void {
+  const dispatch = useAppDispatch();
+  const { mutate: updateProfile } = useUpdateProfile();
+  const pendingSetting = useAppSelector(({ lock }) =>
+    lock.isProfilePending ? lock.mode !== 'off' : null,
+  );
+
+  useEffect(() => {
+    if (canSend && pendingSetting !== null) {
+      updateProfile(
+        { lock_enabled: pendingSetting },
+        { onSuccess: () => dispatch(profileLockUpdated(pendingSetting)) },
+      );
+    }
+  }, [canSend, dispatch, pendingSetting, updateProfile]);
 }
 
 /**
@@ -72,5 +91,6 @@ export function useProfileSync(): void {
 
   const canSend = hasProfile && isOnline && isForeground;
   useSendLanguage(canSend);
+  useSendLockSetting(canSend);
   useSendTimeZone(canSend);
 }

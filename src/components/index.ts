@@ -41,6 +41,7 @@ export * from './ui/GradientFill';
 export * from './ui/Icon';
 export * from './ui/IconButton';
 export * from './ui/IconCircle';
+export * from './ui/InertContext';
 export * from './ui/Logo';
 export * from './ui/MeterBar';
 export * from './ui/Panel';

@@ -25,7 +25,11 @@ export const sessionSlice = createSlice({
     },
     signedIn(
       state,
-      action: PayloadAction<{ userId: string; isOnboarded: boolean }>,
+      action: PayloadAction<{
+        userId: string;
+        isOnboarded: boolean;
+        isLockEnabled: boolean;
+      }>,
     ) {
       state.status = 'signedIn';
       state.userId = action.payload.userId;

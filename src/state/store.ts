@@ -3,6 +3,7 @@ import { FLUSH, PERSIST, REHYDRATE } from 'redux-persist';
 
 import { connectivitySlice } from './connectivitySlice';
 import { editQueueSlice } from './editQueueSlice';
+import { lockSlice } from './lockSlice';
 import { createSlicePersister } from './persistence';
 import { preferencesSlice } from './preferencesSlice';
 import { queryCacheSlice } from './queryCacheSlice';
@@ -15,6 +16,10 @@ function createRootReducer(onWriteError: () => void) {
     connectivity: connectivitySlice.reducer,
     editQueue: persistSlice('editQueue', editQueueSlice.reducer, {
       version: 1,
+    }),
+    lock: persistSlice('lock', lockSlice.reducer, {
+      version: 1,
+      whitelist: ['mode', 'isProfilePending'],
     }),
     preferences: persistSlice('preferences', preferencesSlice.reducer, {
       version: 1,

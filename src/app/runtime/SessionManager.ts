@@ -3,6 +3,7 @@ import type { Persistor } from 'redux-persist';
 
 import { unwrap, type ApiClient } from '../../api/client';
 import { PROFILE_QUERY_KEY } from '../../api/profile';
+import type { Biometrics } from '../../services/biometrics';
 import type { TokenStorage } from '../../services/tokenStorage';
 import {
   sessionExpired,
@@ -14,6 +15,7 @@ import type { AppStore } from '../../state/store';
 
 interface SessionDependencies {
   api: ApiClient;
+  biometrics: Biometrics;
   persistor: Persistor;
   queryClient: QueryClient;
   store: AppStore;
@@ -36,7 +38,7 @@ export class SessionManager {
     const { store, tokenStorage } = this.dependencies;
     if (store.getState().session.userId === null) {
       // The iOS keychain survives a reinstall.
-      await tokenStorage.clearToken().catch(ignoreError);
+      await this.clearKeychain();
     } else {
       this.token = await tokenStorage.getToken();
     }
@@ -63,7 +65,13 @@ export class SessionManager {
     this.token = token;
     queryClient.clear();
     queryClient.setQueryData(PROFILE_QUERY_KEY, profile);
-    store.dispatch(signedIn({ userId, isOnboarded: profile !== null }));
+    store.dispatch(
+      signedIn({
+        userId,
+        isOnboarded: profile !== null,
+        isLockEnabled: profile?.lock_enabled ?? false,
+      }),
+    );
     await persistor.flush();
   };
 
@@ -106,14 +114,18 @@ export class SessionManager {
   private async discardToken(
     action: ReturnType<typeof sessionExpired | typeof userDataCleared>,
   ): Promise<void> {
-    const { persistor, queryClient, store, tokenStorage } = this.dependencies;
+    const { persistor, queryClient, store } = this.dependencies;
     this.token = null;
     store.dispatch(action);
     queryClient.clear();
     // A token left in storage is cleared, or refused by the server, at the next launch.
-    await Promise.all([
-      persistor.flush(),
-      tokenStorage.clearToken().catch(ignoreError),
-    ]);
+    await Promise.all([persistor.flush(), this.clearKeychain()]);
+  }
+
+  /** The lock's credentials go with the token: each sign-in sets the lock up again. */
+  private async clearKeychain(): Promise<void> {
+    const { biometrics, tokenStorage } = this.dependencies;
+    await tokenStorage.clearToken().catch(ignoreError);
+    await biometrics.deleteCredentials().catch(ignoreError);
   }
 }

@@ -52,6 +52,7 @@ export async function createRuntime(
   });
   const session: SessionManager = new SessionManager({
     api,
+    biometrics: services.biometrics,
     persistor,
     queryClient,
     store,

@@ -15,6 +15,7 @@ import { startConnectivityMonitor } from './connectivity';
 import type { Runtime } from './createRuntime';
 import { startEditPersistence, startEditReplay } from './editReplay';
 import { startLiveUpdates } from './liveUpdates';
+import { startLockTasks } from './lockTasks';
 import { startQueryPersistence } from './queryPersistence';
 
 function selectCanSendEdits(state: RootState): boolean {
@@ -33,6 +34,7 @@ export function startBackgroundTasks(runtime: Runtime): Stop {
   const { store } = runtime;
   return combineStops([
     observeStore(store, state => state.preferences.language, applyLanguage),
+    startLockTasks(store),
     startConnectivityMonitor(runtime),
     runWhile(store, selectIsSignedIn, () => startQueryPersistence(runtime)),
     startEditPersistence(runtime),

@@ -2,9 +2,11 @@ import {
   BottomSheetTextInput,
   useBottomSheetInternal,
 } from '@gorhom/bottom-sheet';
+import { useContext } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { MAX_FONT_SCALE, typography, useTheme } from '../../theme';
 import { useFontFamily } from '../ui/AppText';
+import { InertContext } from '../ui/InertContext';
 
 interface Props extends TextInputProps {
   ref?: (input: Pick<TextInput, 'focus'> | null | undefined) => void;
@@ -14,6 +16,7 @@ interface Props extends TextInputProps {
 export function BaseInput({ style, ...inputProps }: Props) {
   const { colors, isDark } = useTheme();
   const fontFamily = useFontFamily();
+  const isInert = useContext(InertContext);
   const isInsideSheet = useBottomSheetInternal(true) !== null;
   const InputComponent = isInsideSheet ? BottomSheetTextInput : TextInput;
   return (
@@ -23,6 +26,7 @@ export function BaseInput({ style, ...inputProps }: Props) {
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.primary}
       {...inputProps}
+      editable={!isInert && inputProps.editable !== false}
       style={[styles.input, { color: colors.text, fontFamily }, style]}
     />
   );

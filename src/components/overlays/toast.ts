@@ -11,7 +11,14 @@ export interface ToastOptions {
 const DURATION_MS = 3500;
 const EXTENDED_DURATION_MS = 6000;
 
+let isPaused = false;
+let deferredToast: ToastOptions | null = null;
+
 export function showToast(options: ToastOptions): void {
+  if (isPaused) {
+    deferredToast = options;
+    return;
+  }
   const needsAttention = options.action || options.tone === 'error';
   Toast.show({
     type: 'app',
@@ -19,6 +26,24 @@ export function showToast(options: ToastOptions): void {
     visibilityTime: needsAttention ? EXTENDED_DURATION_MS : DURATION_MS,
   });
   AccessibilityInfo.announceForAccessibility(options.message(i18n.t));
+}
+
+/** Hides the current toast and defers later ones. As on screen, each replaces the one before. */
+export function pauseToasts(): void {
+  isPaused = true;
+  Toast.hide();
+}
+
+export function resumeToasts({
+  showsDeferredToast,
+}: {
+  showsDeferredToast: boolean;
+}): void {
+  isPaused = false;
+  if (deferredToast && showsDeferredToast) {
+    showToast(deferredToast);
+  }
+  deferredToast = null;
 }
 
 export function showErrorToast(error: unknown): void {

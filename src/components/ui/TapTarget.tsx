@@ -1,3 +1,4 @@
+import { useContext } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -6,6 +7,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { sizes } from '../../theme';
+import { InertContext } from './InertContext';
 
 export interface TapTargetProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
@@ -17,10 +19,12 @@ export function TapTarget({
   style,
   ...pressableProps
 }: TapTargetProps) {
+  const isInert = useContext(InertContext);
   return (
     <Pressable
       role={role}
       {...pressableProps}
+      disabled={isInert || pressableProps.disabled}
       style={({ pressed }) => [
         styles.target,
         pressableProps.disabled && styles.disabled,

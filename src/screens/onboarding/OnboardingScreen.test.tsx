@@ -30,6 +30,7 @@ it('creates the profile from the answers of every step', async () => {
   await pressText('Continue');
   await pressText(/US dollar/);
   await pressText('New Taiwan dollar');
+  await pressText('Continue');
   await pressText('Finish');
 
   await waitFor(() =>
@@ -59,6 +60,7 @@ it('shows a failed save and allows another try', async () => {
   const { server } = await renderOnboarding();
   server.replyWithError('PUT', '/profile', 500, 'internal_error');
   await submitName('Juniper Kitchen');
+  await pressText('Continue');
   await pressText('Continue');
   await pressText('Finish');
   expect(await screen.findByText(/went wrong on our side/)).toBeOnTheScreen();

@@ -7,6 +7,7 @@ import { useSessionActions } from '../../app/runtime/RuntimeContext';
 import {
   ActionButton,
   FieldError,
+  RowGroup,
   Screen,
   ScreenHeader,
   TextButton,
@@ -18,6 +19,7 @@ import {
   BusinessTypeField,
   type BusinessFormValues,
 } from '../../components/business';
+import { LockRow } from '../../components/lock/LockRow';
 import { getErrorMessage, useLanguage } from '../../i18n';
 import { spacing } from '../../theme';
 import { StepIntroduction } from './components/StepIntroduction';
@@ -27,6 +29,7 @@ const STEPS = [
   { name: 'name', icon: 'storefront' },
   { name: 'type', icon: 'pricetags' },
   { name: 'currency', icon: 'cash' },
+  { name: 'lock', icon: 'shield-checkmark' },
 ] as const;
 
 const DEFAULT_VALUES: BusinessFormValues = {
@@ -119,6 +122,11 @@ export function OnboardingScreen() {
       )}
       {step.name === 'type' && <BusinessTypeField control={control} />}
       {step.name === 'currency' && <BaseCurrencyField control={control} />}
+      {step.name === 'lock' && (
+        <RowGroup>
+          <LockRow />
+        </RowGroup>
+      )}
     </Screen>
   );
 }

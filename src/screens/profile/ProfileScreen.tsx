@@ -14,6 +14,7 @@ import {
   SkeletonRows,
 } from '../../components';
 import { ExportAllRow } from '../../components/export/ExportAllRow';
+import { LockRow } from '../../components/lock/LockRow';
 import { QueryView } from '../../components/query';
 import { palette } from '../../theme';
 import { AppearanceRow } from './components/AppearanceRow';
@@ -80,6 +81,7 @@ export function ProfileScreen() {
         }
       </QueryView>
       <RowGroup label={t('profile.groups.app')}>
+        <LockRow />
         <LanguageRow />
         <AppearanceRow />
       </RowGroup>
