@@ -72,6 +72,8 @@ export function useSetDismissal() {
           },
       );
     },
-    onSettled: () => void invalidateResources(queryClient, ['planning']),
+    onSettled: () => {
+      void invalidateResources(queryClient, ['planning']);
+    },
   });
 }

@@ -50,7 +50,7 @@ export function RecurringItemList({
               translate('forecast.recurring.dismissed', { name }),
             action: {
               label: translate => translate('forecast.recurring.undo'),
-              onPress: () => void saveDismissal(item, false),
+              onPress: () => saveDismissal(item, false),
             },
           }
         : {
@@ -93,7 +93,7 @@ export function RecurringItemList({
             currency={report.base_currency}
             isPending={setDismissal.isPending}
             onToggleDismissal={() =>
-              void saveDismissal(selectedItem, !selectedItem.is_dismissed)
+              saveDismissal(selectedItem, !selectedItem.is_dismissed)
             }
           />
         )}
