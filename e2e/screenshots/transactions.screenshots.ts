@@ -35,6 +35,19 @@ test('list and detail', async ({
   await capture('detail');
   await page.getByTestId('category-row').click();
   await capture('picker');
+  await pressButton(t('common.actions.close'));
+  await context.setOffline(false);
+  await pressButton(t('common.actions.back'));
+
+  await page.getByTestId('tab-Home').click();
+  await page
+    .getByRole('button', { name: t('home.spend') })
+    .first()
+    .click();
+  await expect(
+    page.getByText(t('transactions.filters.flow.spend')).last(),
+  ).toBeVisible();
+  await capture('filtered');
 });
 
 test('extreme values', async ({ app, capture, createOwner, page, t }) => {

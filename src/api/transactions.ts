@@ -134,11 +134,12 @@ export function useTransactionList(
     nextCursor === requestedCursor &&
     fetchStatus === 'idle' &&
     !isError;
+  // It has no dependencies, because a fetch can start and be cancelled between two renders.
   useEffect(() => {
     if (shouldFetchNextPage) {
-      void fetchNextPage();
+      void fetchNextPage({ cancelRefetch: false });
     }
-  }, [fetchNextPage, nextCursor, shouldFetchNextPage]);
+  });
 
   const list = useMemo(() => {
     const rows = pages?.flatMap(page => applyEdits(page, edits).items);
