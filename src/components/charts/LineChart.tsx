@@ -81,7 +81,7 @@ export function LineChart({
       .activeOffsetX([-PAN_THRESHOLD, PAN_THRESHOLD])
       .failOffsetY([-PAN_THRESHOLD, PAN_THRESHOLD])
       .onUpdate(moveCursor),
-    Gesture.Tap().runOnJS(true).onEnd(moveCursor),
+    Gesture.Tap().withTestId('chart-tap').runOnJS(true).onEnd(moveCursor),
   );
 
   return (

@@ -7,6 +7,7 @@ import {
   type ReactNode,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Toast from 'react-native-toast-message';
 import { ToastHost } from './ToastHost';
 
 interface OverlayStack {
@@ -23,6 +24,8 @@ export function OverlayHost({ children }: { children: ReactNode }) {
   const topId = openIds[openIds.length - 1];
 
   const registerOverlay = useCallback((id: string) => {
+    // A toast from an earlier action would cover the overlay's buttons.
+    Toast.hide();
     setOpenIds(ids => [...ids, id]);
     return () => setOpenIds(ids => ids.filter(openId => openId !== id));
   }, []);
