@@ -1,5 +1,6 @@
 """The Celery client and the names of its jobs; `cashvane.tasks` binds them to functions."""
 
+import ssl
 from enum import StrEnum
 
 from celery import Celery
@@ -29,4 +30,7 @@ def create_celery(settings: Settings) -> Celery:
         task_ignore_result=True,
         task_publish_retry=False,
     )
+    if settings.redis_url.startswith("rediss://"):
+        # Without this option Celery accepts any certificate.
+        celery.conf.broker_use_ssl = {"ssl_cert_reqs": ssl.CERT_REQUIRED}
     return celery

@@ -3,13 +3,12 @@ from cashvane.bank_link.institutions import load_bank_links
 from cashvane.classification.rule_based import RuleBasedClassifier
 from cashvane.logs import configure_logging
 from cashvane.runtime import Runtime, create_runtime
-from cashvane.settings import ProductionSettings, SmtpSettings
+from cashvane.settings import ProductionSettings, SmtpSettings, load_settings
 
 
 def create_production_runtime() -> Runtime:
-    """Read the environment; a missing or invalid variable raises an error that names it."""
-    settings = ProductionSettings.model_validate({})
-    mailer = SmtpMailer(SmtpSettings.model_validate({}))
+    settings = load_settings(ProductionSettings)
+    mailer = SmtpMailer(load_settings(SmtpSettings))
     bank_links = load_bank_links(settings.institutions_file, settings.link_redirect_uri)
     configure_logging()
     return create_runtime(settings, mailer, bank_links, RuleBasedClassifier())

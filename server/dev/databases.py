@@ -4,18 +4,15 @@ DATABASE_URL only locates the server here: the database that it names is never w
 """
 
 import os
-from pathlib import Path
 
 import psycopg
-from alembic import command
-from alembic.config import Config
 from psycopg import sql
 from redis import Redis, RedisError
 from sqlalchemy import make_url
 
+from cashvane.migrate import upgrade_database
 from cashvane.settings import DatabaseSettings
 
-SERVER_DIRECTORY = Path(__file__).parent.parent
 SERVER_URL = make_url(os.environ.get("DATABASE_URL", "postgresql://localhost/postgres")).set(
     drivername="postgresql"
 )
@@ -42,18 +39,18 @@ def find_unreachable_service() -> str | None:
     return None
 
 
-def create_alembic_config(database_url: str) -> Config:
-    settings = DatabaseSettings(database_url=database_url)
-    return Config(SERVER_DIRECTORY / "alembic.ini", attributes={"settings": settings})
+def create_database(name: str) -> str:
+    """Create the database `name` unless it exists, and return its URL."""
+    with connect_to_server() as connection:
+        if not connection.execute("SELECT FROM pg_database WHERE datname = %s", [name]).rowcount:
+            connection.execute(sql.SQL("CREATE DATABASE {}").format(sql.Identifier(name)))
+    return SERVER_URL.set(database=name).render_as_string(hide_password=False)
 
 
 def prepare_database(name: str) -> str:
     """Create the database `name` unless it exists, migrate it and return its URL."""
-    with connect_to_server() as connection:
-        if not connection.execute("SELECT FROM pg_database WHERE datname = %s", [name]).rowcount:
-            connection.execute(sql.SQL("CREATE DATABASE {}").format(sql.Identifier(name)))
-    database_url = SERVER_URL.set(database=name).render_as_string(hide_password=False)
-    command.upgrade(create_alembic_config(database_url), "head")
+    database_url = create_database(name)
+    upgrade_database(DatabaseSettings(database_url=database_url))
     return database_url
 
 

@@ -4,7 +4,9 @@ import psycopg
 import pytest
 from alembic import command
 
-from dev.databases import create_alembic_config, drop_database, prepare_database
+from cashvane.migrate import create_alembic_config
+from cashvane.settings import DatabaseSettings
+from dev.databases import drop_database, prepare_database
 
 
 @pytest.fixture
@@ -15,7 +17,7 @@ def new_database_url():
 
 
 def test_migrations_match_the_models(database_url):
-    config = create_alembic_config(database_url)
+    config = create_alembic_config(DatabaseSettings(database_url=database_url))
     messages = []
     config.print_stdout = messages.append
     command.check(config)
@@ -23,7 +25,8 @@ def test_migrations_match_the_models(database_url):
 
 
 def test_downgrade_removes_every_table(new_database_url):
-    command.downgrade(create_alembic_config(new_database_url), "base")
+    config = create_alembic_config(DatabaseSettings(database_url=new_database_url))
+    command.downgrade(config, "base")
     with psycopg.connect(new_database_url) as connection:
         rows = connection.execute("SELECT tablename FROM pg_tables WHERE schemaname = 'public'")
         assert rows.fetchall() == [("alembic_version",)]

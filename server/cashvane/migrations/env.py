@@ -1,11 +1,11 @@
 from alembic import context
 
 from cashvane.database import create_database_engine
-from cashvane.settings import DatabaseSettings
+from cashvane.settings import DatabaseSettings, load_settings
 from cashvane.tables import metadata
 
-# dev.databases passes its own settings; the alembic command reads DATABASE_URL.
-settings = context.config.attributes.get("settings") or DatabaseSettings.model_validate({})
+# cashvane.migrate passes its own settings; the alembic command reads DATABASE_URL.
+settings = context.config.attributes.get("settings") or load_settings(DatabaseSettings)
 engine = create_database_engine(settings)
 with engine.connect() as connection:
     context.configure(connection=connection, target_metadata=metadata)
