@@ -1,5 +1,10 @@
 import { API_URL, FakeServer } from '../../dev/jest/FakeServer';
-import { createApiClient, REQUEST_TIMEOUT_MS, unwrap } from './client';
+import {
+  createApiClient,
+  FILE_TIMEOUT_MS,
+  REQUEST_TIMEOUT_MS,
+  unwrap,
+} from './client';
 
 function createFixture(token: string | null = 'secret') {
   const callbacks = { onUnauthorized: jest.fn(), onConnectionError: jest.fn() };
@@ -81,6 +86,20 @@ test("treats a proxy's error page as an unreachable server", async () => {
   );
 
   await expect(api.GET('/profile')).rejects.toMatchObject({ code: 'network' });
+});
+
+test('gives a request that carries a file a longer timeout', async () => {
+  jest.useFakeTimers();
+  const { api, server } = createFixture();
+  server.reply('GET', '/transactions/export', neverReply);
+  const onError = jest.fn();
+  api.GET('/transactions/export').catch(onError);
+
+  await jest.advanceTimersByTimeAsync(FILE_TIMEOUT_MS - 1);
+  expect(onError).not.toHaveBeenCalled();
+  await jest.advanceTimersByTimeAsync(1);
+
+  expect(onError).toHaveBeenCalled();
 });
 
 test('times out after 15 seconds', async () => {

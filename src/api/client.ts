@@ -4,6 +4,9 @@ import { ApiError, isConnectionError, type ErrorResponse } from './ApiError';
 import type { paths } from './schema';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
+/** For the requests that carry a file of up to 100,000 transactions. */
+export const FILE_TIMEOUT_MS = 300_000;
+const FILE_URL_PATTERN = /^[^?]*\/(statements\/\w+|transactions\/export)(\?|$)/;
 const GATEWAY_STATUSES = [502, 503, 504];
 
 export type ApiClient = Client<paths>;
@@ -19,7 +22,10 @@ interface ApiClientOptions {
 async function fetchWithTimeout(request: Request): Promise<Response> {
   const controller = new AbortController();
   const abortRequest = () => controller.abort();
-  const timer = setTimeout(abortRequest, REQUEST_TIMEOUT_MS);
+  const timer = setTimeout(
+    abortRequest,
+    FILE_URL_PATTERN.test(request.url) ? FILE_TIMEOUT_MS : REQUEST_TIMEOUT_MS,
+  );
   request.signal.addEventListener('abort', abortRequest);
   try {
     return await fetch(request, { signal: controller.signal });

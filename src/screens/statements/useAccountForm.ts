@@ -1,10 +1,9 @@
-import Big from 'big.js';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { v4 as createUuid } from 'uuid';
 
 import type { ImportFields, SummaryStep } from '../../api/statements';
-import { getCurrencyDigits, parseAmountInput } from '../../utils';
+import { getCurrencyDigits, parseAmountInput, useFormat } from '../../utils';
 
 export interface AccountValues {
   name: string;
@@ -18,12 +17,13 @@ export function parseBalance({ balance, currency }: AccountValues) {
 
 /** The account details of a summary. What the owner typed survives a refreshed summary. */
 export function useAccountForm(summary: SummaryStep, isNewAccount: boolean) {
+  const { formatNumber } = useFormat();
   const [newAccountId] = useState(() => createUuid());
   const { balance, currency } = summary;
   const initialBalance =
     balance === null
       ? ''
-      : new Big(balance).toFixed(getCurrencyDigits(currency));
+      : formatNumber(balance, { fractionDigits: getCurrencyDigits(currency) });
   const form = useForm<AccountValues>({
     values: { name: '', currency, balance: initialBalance },
     resetOptions: { keepDirtyValues: true },

@@ -63,6 +63,10 @@ Date,Description,Amount,Running Bal.
 03/01/2026,Beginning balance as of 03/01/2026,,100.00
 03/14/2026,Corner Shop,-12.50,87.50
 03/16/2026,Client,900.00,987.50""",
+    "title_that_names_a_date_and_a_total": """Export date: 2026-03-31,Total out: 12.50
+Date,Amount,Payee
+2026-03-14,-12.50,Corner Shop
+2026-03-16,900.00,Client""",
     "repeated_header": """Date,Payee,Amount\n2026-03-14,Corner Shop,-12.50
 Date,Payee,Amount\n2026-03-16,Client,900.00""",
     "unknown_language": """Siku;Maelezo;Kiasi;Baqi

@@ -92,6 +92,14 @@ def test_each_account_is_its_own_statement():
     ]
 
 
+def test_brokerage_statement_is_read_only_without_trades():
+    content = create_ofx([FIELDS]).replace("STMTRS>", "INVSTMTRS>")
+    with_trade = content.replace("</BANKTRANLIST>", "<INVTRAN><FITID>1</INVTRAN></BANKTRANLIST>")
+
+    assert read_amounts(content) == [-1]
+    assert get_refusal_cause(with_trade) == "statement_no_transactions"
+
+
 def test_truncated_file_is_refused():
     assert get_refusal_cause(create_ofx([FIELDS, FIELDS])[:-80]) == "statement_damaged"
 

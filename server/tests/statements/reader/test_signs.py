@@ -50,6 +50,7 @@ def test_balance_shows_that_a_lone_negative_debit_is_a_refund():
         ("Sign", "-", "+"),
         ("", "", "CR"),
         ("Type", "Purchase", "Deposit"),
+        ("Type", "ATM Withdrawal", "ACH Credit"),
     ],
 )
 def test_marker_column_signs_unsigned_amounts(label, out_marker, in_marker):
@@ -157,6 +158,17 @@ def test_description_prefixes_sign_an_unsigned_card_file():
     content = create_file("交易说明,金额", "消费 美团,5.00", "退货 美团,2.00", "信用卡还款,3.00")
 
     assert read_amounts(content, "credit") == parse_decimals("-5 2 3")
+
+
+@pytest.mark.parametrize("name", ["Purchase return", "Returned item fee", "消费退货"])
+def test_type_with_words_of_both_directions_raises_a_question(name):
+    question = get_question(create_file("Payee,Amount,Type", "A,5.00,Purchase", f"B,9.00,{name}"))
+
+    assert question.subject == name
+
+
+def test_only_amount_column_named_for_debits_is_money_out():
+    assert read_amounts(create_file("Payee,Debit Amount", "A,5.00")) == [-5]
 
 
 def test_fee_is_subtracted_when_the_balance_shows_it_is_separate():

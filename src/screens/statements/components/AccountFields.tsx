@@ -63,13 +63,18 @@ export function AccountFields({
           />
         )}
         {isNewAccount && summary.statement.currency === null && (
-          <SelectField
-            label={t('statements.form.currency')}
-            value={`${getCurrencyName(currency.value)} (${currency.value})`}
-            onPress={() => setIsChoosingCurrency(true)}
-          />
+          <View style={styles.fieldWithHint}>
+            <SelectField
+              label={t('statements.form.currency')}
+              value={`${getCurrencyName(currency.value)} (${currency.value})`}
+              onPress={() => setIsChoosingCurrency(true)}
+            />
+            <AppText variant="secondary" color="textSecondary">
+              {t('statements.form.currencyHint')}
+            </AppText>
+          </View>
         )}
-        <View style={styles.balance}>
+        <View style={styles.fieldWithHint}>
           <TextField
             control={control}
             name="balance"
@@ -105,5 +110,5 @@ export function AccountFields({
 
 const styles = StyleSheet.create({
   fields: { gap: spacing.md },
-  balance: { gap: spacing.xs },
+  fieldWithHint: { gap: spacing.xs },
 });

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Panel, Skeleton, SkeletonRows } from '../../../components';
+import { Skeleton, SkeletonRows } from '../../../components';
 import { StepHeading } from './StepHeading';
 
 export function PreviewProgress() {
@@ -12,9 +12,7 @@ export function PreviewProgress() {
         message={t('statements.progress.message')}
       />
       <Skeleton>
-        <Panel>
-          <SkeletonRows count={5} />
-        </Panel>
+        <SkeletonRows count={5} />
       </Skeleton>
     </>
   );

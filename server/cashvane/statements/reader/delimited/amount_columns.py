@@ -91,10 +91,11 @@ def _list_labelled_candidates(columns: list[Column]) -> list[AmountColumns]:
     for column in columns:
         if any(column in pair for pair in pairs):
             continue
-        if column.has_any_role(HeaderRole.AMOUNT) or sides <= column.roles:
-            candidates.append(AmountColumns(amount=column))
-        elif column in debits:
+        # The "in" of "Amount in EUR" does not make a credit column, so AMOUNT precedes CREDIT.
+        if column in debits:
             candidates.append(AmountColumns(debit=column))
+        elif column.has_any_role(HeaderRole.AMOUNT) or sides <= column.roles:
+            candidates.append(AmountColumns(amount=column))
         elif column in credits_:
             candidates.append(AmountColumns(credit=column))
 

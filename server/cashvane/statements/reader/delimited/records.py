@@ -1,6 +1,7 @@
 """Splits text into records of cleaned cells."""
 
 import csv
+import re
 from collections.abc import Iterator, Sequence
 from itertools import islice
 from typing import NamedTuple
@@ -22,6 +23,8 @@ _MAX_COLUMN_COUNT = 100
 _MAX_LINE_COUNT = 3 * MAX_ROW_COUNT
 _MONEY_ROLES = frozenset({HeaderRole.AMOUNT, HeaderRole.DEBIT, HeaderRole.CREDIT})
 _TEXT_PREFIXES = ('="', "'", "`")
+# Marks a title such as "Total: 12.50" or "Date: 2026-03-31", which is not a label.
+_EMBEDDED_VALUE = re.compile(r"\d{4}|\d[.,]\d")
 _PLACEHOLDERS = frozenset({"--", "---", "/", "—", "–", "N/A", "n/a", "#N/A", "null", "NULL"})
 
 
@@ -71,7 +74,7 @@ def is_known_header(cells: list[str]) -> bool:
     """Return whether `cells` are labels that name a date column and an amount column."""
     if len(cells) - cells.count("") < 2 or has_values(cells):
         return False
-    roles = [find_header_roles(cell) for cell in cells]
+    roles = [find_header_roles(cell) for cell in cells if not _EMBEDDED_VALUE.search(cell)]
     return any(HeaderRole.DATE in item for item in roles) and any(
         item & _MONEY_ROLES and HeaderRole.DATE not in item for item in roles
     )

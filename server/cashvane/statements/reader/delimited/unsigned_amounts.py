@@ -110,11 +110,14 @@ def _read_transaction_type(entry: Entry) -> Direction | None:
         return Direction.IN
     for text in (entry.type_text, entry.description):
         phrase = normalize_phrase(text)
+        # Words of both directions, as in "Purchase return" or "Returned item fee", settle nothing.
         if INFLOW_TYPE.match(phrase):
-            return Direction.IN
+            return None if OUTFLOW_TYPE.search(phrase) else Direction.IN
         if OUTFLOW_TYPE.match(phrase):
-            return Direction.OUT
-    return parse_marker(entry.type_text) if len(entry.type_text) > 1 else None
+            return None if INFLOW_TYPE.search(phrase) else Direction.OUT
+    # A type such as "ACH credit" or "ATM withdrawal" ends with its direction.
+    last_word = entry.type_text.rpartition(" ")[2]
+    return parse_marker(last_word) if len(last_word) > 1 else None
 
 
 def _ask_markers(examples: dict[str, Entry], answers: Answers) -> dict[str, Direction]:
