@@ -4,7 +4,7 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, render } from '@testing-library/react-native';
-import type { ComponentProps, ReactElement } from 'react';
+import type { ComponentType, ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import type { Profile } from '../../src/api/profile';
@@ -42,10 +42,6 @@ const ROUTE_NAMES = Object.keys({
 const Stack = createNativeStackNavigator();
 const BlankScreen = () => null;
 
-type ScreenComponent = NonNullable<
-  ComponentProps<typeof Stack.Screen>['component']
->;
-
 export interface RenderOptions extends TestRuntimeOptions {
   isSignedIn?: boolean;
   /** Overrides for TEST_PROFILE, or null for a user who has not finished onboarding. */
@@ -76,8 +72,8 @@ async function prepareRuntime({
  * Renders `component` on the real providers and data layer, as the route
  * 'Subject' above 'Tabs'. Every other route is blank.
  */
-export async function renderScreen(
-  component: ScreenComponent,
+export async function renderScreen<Props>(
+  component: ComponentType<Props>,
   options: RenderOptions = {},
 ) {
   const runtime = options.runtime ?? (await prepareRuntime(options));
@@ -94,7 +90,10 @@ export async function renderScreen(
               screenLayout={renderScreenLayout}
               screenOptions={{ headerShown: false }}
             >
-              <Stack.Screen name="Subject" component={component} />
+              <Stack.Screen
+                name="Subject"
+                component={component as ComponentType}
+              />
               {ROUTE_NAMES.map(name => (
                 <Stack.Screen key={name} name={name} component={BlankScreen} />
               ))}
