@@ -4,6 +4,7 @@ const ESM_PACKAGES = [
   '@shopify',
   '@gorhom',
   '@swan-io',
+  '@bugsnag',
   '@reduxjs',
   'victory-native',
   'd3-',

@@ -30,7 +30,7 @@ export function LockLayout({ title, message, children }: Props) {
   useBackButton(true, () => BackHandler.exitApp());
 
   return (
-    <View aria-modal style={StyleSheet.absoluteFill} testID="lock-layer">
+    <View style={StyleSheet.absoluteFill} testID="lock-layer">
       <StatusBar barStyle="light-content" />
       <GradientFill />
       <ScrollView
