@@ -130,6 +130,18 @@ describe('restaurant costs', () => {
     expect(screen.getByText('Nov no sales')).toBeOnTheScreen();
   });
 
+  test('warn that uncategorized transactions are left out', async () => {
+    await showCosts({
+      first_percent: '60.50',
+      second_percent: '62.00',
+      change: '1.50',
+    });
+
+    expect(
+      screen.getByText(/Uncategorized transactions aren’t counted/),
+    ).toBeOnTheScreen();
+  });
+
   test('are not offered to other businesses', async () => {
     await renderAnalysis();
     await screen.findByText('Total spend');

@@ -1,14 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
-
 import { useBankRefresh } from '../../api/connections';
 import { useHomeReport, type HomeReport } from '../../api/reports';
-import { EmptyView, Screen } from '../../components';
+import { Screen } from '../../components';
 import { ReconnectBanners } from '../../components/banking/ReconnectBanners';
 import { ForecastEntry } from '../../components/forecast/ForecastEntry';
 import { LowCashWarning } from '../../components/forecast/LowCashWarning';
 import { QueryView } from '../../components/query';
 import { ReportNotices } from '../../components/reports';
+import { AddAccountPanel } from './components/AddAccountPanel';
 import { HomeHeader } from './components/HomeHeader';
 import { HomeSkeleton } from './components/HomeSkeleton';
 import { MetricGrid } from './components/MetricGrid';
@@ -16,20 +14,12 @@ import { PendingTotals } from './components/PendingTotals';
 import { TopCategories } from './components/TopCategories';
 
 function HomeContent({ report }: { report: HomeReport }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-
   if (report.runway.status === 'no_accounts') {
     return (
-      <EmptyView
-        icon="wallet"
-        title={t('home.empty.title')}
-        message={t('home.empty.message')}
-        action={{
-          label: t('home.empty.action'),
-          onPress: () => navigation.navigate('Accounts'),
-        }}
-      />
+      <>
+        <AddAccountPanel />
+        <MetricGrid report={report} />
+      </>
     );
   }
   return (
@@ -38,8 +28,8 @@ function HomeContent({ report }: { report: HomeReport }) {
       <ReportNotices report={report} />
       <MetricGrid report={report} />
       <TopCategories report={report} />
-      <ForecastEntry />
       <PendingTotals report={report} />
+      <ForecastEntry />
     </>
   );
 }

@@ -103,5 +103,5 @@ const styles = StyleSheet.create({
   name: { flexShrink: 1 },
   month: { width: ICON_SIZE },
   bar: { flex: 1 },
-  amount: { width: '26%' },
+  amount: { width: '30%' },
 });

@@ -52,11 +52,7 @@ export function ComparisonPanel({ report, view, onViewChange }: Props) {
           onChange={onViewChange}
         />
         {showsCosts ? (
-          <RestaurantCostRatios
-            costs={costs}
-            firstMonth={report.first_month.month}
-            secondMonth={report.second_month.month}
-          />
+          <RestaurantCostRatios report={report} costs={costs} />
         ) : (
           <FlowComparison report={report} flow={flow} />
         )}

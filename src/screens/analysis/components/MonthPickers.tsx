@@ -3,7 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { ComparedMonths } from '../../../api/reports';
-import { IconButton, MonthSheet, SelectField } from '../../../components';
+import {
+  FittedText,
+  Icon,
+  IconButton,
+  MonthSheet,
+  Panel,
+} from '../../../components';
 import { spacing } from '../../../theme';
 import { useFormat } from '../../../utils';
 
@@ -23,16 +29,20 @@ function MonthPicker({ field, months, onChange, ...bounds }: MonthPickerProps) {
   const { formatDate } = useFormat();
   const [isOpen, setIsOpen] = useState(false);
   const label = t(`analysis.pickers.${field}`);
+  const value = formatDate(months[field], 'shortYearMonth');
 
   return (
     <>
-      <SelectField
-        isLabelHidden
-        label={label}
-        value={formatDate(months[field], 'shortYearMonth')}
+      <Panel
+        aria-label={`${label}, ${value}`}
         onPress={() => setIsOpen(true)}
         style={styles.picker}
-      />
+      >
+        <View style={styles.value}>
+          <FittedText variant="bodyMedium">{value}</FittedText>
+        </View>
+        <Icon name="chevron-down" size={16} color="text" />
+      </Panel>
       <MonthSheet
         {...bounds}
         isOpen={isOpen}
@@ -71,6 +81,13 @@ export function MonthPickers(props: Props) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  picker: { flex: 1 },
+  picker: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.md,
+  },
+  value: { flex: 1 },
   swap: { marginHorizontal: -spacing.xs },
 });

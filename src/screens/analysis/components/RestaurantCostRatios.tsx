@@ -1,10 +1,12 @@
+import { useNavigation } from '@react-navigation/native';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { RestaurantCosts } from '../../../api/reports';
+import type { AnalysisReport, RestaurantCosts } from '../../../api/reports';
 import {
   AppText,
+  Banner,
   CategoryIcon,
   Divider,
   IconCircle,
@@ -15,19 +17,38 @@ import { CostRatioRow } from './CostRatioRow';
 import { PrimeCostTrend } from './PrimeCostTrend';
 
 interface Props {
+  report: AnalysisReport;
   costs: RestaurantCosts;
-  firstMonth: string;
-  secondMonth: string;
 }
 
-export function RestaurantCostRatios({ costs, ...months }: Props) {
+export function RestaurantCostRatios({ report, costs }: Props) {
   const { t } = useTranslation();
   const { getCategoryName } = useFormat();
+  const navigation = useNavigation();
+  const months = {
+    firstMonth: report.first_month.month,
+    secondMonth: report.second_month.month,
+  };
+  const hasUncategorizedRows = [
+    ...report.spend.categories,
+    ...report.income.categories,
+  ].some(row => row.category === null);
   const { first_percent: firstPercent, second_percent: secondPercent } =
     costs.prime_cost;
 
   return (
     <View style={styles.costs}>
+      {hasUncategorizedRows && (
+        <View style={styles.warning}>
+          <Banner
+            message={t('analysis.costs.uncategorized')}
+            action={{
+              label: t('analysis.costs.review'),
+              onPress: () => navigation.navigate('Tabs', { screen: 'Review' }),
+            }}
+          />
+        </View>
+      )}
       <AppText variant="secondary" color="textSecondary">
         {t('analysis.costs.basis')}
       </AppText>
@@ -61,5 +82,6 @@ export function RestaurantCostRatios({ costs, ...months }: Props) {
 }
 
 const styles = StyleSheet.create({
+  warning: { marginBottom: spacing.md },
   costs: { paddingTop: spacing.sm, paddingBottom: spacing.md },
 });

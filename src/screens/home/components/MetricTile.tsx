@@ -45,6 +45,7 @@ export function MetricTile({
 const styles = StyleSheet.create({
   tile: { flex: 1, paddingVertical: spacing.md + 2 },
   heading: {
+    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

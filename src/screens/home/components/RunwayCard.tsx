@@ -12,7 +12,9 @@ import {
 } from '../../../components/reports';
 import { spacing } from '../../../theme';
 
-const SPARKLINE_WIDTH_RATIO = 0.24;
+const MAX_SPARKLINE_WIDTH = 96;
+/** The gutters, the chevron and a one-line caption, which take precedence on a narrow phone. */
+const RESERVED_WIDTH = 264;
 const SPARKLINE_HEIGHT = 60;
 
 function CashSparkline({ chart }: { chart: CashChart }) {
@@ -23,7 +25,7 @@ function CashSparkline({ chart }: { chart: CashChart }) {
     <Sparkline
       series={[history, projection]}
       markers={getEndMarkers(history)}
-      width={width * SPARKLINE_WIDTH_RATIO}
+      width={Math.min(width - RESERVED_WIDTH, MAX_SPARKLINE_WIDTH)}
       height={SPARKLINE_HEIGHT}
     />
   );

@@ -76,6 +76,6 @@ export function BurnMonthRow({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   month: { minWidth: 40 },
-  bar: { flex: 1 },
+  bar: { flex: 1, marginRight: spacing.xs },
   amount: { width: '32%' },
 });

@@ -1,4 +1,3 @@
-import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -14,15 +13,13 @@ import {
 } from '../../../components/reports';
 import { spacing } from '../../../theme';
 import { parseDate, useFormat } from '../../../utils';
-import { listTickTimes } from '../cashChartTicks';
+import { selectTicks } from '../cashChartTicks';
 
 interface Props {
   report: RunwayReport;
   chart: CashChart;
   burn: Total;
 }
-
-const MONTHS_PER_YEAR = 12;
 
 /** A planned item gives two points at one `x`; the later one includes it. */
 function findCash({ points }: ChartSeries, x: number): number | undefined {
@@ -40,11 +37,7 @@ export function CashChartPanel({ report, chart, burn }: Props) {
     ({ points }) => points.length > 0,
   );
 
-  const tickTimes = listTickTimes(today, series);
-  const needsYears = tickTimes.some(
-    time =>
-      Math.abs(differenceInCalendarMonths(time, today)) >= MONTHS_PER_YEAR,
-  );
+  const { tickTimes, needsYears } = selectTicks(today, series);
   const xTicks = [
     { value: today, label: t('common.format.today') },
     ...tickTimes.map(value => ({
@@ -72,20 +65,24 @@ export function CashChartPanel({ report, chart, burn }: Props) {
 
   return (
     <Panel style={styles.panel}>
-      <LineChart
-        series={series}
-        markers={getEndMarkers(...series)}
-        xTicks={xTicks}
-        formatYLabel={value =>
-          formatMoney(value, currency, { precision: 'compact' })
-        }
-        formatReadout={formatReadout}
-        summary={t('runway.chart.summary', {
-          outlook: getRunwayCaption(report.runway),
-        })}
-        testID="cash-chart"
-      />
-      <Divider />
+      <View style={needsYears && styles.wideLabels}>
+        <LineChart
+          series={series}
+          markers={getEndMarkers(...series)}
+          xTicks={xTicks}
+          formatYLabel={value =>
+            formatMoney(value, currency, { precision: 'compact' })
+          }
+          formatReadout={formatReadout}
+          summary={t('runway.chart.summary', {
+            outlook: getRunwayCaption(report.runway),
+          })}
+          testID="cash-chart"
+        />
+      </View>
+      <View style={styles.divider}>
+        <Divider />
+      </View>
       <View style={styles.figures}>
         <View accessible style={styles.figure}>
           <AppText variant="secondary" color="textSecondary">
@@ -115,6 +112,9 @@ export function CashChartPanel({ report, chart, burn }: Props) {
 
 const styles = StyleSheet.create({
   panel: { paddingTop: spacing.sm },
-  figures: { flexDirection: 'row', gap: spacing.md, marginTop: spacing.md },
+  figures: { flexDirection: 'row', gap: spacing.md },
+  // The last label is centered on the chart's edge.
+  wideLabels: { paddingRight: spacing.sm },
+  divider: { marginTop: spacing.sm, marginBottom: spacing.md },
   figure: { flex: 1 },
 });

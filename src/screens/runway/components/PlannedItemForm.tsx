@@ -17,8 +17,8 @@ import {
   showToast,
   TextField,
 } from '../../../components';
+import { useOfflineReason } from '../../../components/query';
 import { getErrorMessage } from '../../../i18n';
-import { useIsOnline } from '../../../state/hooks';
 import { parseAmountInput, toIsoMonth, useFormat } from '../../../utils';
 
 interface Props {
@@ -69,7 +69,7 @@ export function PlannedItemForm({
 }: Props) {
   const { t } = useTranslation();
   const { formatDate, getCurrencySymbol } = useFormat();
-  const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason();
   const save = useSavePlannedItem(item?.id);
   const [isMonthSheetOpen, setIsMonthSheetOpen] = useState(false);
   const { control, formState, handleSubmit, setFocus } = useForm({
@@ -147,9 +147,7 @@ export function PlannedItemForm({
       <ActionButton
         label={t('common.actions.save')}
         isPending={save.isPending}
-        disabledReason={
-          isOnline ? undefined : t('common.offline.actionUnavailable')
-        }
+        disabledReason={offlineReason}
         onPress={handleSubmit(saveItem)}
       />
       <MonthSheet
