@@ -124,6 +124,8 @@ export function SwipeableCard({
 const useStyles = createStyles(({ colors }) => ({
   card: {
     borderRadius: radius.sheet,
+    borderWidth: 1,
+    borderColor: colors.border,
     backgroundColor: colors.surface,
   },
   next: {

@@ -49,5 +49,9 @@ export function NoTransactionsView({ filters, onClearFilters }: Props) {
 }
 
 const styles = StyleSheet.create({
-  noResults: { alignItems: 'center', gap: spacing.sm, padding: spacing.xxl },
+  noResults: {
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.xxl,
+  },
 });
