@@ -22,6 +22,12 @@ import type { RootStackParamList } from './types';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  // From iOS 26, a swipe anywhere goes back by default, which competes with dragging on a chart.
+  fullScreenGestureEnabled: false,
+};
+
 export function RootNavigator() {
   const isSignedIn = useAppSelector(selectIsSignedIn);
   const isOnboarded = useAppSelector(state => state.session.isOnboarded);
@@ -29,7 +35,7 @@ export function RootNavigator() {
   return (
     <Stack.Navigator
       screenLayout={renderScreenLayout}
-      screenOptions={{ headerShown: false }}
+      screenOptions={SCREEN_OPTIONS}
     >
       {!isSignedIn && (
         <>

@@ -25,8 +25,12 @@ function reportAppState(store: AppStore): Stop {
 function suspendSystemOutput(store: AppStore): Stop {
   Keyboard.dismiss();
   pauseToasts();
-  return () =>
-    resumeToasts({ showsDeferredToast: selectIsSignedIn(store.getState()) });
+  return () => {
+    // The task also stops when the session ends or the app unmounts.
+    const state = store.getState();
+    const isUnlocked = selectIsSignedIn(state) && !selectIsAppBlocked(state);
+    resumeToasts({ showsDeferredToast: isUnlocked });
+  };
 }
 
 export function startLockTasks(store: AppStore): Stop {

@@ -1,16 +1,18 @@
-import { useEffect } from 'react';
+import { useContext, useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
+import { InertContext } from '../ui/InertContext';
 
 /** Shows and announces `message`, or renders nothing without one. */
 export function FieldError({ message }: { message: string | undefined }) {
+  const isInert = useContext(InertContext);
   useEffect(() => {
-    if (message) {
+    if (message && !isInert) {
       AccessibilityInfo.announceForAccessibility(message);
     }
-  }, [message]);
+  }, [isInert, message]);
 
   if (!message) {
     return null;

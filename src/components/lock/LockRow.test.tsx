@@ -3,8 +3,8 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setAppState, setDeviceConnected } from '../../../dev/jest/device';
 import { createPromptScript } from '../../../dev/jest/lockFixtures';
 import { renderScreen } from '../../../dev/jest/renderScreen';
-import type { PromptResult } from '../../services/biometrics';
 import { useProfileSync } from '../../app/useProfileSync';
+import type { PromptResult } from '../../services/biometrics';
 import { LockRow } from './LockRow';
 
 function SyncedLockRow() {

@@ -15,7 +15,7 @@ import {
 import { showToast } from '../../components';
 import type { PromptResult } from '../../services/biometrics';
 import { editQueued, selectUnsentEditCount } from '../../state/editQueueSlice';
-import { lockToggled } from '../../state/lockSlice';
+import { lockToggled, profileLockUpdated } from '../../state/lockSlice';
 
 const queryHomeTab = () => screen.queryByRole('tab', { name: 'Home' });
 
@@ -30,6 +30,7 @@ async function launchLocked(...results: PromptResult[]) {
   await signInUser(firstRuntime);
   phone.hasCredentials = true;
   firstRuntime.store.dispatch(lockToggled(true));
+  firstRuntime.store.dispatch(profileLockUpdated(true));
   return { phone, runtime: await relaunchRuntime(firstRuntime) };
 }
 
