@@ -3,9 +3,15 @@ from uuid import UUID
 from sqlalchemy import Engine, func, make_url
 from sqlmodel import Session, create_engine, select
 
+from cashvane.auth.models import User
+from cashvane.errors import UserDeletedError
 from cashvane.settings import DatabaseSettings
 
 CONNECT_TIMEOUT_SECONDS = 5
+# When a machine vanishes without closing its sockets, PostgreSQL releases its locks, and a client
+# stops waiting, after 60 seconds instead of the operating system's default of 2 hours.
+TCP_KEEPALIVES = {"keepalives_idle": 30, "keepalives_interval": 10, "keepalives_count": 3}
+SERVER_OPTIONS = {"jit": "off"} | {f"tcp_{name}": value for name, value in TCP_KEEPALIVES.items()}
 
 
 def create_database_engine(settings: DatabaseSettings) -> Engine:
@@ -19,7 +25,8 @@ def create_database_engine(settings: DatabaseSettings) -> Engine:
         connect_args={
             "connect_timeout": CONNECT_TIMEOUT_SECONDS,
             "prepare_threshold": None,
-            "options": "-c jit=off",
+            "options": " ".join(f"-c {name}={value}" for name, value in SERVER_OPTIONS.items()),
+            **TCP_KEEPALIVES,
         },
     )
 
@@ -30,8 +37,11 @@ def acquire_transaction_lock(session: Session, name: str) -> None:
 
 
 def lock_user_data(session: Session, user_id: UUID) -> None:
-    """Serialize writers of one user's accounts, transactions, categories and rules.
+    """Serialize writers of one user's rows. Raise UserDeletedError if the user no longer exists.
 
     Call it before reading the rows to be changed, and never hold it while waiting for a bank.
     """
     acquire_transaction_lock(session, f"user-data:{user_id}")
+    # A separate statement, whose snapshot includes what the lock's previous holder committed.
+    if session.exec(select(User.id).where(User.id == user_id)).first() is None:
+        raise UserDeletedError

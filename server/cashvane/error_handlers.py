@@ -47,4 +47,7 @@ def register_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(Exception)
     async def handle_unexpected_error(_: Request, error: Exception) -> JSONResponse:
-        return create_error_response(500, ErrorCode.INTERNAL_ERROR, type(error).__name__)
+        response = create_error_response(500, ErrorCode.INTERNAL_ERROR, type(error).__name__)
+        # Uvicorn closes the socket after this response, so a proxy must not send another request.
+        response.headers["Connection"] = "close"
+        return response

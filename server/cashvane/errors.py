@@ -65,6 +65,13 @@ class ApiError(Exception):
         self.message = message
 
 
+class UserDeletedError(ApiError):
+    """The user was deleted after the request was authenticated, or after the job started."""
+
+    def __init__(self) -> None:
+        super().__init__(401, ErrorCode.UNAUTHENTICATED, "The user was deleted.")
+
+
 class NotFoundError(ApiError):
     """The row does not exist or belongs to another user."""
 

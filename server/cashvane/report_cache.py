@@ -4,6 +4,7 @@ from collections.abc import Callable
 from contextlib import suppress
 from datetime import date
 from typing import TypeVar
+from uuid import UUID
 
 from pydantic import BaseModel, ValidationError
 from redis import RedisError
@@ -11,10 +12,15 @@ from redis import RedisError
 from cashvane.auth.models import User
 from cashvane.runtime import Runtime
 
-# Also bounds how long a report computed by the previous release is served.
+# From the first write to a user's hash. Also bounds how long a previous release's report is served.
 CACHE_TTL_SECONDS = 600
 
 ReportT = TypeVar("ReportT", bound=BaseModel)
+
+
+def get_report_cache_key(runtime: Runtime, user_id: UUID) -> str:
+    """Return the key of the hash that holds all the user's reports, so one DEL removes them."""
+    return f"{runtime.settings.redis_key_prefix}reports:{user_id}"
 
 
 def get_cached_report(
@@ -26,13 +32,15 @@ def get_cached_report(
     *parameters: object,
 ) -> ReportT:
     """Return the report for this version of the user's data, `today` and `parameters`."""
-    key_parts = (user.id, user.data_version, today, report_class.__name__, *parameters)
-    key = f"{runtime.settings.redis_key_prefix}reports:{':'.join(map(str, key_parts))}"
+    key = get_report_cache_key(runtime, user.id)
+    field = ":".join(map(str, (user.data_version, today, report_class.__name__, *parameters)))
     with suppress(RedisError, ValidationError):
-        cached_json = runtime.redis.get(key)
+        cached_json = runtime.redis.hget(key, field)
         if isinstance(cached_json, bytes):
             return report_class.model_validate_json(cached_json)
     report = compute_report()
-    with suppress(RedisError):
-        runtime.redis.set(key, report.model_dump_json(), ex=CACHE_TTL_SECONDS)
+    with suppress(RedisError), runtime.redis.pipeline() as pipeline:
+        pipeline.hset(key, field, report.model_dump_json())
+        pipeline.expire(key, CACHE_TTL_SECONDS, nx=True)
+        pipeline.execute()
     return report

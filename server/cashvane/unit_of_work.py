@@ -12,6 +12,7 @@ from sqlmodel import Session, col, update
 from cashvane.auth.models import User
 from cashvane.events.channels import get_event_channel
 from cashvane.events.schemas import ChangeEvent, Resource
+from cashvane.report_cache import get_report_cache_key
 from cashvane.runtime import Runtime
 
 logger = structlog.get_logger()
@@ -43,6 +44,8 @@ def commit_session(runtime: Runtime, session: Session) -> None:
         for task_name, arguments in jobs:
             runtime.celery.send_task(task_name, arguments)
         for user_id, resources in changes.items():
+            # data_version already invalidated the reports; this erases those of deleted data.
+            runtime.redis.delete(get_report_cache_key(runtime, user_id))
             event = ChangeEvent(resources=sorted(resources))
             channel = get_event_channel(runtime.settings, user_id)
             runtime.redis.publish(channel, event.model_dump_json())

@@ -8,6 +8,7 @@ pytest_plugins = [
     "tests.fixtures.runtime",
     "tests.fixtures.owners",
     "tests.fixtures.sync",
+    "tests.fixtures.dataset",
 ]
 
 settings.register_profile(

@@ -1,3 +1,4 @@
+import asyncio
 from email.message import EmailMessage
 from email.utils import formatdate, make_msgid
 from typing import Protocol
@@ -7,7 +8,7 @@ import aiosmtplib
 from cashvane.profiles.models import Language
 from cashvane.settings import SmtpSettings
 
-# Shorter than the app's 15-second request timeout, so that the app receives the error.
+# For the whole exchange. Shorter than the app's request timeout, so that it receives the error.
 SMTP_TIMEOUT_SECONDS = 10
 
 SUBJECTS = {
@@ -58,16 +59,16 @@ class SmtpMailer:
         message["Message-ID"] = make_msgid(domain=message["From"].addresses[0].domain)
         message.set_content(BODIES[language].format(code=code))
         try:
-            await aiosmtplib.send(
-                message,
-                recipients=[email],
-                hostname=settings.host,
-                port=settings.port,
-                username=settings.username,
-                password=settings.password.get_secret_value() if settings.password else None,
-                use_tls=settings.security == "tls",
-                start_tls=settings.security == "starttls",
-                timeout=SMTP_TIMEOUT_SECONDS,
-            )
+            async with asyncio.timeout(SMTP_TIMEOUT_SECONDS):
+                await aiosmtplib.send(
+                    message,
+                    recipients=[email],
+                    hostname=settings.host,
+                    port=settings.port,
+                    username=settings.username,
+                    password=settings.password.get_secret_value() if settings.password else None,
+                    use_tls=settings.security == "tls",
+                    start_tls=settings.security == "starttls",
+                )
         except (aiosmtplib.SMTPException, OSError) as error:
             raise MailError(f"SMTP delivery failed with {type(error).__name__}.") from error

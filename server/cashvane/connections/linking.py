@@ -6,7 +6,6 @@ from uuid import UUID
 import structlog
 from sqlmodel import Session, col, delete, select
 
-from cashvane.auth.models import User
 from cashvane.bank_link.interface import (
     BankLink,
     BankLinkError,
@@ -18,7 +17,7 @@ from cashvane.connections.models import Connection, ConnectionStatus, LinkSessio
 from cashvane.connections.revocations import queue_revocation
 from cashvane.connections.service import get_connection, request_sync
 from cashvane.database import lock_user_data
-from cashvane.errors import ApiError, ErrorCode, NotFoundError
+from cashvane.errors import ApiError, ErrorCode, NotFoundError, UserDeletedError
 from cashvane.runtime import Runtime
 
 logger = structlog.get_logger()
@@ -40,8 +39,9 @@ def create_link_session(
 ) -> str:
     """Store a link session and return its authorization URL."""
     bank_link = _get_bank_link(runtime, institution_id)
+    lock_user_data(session, user_id)
     if connection_id is not None:
-        connection = get_connection(session, user_id, connection_id, for_update=True)
+        connection = get_connection(session, user_id, connection_id)
         if connection.institution_id != institution_id:
             message = f"connection_id={connection_id} belongs to another institution."
             raise ApiError(422, ErrorCode.INVALID_REQUEST, message)
@@ -94,8 +94,9 @@ def store_link(
     Return None if the user was deleted during the code exchange.
     """
     encrypted_tokens = encrypt_tokens(runtime.settings, tokens)
-    lock_user_data(session, link_session.user_id)
-    if session.get(User, link_session.user_id) is None:
+    try:
+        lock_user_data(session, link_session.user_id)
+    except UserDeletedError:
         queue_revocation(session, runtime, link_session.institution_id, encrypted_tokens)
         return None
 

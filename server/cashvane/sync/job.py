@@ -18,6 +18,7 @@ from cashvane.clock import get_local_date
 from cashvane.connections.encryption import decrypt_tokens
 from cashvane.connections.models import Connection
 from cashvane.database import lock_user_data
+from cashvane.errors import UserDeletedError
 from cashvane.events.schemas import Resource
 from cashvane.profiles.models import Profile
 from cashvane.runtime import Runtime
@@ -48,7 +49,7 @@ def sync_connection(runtime: Runtime, connection_id: UUID) -> timedelta | None:
                 return None
             attempt = start_attempt(runtime, connection_id)
             return _run_attempt(session, runtime, attempt) if attempt else None
-    except AttemptSupersededError:
+    except (AttemptSupersededError, UserDeletedError):
         logger.info("sync_superseded", connection_id=str(connection_id))
         return None
 

@@ -1,36 +1,23 @@
 import asyncio
-import socket
 from email import message_from_bytes, policy
 
 import pytest
-from aiosmtpd.controller import Controller
 
 from cashvane.auth.mailer import MailError, SmtpMailer
 from cashvane.profiles.models import Language
 from cashvane.settings import SmtpSettings
-
-
-class Inbox:
-    def __init__(self):
-        self.envelopes = []
-
-    async def handle_DATA(self, server, session, envelope):
-        self.envelopes.append(envelope)
-        return "250 OK"
+from tests.fixtures.network import find_free_port, serve_smtp
 
 
 @pytest.fixture
 def smtp_port():
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        return listener.getsockname()[1]
+    return find_free_port()
 
 
 @pytest.fixture
 def inbox(smtp_port):
-    controller = Controller(Inbox(), hostname="127.0.0.1", port=smtp_port, ready_timeout=60)
-    controller.start()
-    yield controller.handler
-    controller.stop()
+    with serve_smtp(smtp_port) as inbox:
+        yield inbox
 
 
 def send_code(port, language=Language.ENGLISH, security="none"):
