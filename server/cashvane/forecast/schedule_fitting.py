@@ -21,6 +21,9 @@ MIN_OCCURRENCE_COUNT = 3
 # Only the most recent dates are fitted, so a changed due day is eventually adopted.
 MAX_FITTED_DATE_COUNT = 12
 MIN_MATCHED_SHARE = 0.8
+# A repeated exact amount is evidence in itself, so more of its postings may be late.
+MIN_ON_TIME_SHARE = 0.8
+MIN_ON_TIME_SHARE_OF_FIXED_AMOUNT = 0.6
 MIN_REGULAR_GAP_SHARE = 0.6
 # Few dates fit a schedule by chance, so below this count the tolerance is narrower.
 ESTABLISHED_DATE_COUNT = 5
@@ -33,7 +36,7 @@ class FrequencyLimits:
 
     min_gap: int
     max_gap: int
-    # Largest distance between a posting date and its due date.
+    # Largest distance between an on-time posting and its due date.
     tolerance: int
     # A missed occurrence is still expected for this long, and skipped afterwards.
     overdue: int
@@ -53,7 +56,7 @@ FREQUENCY_LIMITS = {
     Frequency.WEEKLY: FrequencyLimits(min_gap=6, max_gap=8, tolerance=1, overdue=3, stopped=11),
     Frequency.BIWEEKLY: FrequencyLimits(12, 16, tolerance=3, overdue=6, stopped=18),
     Frequency.SEMIMONTHLY: FrequencyLimits(13, 18, tolerance=3, overdue=6, stopped=19),
-    Frequency.MONTHLY: FrequencyLimits(25, 37, tolerance=10, overdue=15, stopped=15),
+    Frequency.MONTHLY: FrequencyLimits(25, 37, tolerance=10, overdue=25, stopped=25),
     Frequency.QUARTERLY: FrequencyLimits(84, 98, tolerance=10, overdue=25, stopped=25),
 }
 
@@ -70,18 +73,19 @@ class ScheduleFit:
     total_error: int
 
 
-def fit_schedule(dates: Sequence[date]) -> ScheduleFit | None:
+def fit_schedule(dates: Sequence[date], is_amount_fixed: bool = False) -> ScheduleFit | None:
     """Return the closest schedule for distinct ascending dates, or None if they are irregular."""
     if len(dates) < MIN_OCCURRENCE_COUNT:
         return None
     recent_dates = dates[-MAX_FITTED_DATE_COUNT:]
     gaps = [(later - earlier).days for earlier, later in pairwise(recent_dates)]
+    min_on_time_share = MIN_ON_TIME_SHARE_OF_FIXED_AMOUNT if is_amount_fixed else MIN_ON_TIME_SHARE
     fits = [
         fit
         for frequency, limits in FREQUENCY_LIMITS.items()
         if limits.allows_gaps(gaps)
         for schedule in _generate_schedules(frequency, recent_dates)
-        if (fit := _match_dates(frequency, schedule, recent_dates))
+        if (fit := _match_dates(frequency, schedule, recent_dates, min_on_time_share))
     ]
     # min keeps the first of equal fits, so the order of the candidates is the tie-break.
     return min(fits, key=lambda fit: fit.total_error, default=None)
@@ -117,43 +121,67 @@ def _list_days_of_month(dates: Sequence[date]) -> list[int]:
 
 
 def _match_dates(
-    frequency: Frequency, schedule: Schedule, dates: Sequence[date]
+    frequency: Frequency, schedule: Schedule, dates: Sequence[date], min_on_time_share: float
 ) -> ScheduleFit | None:
     tolerance = FREQUENCY_LIMITS[frequency].tolerance
     if len(dates) < ESTABLISHED_DATE_COUNT:
         tolerance = min(tolerance, NEW_ITEM_TOLERANCE_DAYS)
-    margin = timedelta(tolerance)
-    due_dates = schedule.list_dates(dates[0] - margin, dates[-1] + margin)
+    max_late_days = FREQUENCY_LIMITS[frequency].max_gap
+    due_dates = schedule.list_dates(
+        dates[0] - timedelta(max_late_days), dates[-1] + timedelta(tolerance)
+    )
 
-    distance_by_posting_date: dict[date, int] = {}
-    settled_indexes: list[int] = []
-    for index, due_date in enumerate(due_dates):
-        posting_date = _find_nearest_date(dates, due_date)
-        distance = abs((posting_date - due_date).days)
-        if distance <= tolerance:
-            distance_by_posting_date[posting_date] = distance
-            settled_indexes.append(index)
-
-    matched_count = len(settled_indexes)
-    if matched_count < MIN_OCCURRENCE_COUNT:
+    on_time = _match_on_time_postings(due_dates, dates, tolerance)
+    if len(on_time) < max(MIN_OCCURRENCE_COUNT, min_on_time_share * len(dates)):
         return None
-    period_count = settled_indexes[-1] - settled_indexes[0] + 1
-    if matched_count < MIN_MATCHED_SHARE * max(len(dates), period_count):
+    late = _match_late_postings(due_dates, dates, on_time, max_late_days)
+    settled_dates = sorted(on_time | late)
+    period_count = due_dates.index(settled_dates[-1]) - due_dates.index(settled_dates[0]) + 1
+    if len(settled_dates) < MIN_MATCHED_SHARE * max(len(dates), period_count):
         return None
-    unmatched_dates = frozenset(dates).difference(distance_by_posting_date)
-    total_error = sum(distance_by_posting_date.values()) + len(unmatched_dates) * (tolerance + 1)
+    total_error = sum(abs((posted - due).days) for due, posted in on_time.items())
+    total_error += (len(dates) - len(on_time)) * (tolerance + 1)
     # Random dates that all fall within the tolerance are on average half of it away.
     if total_error > len(dates) * tolerance / 2:
         return None
-    # A latest posting outside the tolerance is a late payment of the due date before it.
-    passed_due_dates = [due_date for due_date in due_dates if due_date <= dates[-1]]
     return ScheduleFit(
         frequency=frequency,
         schedule=schedule,
-        last_due_date=max(due_dates[settled_indexes[-1]], passed_due_dates[-1]),
-        unmatched_dates=unmatched_dates,
+        last_due_date=settled_dates[-1],
+        unmatched_dates=frozenset(dates).difference(on_time.values(), late.values()),
         total_error=total_error,
     )
+
+
+def _match_on_time_postings(
+    due_dates: Sequence[date], posting_dates: Sequence[date], tolerance: int
+) -> dict[date, date]:
+    """Return the posting date of each due date that has one within tolerance days."""
+    nearest_dates = {due: _find_nearest_date(posting_dates, due) for due in due_dates}
+    return {
+        due: posted
+        for due, posted in nearest_dates.items()
+        if abs((posted - due).days) <= tolerance
+    }
+
+
+def _match_late_postings(
+    due_dates: Sequence[date],
+    posting_dates: Sequence[date],
+    on_time: dict[date, date],
+    max_late_days: int,
+) -> dict[date, date]:
+    """Let each other posting settle the latest open due date before it."""
+    late: dict[date, date] = {}
+    for posted in sorted(set(posting_dates).difference(on_time.values())):
+        open_dates = [
+            due
+            for due in due_dates
+            if 0 < (posted - due).days <= max_late_days and due not in on_time and due not in late
+        ]
+        if open_dates:
+            late[open_dates[-1]] = posted
+    return late
 
 
 def _find_nearest_date(dates: Sequence[date], target: date) -> date:

@@ -6,6 +6,7 @@ from dataclasses import dataclass
 from datetime import date
 from decimal import Decimal
 
+from cashvane.forecast.amounts import has_fixed_amount
 from cashvane.forecast.ledger import Entry
 from cashvane.forecast.schedule_fitting import (
     ESTABLISHED_DATE_COUNT,
@@ -94,7 +95,7 @@ def _fit_series(entries: list[Entry]) -> Series | None:
     is_new = len(totals) < ESTABLISHED_DATE_COUNT
     if is_new and max(amounts) > min(amounts) * MAX_NEW_SERIES_AMOUNT_RATIO:
         return None
-    fit = fit_schedule(list(totals))
+    fit = fit_schedule(list(totals), has_fixed_amount(list(amounts)))
     if fit is None:
         return None
     return Series(fit, [entry for entry in entries if entry.posted_date not in fit.unmatched_dates])

@@ -50,13 +50,13 @@ def create_card(balance, data_start=date(2025, 6, 1), data_end=TODAY, **fields):
     return LedgerAccount(CARD_ID, "Visa", True, Decimal(balance), data_start, data_end, **fields)
 
 
-def compute(entries, accounts=None, dismissed_keys=(), today=TODAY):
+def compute_test_forecast(entries, accounts=None, dismissed_keys=(), today=TODAY):
     accounts = [create_checking(data_end=today)] if accounts is None else accounts
     return compute_forecast(Ledger(accounts, entries), dismissed_keys, today)
 
 
 def detect_items(entries, **options):
-    return [keyed.item for keyed in compute(entries, **options).items]
+    return [keyed.item for keyed in compute_test_forecast(entries, **options).items]
 
 
 def list_events(forecast):

@@ -2,7 +2,7 @@ from cashvane.forecast.ledger import EntryKind
 from tests.forecast.builders import (
     CARD_ID,
     TODAY,
-    compute,
+    compute_test_forecast,
     create_card,
     create_checking,
     create_entries,
@@ -28,7 +28,9 @@ def create_payments(dates, amount):
 
 
 def compute_with_card(entries, balance, **fields):
-    return compute(entries, [create_checking(), create_card(balance, **STATEMENT | fields)])
+    return compute_test_forecast(
+        entries, [create_checking(), create_card(balance, **STATEMENT | fields)]
+    )
 
 
 def test_card_charges_leave_cash_once_when_their_statement_is_paid():
@@ -93,7 +95,7 @@ def test_an_overpaid_card_needs_no_payment():
 
 
 def test_a_card_without_dates_is_paid_after_a_grace_period():
-    forecast = compute([], [create_checking(), create_card(800)])
+    forecast = compute_test_forecast([], [create_checking(), create_card(800)])
 
     assert list_events(forecast) == [("07-10", -800)]
 
@@ -119,7 +121,7 @@ def test_payments_from_before_the_card_was_connected_are_not_a_second_bill():
 
 
 def test_the_payments_of_an_unconnected_card_are_a_recurring_bill():
-    forecast = compute(create_debits(list_monthly_dates("05-25"), 1200))
+    forecast = compute_test_forecast(create_debits(list_monthly_dates("05-25"), 1200))
 
     assert list_events(forecast) == [("06-25", -1200), ("07-25", -1200), ("08-25", -1200)]
 

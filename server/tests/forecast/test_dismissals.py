@@ -1,5 +1,5 @@
 from tests.forecast.builders import (
-    compute,
+    compute_test_forecast,
     create_entries,
     get_balance,
     list_monthly_dates,
@@ -10,7 +10,9 @@ DATES = list_monthly_dates("06-05")
 
 
 def get_key(entries, amount):
-    return next(keyed.key for keyed in compute(entries).items if keyed.item.amount == amount)
+    return next(
+        keyed.key for keyed in compute_test_forecast(entries).items if keyed.item.amount == amount
+    )
 
 
 def list_dismissed_amounts(forecast):
@@ -20,7 +22,7 @@ def list_dismissed_amounts(forecast):
 def test_a_dismissed_item_is_neither_an_event_nor_an_everyday_flow():
     entries = create_entries("Lease", DATES, -3000)
 
-    forecast = compute(entries, dismissed_keys=[get_key(entries, -3000)])
+    forecast = compute_test_forecast(entries, dismissed_keys=[get_key(entries, -3000)])
 
     assert get_balance(forecast, "09-14") == 10_000
 
@@ -30,7 +32,7 @@ def test_a_dismissal_survives_a_change_of_the_typical_amount():
     key = get_key(entries, -330)
     entries += create_entries("Power", [parse_date("07-05")], -390)
 
-    [keyed] = compute(entries, dismissed_keys=[key], today=parse_date("07-10")).items
+    [keyed] = compute_test_forecast(entries, dismissed_keys=[key], today=parse_date("07-10")).items
 
     assert (keyed.item.amount, keyed.is_dismissed, keyed.key) == (-350, True, key)
 
@@ -38,7 +40,7 @@ def test_a_dismissal_survives_a_change_of_the_typical_amount():
 def test_a_dismissal_applies_to_one_item_of_a_counterparty():
     entries = create_entries("Google", DATES, -144) + create_entries("Google", DATES, -150)
 
-    forecast = compute(entries, dismissed_keys=[get_key(entries, -150)])
+    forecast = compute_test_forecast(entries, dismissed_keys=[get_key(entries, -150)])
 
     assert list_dismissed_amounts(forecast) == [-150]
 
@@ -46,6 +48,6 @@ def test_a_dismissal_applies_to_one_item_of_a_counterparty():
 def test_the_dismissal_of_a_stopped_item_does_not_hide_another_one():
     key = get_key(create_entries("Check", DATES, -2000), -2000)
 
-    forecast = compute(create_entries("Check", DATES, -2500), dismissed_keys=[key])
+    forecast = compute_test_forecast(create_entries("Check", DATES, -2500), dismissed_keys=[key])
 
     assert list_dismissed_amounts(forecast) == []

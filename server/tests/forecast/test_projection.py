@@ -12,7 +12,7 @@ from tests.forecast.builders import (
     CARD_ID,
     CHECKING_ID,
     TODAY,
-    compute,
+    compute_test_forecast,
     create_card,
     create_checking,
     create_entries,
@@ -29,7 +29,7 @@ DAILY_DATES = list_interval_dates("06-14", 1, 300)
 
 
 def test_covers_today_and_thirteen_weeks():
-    balances = compute([]).projection.balances
+    balances = compute_test_forecast([]).projection.balances
 
     assert list(balances) == [TODAY + timedelta(offset) for offset in range(92)]
 
@@ -37,7 +37,7 @@ def test_covers_today_and_thirteen_weeks():
 def test_payroll_overdraws_a_business_that_is_cash_flow_positive():
     income = create_entries("Client", list_monthly_dates("05-25"), 20_000)
 
-    projection = compute(PAYROLL + income, [create_checking(4000)]).projection
+    projection = compute_test_forecast(PAYROLL + income, [create_checking(4000)]).projection
 
     assert projection.find_first_negative_date() == parse_date("06-19")
     assert projection.find_lowest_date() == parse_date("06-19")
@@ -50,7 +50,9 @@ def test_payroll_overdraws_a_business_that_is_cash_flow_positive():
 def test_the_largest_bill_reports_the_balance_after_the_other_bills_of_its_day():
     tax = create_entries("Tax", list_interval_dates("06-05", 14, 8), -1500)
 
-    bill = compute(PAYROLL + tax, [create_checking(7000)]).projection.find_largest_bill(TODAY)
+    bill = compute_test_forecast(
+        PAYROLL + tax, [create_checking(7000)]
+    ).projection.find_largest_bill(TODAY)
 
     assert (bill.event.name, bill.balance_after) == ("Payroll", -500)
 
@@ -58,7 +60,7 @@ def test_the_largest_bill_reports_the_balance_after_the_other_bills_of_its_day()
 def test_everyday_flows_follow_their_weekdays():
     sales = create_entries("Sales", [day for day in DAILY_DATES if day.weekday() in (1, 2)], 700)
 
-    forecast = compute(sales)
+    forecast = compute_test_forecast(sales)
 
     balances = [get_balance(forecast, day) for day in ("06-15", "06-16", "06-17", "06-22")]
     assert balances == [10_000, 10_700, 11_400, 11_400]
@@ -67,30 +69,30 @@ def test_everyday_flows_follow_their_weekdays():
 def test_steady_everyday_flows_follow_their_recent_level():
     sales = create_entries("Sales", DAILY_DATES, [100] * 272 + [150] * 28)
 
-    assert 1000 < compute(sales).projection.weekly_everyday_flow <= 1050
+    assert 1000 < compute_test_forecast(sales).projection.weekly_everyday_flow <= 1050
 
 
 def test_a_single_large_deposit_is_not_projected():
     loan = create_entries("Loan", parse_dates("06-02"), 500_000)
 
-    assert get_balance(compute(loan), "09-14") == 10_000
+    assert get_balance(compute_test_forecast(loan), "09-14") == 10_000
 
 
 def test_one_time_rows_are_not_projected():
     dates = parse_dates("05-04 05-06 06-02")
     entries = create_entries("Builder", dates, -5000, kind=EntryKind.ONE_TIME)
 
-    assert get_balance(compute(entries), "09-14") == 10_000
+    assert get_balance(compute_test_forecast(entries), "09-14") == 10_000
 
 
 def test_a_stopped_item_does_not_become_an_everyday_flow():
     entries = create_entries("Old lease", list_monthly_dates("04-01"), -3000)
 
-    assert get_balance(compute(entries), "09-14") == 10_000
+    assert get_balance(compute_test_forecast(entries), "09-14") == 10_000
 
 
 def test_an_overdue_bill_is_expected_today():
-    forecast = compute(create_entries("Rent", list_monthly_dates("05-11"), -3000))
+    forecast = compute_test_forecast(create_entries("Rent", list_monthly_dates("05-11"), -3000))
 
     assert list_events(forecast)[:2] == [("06-15", -3000), ("07-11", -3000)]
     assert forecast.projection.upcoming_events[0].event.is_overdue
@@ -99,11 +101,14 @@ def test_an_overdue_bill_is_expected_today():
 def test_a_bill_that_posted_early_is_not_expected_again():
     dates = [*list_monthly_dates("05-17"), parse_date("06-14")]
 
-    assert list_events(compute(create_entries("Rent", dates, -3000)))[0] == ("07-17", -3000)
+    assert list_events(compute_test_forecast(create_entries("Rent", dates, -3000)))[0] == (
+        "07-17",
+        -3000,
+    )
 
 
 def test_overdue_income_is_not_counted_on_for_a_week():
-    forecast = compute(create_entries("Client", list_monthly_dates("05-11"), 8000))
+    forecast = compute_test_forecast(create_entries("Client", list_monthly_dates("05-11"), 8000))
 
     assert list_events(forecast)[0] == ("06-22", 8000)
 
@@ -114,13 +119,13 @@ def test_a_pending_bill_is_counted_once():
         *create_entries("Rent", [TODAY], -3000, pending=True),
     ]
 
-    assert get_balance(compute(entries), "07-14") == 7000
+    assert get_balance(compute_test_forecast(entries), "07-14") == 7000
 
 
 def test_bills_due_after_the_data_ends_reduce_cash_today():
     rent = create_entries("Rent", list_monthly_dates("05-05"), -3000)
 
-    forecast = compute(rent, [create_checking(data_end=parse_date("05-31"))])
+    forecast = compute_test_forecast(rent, [create_checking(data_end=parse_date("05-31"))])
 
     assert get_balance(forecast, "06-15") == 7000
     assert list_events(forecast)[0] == ("07-05", -3000)
@@ -130,7 +135,7 @@ def test_an_outdated_secondary_account_keeps_its_balance():
     savings = replace(create_checking(5000, data_end=parse_date("01-31")), id=uuid4())
     interest = create_entries("Interest", list_monthly_dates("01-28"), 10, account_id=savings.id)
 
-    forecast = compute(PAYROLL + interest, [create_checking(), savings])
+    forecast = compute_test_forecast(PAYROLL + interest, [create_checking(), savings])
 
     assert get_balance(forecast, "06-30") == 9000
 
@@ -145,7 +150,7 @@ def test_an_outdated_secondary_account_keeps_its_balance():
     ],
 )
 def test_gives_a_reason_instead_of_a_projection(accounts, status):
-    forecast = compute([], accounts)
+    forecast = compute_test_forecast([], accounts)
 
     assert (forecast.status, forecast.projection) == (status, None)
 
@@ -154,7 +159,10 @@ def test_an_old_savings_account_does_not_supply_the_history_of_a_new_checking_ac
     savings = replace(create_checking(), id=uuid4())
     checking = create_checking(data_start=parse_date("05-20"))
 
-    assert compute(PAYROLL[-2:], [savings, checking]).status is ForecastStatus.NOT_ENOUGH_HISTORY
+    assert (
+        compute_test_forecast(PAYROLL[-2:], [savings, checking]).status
+        is ForecastStatus.NOT_ENOUGH_HISTORY
+    )
 
 
 @given(
@@ -176,7 +184,7 @@ def test_the_last_balance_is_cash_plus_every_projected_flow(series):
         dates = list_interval_dates(last_date, interval_days, len(amounts))
         entries += create_entries(str(interval_days), dates, amounts, account_id, kind=kind)
 
-    projection = compute(entries, [create_checking(), create_card(500)]).projection
+    projection = compute_test_forecast(entries, [create_checking(), create_card(500)]).projection
 
     event_total = sum(upcoming.event.amount for upcoming in projection.upcoming_events)
     expected = 10_000 + event_total + 13 * projection.weekly_everyday_flow

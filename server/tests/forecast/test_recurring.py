@@ -4,6 +4,7 @@ from cashvane.forecast.ledger import EntryKind
 from cashvane.forecast.schedules import Frequency
 from tests.forecast.builders import (
     TODAY,
+    compute_test_forecast,
     create_entries,
     detect_items,
     list_interval_dates,
@@ -152,3 +153,19 @@ def test_a_very_late_payment_settles_its_due_date():
     [item] = detect_items(create_entries("Rent", dates, -2000))
 
     assert item.get_next_occurrence(TODAY).expected_date == parse_date("07-01")
+
+
+def test_a_late_payment_is_not_also_an_everyday_flow():
+    dates = parse_dates("01-05 02-05 03-05 04-23 05-05 06-05")
+
+    forecast = compute_test_forecast(create_entries("Client", dates, 5000))
+
+    assert forecast.projection.weekly_everyday_flow == 0
+
+
+def test_finds_a_client_who_often_pays_the_same_amount_late():
+    dates = parse_dates("01-05 02-05 03-23 04-06 05-22 06-05")
+
+    [item] = detect_items(create_entries("Client", dates, 5000))
+
+    assert item.get_next_occurrence(TODAY).expected_date == parse_date("07-06")
