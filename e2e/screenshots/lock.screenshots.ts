@@ -46,8 +46,7 @@ test('locked', async ({ app, capture, context, createOwner, page, t }) => {
 
   await pressButton(t('lock.setup.skip'));
   await page.getByTestId('tab-Profile').click();
-  await page.getByRole('switch').scrollIntoViewIfNeeded();
-  await capture('setting-unavailable');
+  await capture('setting-unavailable', { height: 900 });
 });
 
 test('onboarding offer', async ({ app, capture, page, t }) => {

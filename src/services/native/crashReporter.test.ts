@@ -57,8 +57,11 @@ test.each([
   ['a message', new Error(PRIVATE_TEXT)],
   ['a string', PRIVATE_TEXT],
   ['an object', { description: PRIVATE_TEXT }],
-  ['a cause', new Error('outer', { cause: new Error(PRIVATE_TEXT) })],
-  ['an object cause', new Error('outer', { cause: { note: PRIVATE_TEXT } })],
+  ['a cause', Object.assign(new Error(), { cause: new Error(PRIVATE_TEXT) })],
+  [
+    'an object cause',
+    Object.assign(new Error(), { cause: { note: PRIVATE_TEXT } }),
+  ],
   [
     'a stack without frames',
     Object.assign(new Error(), { stack: `Error: first line\n${PRIVATE_TEXT}` }),
