@@ -51,6 +51,15 @@ textarea {
   outline: none;
 }
 
+/*
+ * A phone keeps the layout of a covered screen. Under `display: none`, a list
+ * would measure 0 and lose its scroll position.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 .preview-overlay {
   position: fixed;
   inset: 0;

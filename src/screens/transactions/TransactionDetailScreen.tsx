@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { getErrorCode } from '../../api/ApiError';
 import { findCategory } from '../../api/categories';
 import { useTransaction } from '../../api/transactions';
+import { useRefresh } from '../../api/useRefresh';
 import type { StackScreenProps } from '../../app/navigation/types';
 import {
   EmptyView,
@@ -35,6 +36,7 @@ export function TransactionDetailScreen({
 }: StackScreenProps<'TransactionDetail'>) {
   const { t } = useTranslation();
   const query = useTransaction(route.params.transactionId);
+  const refreshDetail = useRefresh(['transactions', 'categories']);
   const header = (
     <ScreenHeader
       title={t('transactions.detail.title')}
@@ -61,7 +63,7 @@ export function TransactionDetailScreen({
   }
 
   return (
-    <Screen header={header}>
+    <Screen header={header} onRefresh={refreshDetail}>
       <QueryView query={query} skeleton={<DetailSkeleton />}>
         {({ transaction, categories }) => (
           <>

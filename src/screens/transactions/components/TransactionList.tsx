@@ -133,6 +133,7 @@ export function TransactionList({ filters, onClearFilters }: Props) {
     <View style={styles.container}>{content}</View>
   ) : (
     <ScrollView
+      keyboardShouldPersistTaps="handled"
       contentContainerStyle={[
         styles.content,
         styles.stateContent,
