@@ -417,6 +417,9 @@ def upgrade() -> None:
             name=op.f("uq_transactions_account_id_provider_txn_ref"),
         ),
     )
+    op.create_index(
+        "ix_transactions_account_date", "transactions", ["account_id", "posted_date"], unique=False
+    )
     op.create_index("ix_transactions_category", "transactions", ["category_id"], unique=False)
     op.create_index(
         "ix_transactions_pending",
@@ -449,12 +452,20 @@ def upgrade() -> None:
         "ix_transactions_user_date", "transactions", ["user_id", "posted_date", "id"], unique=False
     )
     op.create_index(
-        "ix_transactions_user_merchant", "transactions", ["user_id", "merchant_key"], unique=False
+        "ix_transactions_user_merchant",
+        "transactions",
+        ["user_id", "merchant_key"],
+        unique=False,
+        postgresql_where=sa.text("merchant_key IS NOT NULL"),
     )
 
 
 def downgrade() -> None:
-    op.drop_index("ix_transactions_user_merchant", table_name="transactions")
+    op.drop_index(
+        "ix_transactions_user_merchant",
+        table_name="transactions",
+        postgresql_where=sa.text("merchant_key IS NOT NULL"),
+    )
     op.drop_index("ix_transactions_user_date", table_name="transactions")
     op.drop_index(
         "ix_transactions_transfer_pair",
@@ -471,6 +482,7 @@ def downgrade() -> None:
         "ix_transactions_pending", table_name="transactions", postgresql_where=sa.text("pending")
     )
     op.drop_index("ix_transactions_category", table_name="transactions")
+    op.drop_index("ix_transactions_account_date", table_name="transactions")
     op.drop_table("transactions")
     op.drop_index(op.f("ix_link_sessions_user_id"), table_name="link_sessions")
     op.drop_index(op.f("ix_link_sessions_connection_id"), table_name="link_sessions")
