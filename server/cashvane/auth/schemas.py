@@ -7,7 +7,15 @@ from cashvane.fields import RequestModel, ResponseModel
 from cashvane.profiles.models import Language
 from cashvane.profiles.schemas import ProfileResponse
 
-EmailAddress = Annotated[EmailStr, Field(max_length=254), AfterValidator(str.lower)]
+
+def normalize_email(email: str) -> str:
+    # Mail libraries decode an encoded word, so the code would go to a different address.
+    if "=?" in email:
+        raise ValueError("Expected an address without an RFC 2047 encoded word.")
+    return email.lower()
+
+
+EmailAddress = Annotated[EmailStr, Field(max_length=254), AfterValidator(normalize_email)]
 
 
 class CodeRequest(RequestModel):
