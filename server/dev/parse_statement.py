@@ -91,7 +91,8 @@ def format_rows(result: StatementFile) -> str:
         | ({"currency": currency} if has_several_currencies else {})
         for row, currency in rows
     ]
-    return json.dumps(objects, ensure_ascii=not sys.stdout.encoding.startswith("utf"), indent=2)
+    encoder = json.JSONEncoder(ensure_ascii=not sys.stdout.encoding.lower().startswith("utf"))
+    return "[" + ",\n ".join(map(encoder.encode, objects)) + "]"
 
 
 def main(arguments: list[str] | None = None) -> int:

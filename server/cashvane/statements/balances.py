@@ -28,7 +28,7 @@ class ResultingBalance(NamedTuple):
 def calculate_data_end(statement: Statement, account: Account | None, today: date) -> date:
     """Return the last date that the account's statements cover, at most `today`."""
     end_dates = [
-        _get_last_date(statement.rows),
+        _get_last_date(statement.rows, today),
         statement.period_end_date,
         account.data_end_date if account else None,
     ]
@@ -45,7 +45,7 @@ def calculate_balance(
 ) -> ResultingBalance:
     """Start from the more recent of the file's and the stored balance, and add the later rows."""
     sign = -1 if account_type == AccountType.CREDIT else 1
-    last_row_date = _get_last_date(statement.rows) or date.min
+    last_row_date = _get_last_date(statement.rows, today) or date.min
     stored_date = (account.balance_date or account.data_end_date) if account else None
 
     if statement.balance:
@@ -69,7 +69,7 @@ def calculate_balance(
     if not later_rows:
         return ResultingBalance(account.current_balance, stored_date, BalanceSource.UNCHANGED)
     amount = account.current_balance + sign * _sum_amounts(later_rows)
-    return ResultingBalance(amount, min(today, last_row_date), BalanceSource.CALCULATED)
+    return ResultingBalance(amount, max(stored_date, last_row_date), BalanceSource.CALCULATED)
 
 
 def _is_more_recent(file_date: date, stored_date: date, new_rows: Sequence[StatementRow]) -> bool:
@@ -79,8 +79,9 @@ def _is_more_recent(file_date: date, stored_date: date, new_rows: Sequence[State
     return file_date > stored_date
 
 
-def _get_last_date(rows: Iterable[StatementRow]) -> date | None:
-    return max((row.posted_date for row in rows), default=None)
+def _get_last_date(rows: Iterable[StatementRow], today: date) -> date | None:
+    """Ignore future rows, which would make the months before them look covered."""
+    return max((row.posted_date for row in rows if row.posted_date <= today), default=None)
 
 
 def _sum_amounts(rows: Iterable[StatementRow]) -> Decimal:

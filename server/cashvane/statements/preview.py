@@ -36,7 +36,13 @@ from cashvane.statements.uploads import (
 NEW_ROW_LIMIT = 5
 LISTED_LINE_LIMIT = 50
 MAX_LINE_TEXT_LENGTH = 160
-_HARMLESS_REASONS = {SkipReason.SUMMARY, SkipReason.NOT_A_TRANSACTION}
+# A line skipped for any other reason may be a posted transaction.
+_HARMLESS_REASONS = {
+    SkipReason.SUMMARY,
+    SkipReason.NOT_A_TRANSACTION,
+    SkipReason.PENDING,
+    SkipReason.CANCELLED,
+}
 
 
 def preview_statement(
@@ -109,7 +115,7 @@ def _create_summary(
         balance=balance.amount,
         balance_date=balance.balance_date,
         balance_source=balance.source,
-        warnings=_list_warnings(statement, dates, account, today),
+        warnings=_list_warnings(uploaded, dates, account, today),
         overlapping_account_name=queries.find_overlapping_account_name(
             session, profile.user_id, account, new_rows
         ),
@@ -131,9 +137,12 @@ def _create_skipped_lines(lines: list[SkippedLine]) -> list[PreviewSkippedLine]:
 
 
 def _list_warnings(
-    statement: Statement, dates: list[date], account: Account | None, today: date
+    uploaded: UploadedStatement, dates: list[date], account: Account | None, today: date
 ) -> list[PreviewWarning]:
+    statement = uploaded.statement
+    skip_reasons = {line.reason for line in uploaded.skipped_lines}
     conditions = {
+        PreviewWarning.UNREADABLE_LINES: not skip_reasons <= _HARMLESS_REASONS,
         PreviewWarning.BALANCE_MISMATCH: statement.balance_mismatch_count > 0,
         PreviewWarning.FUTURE_DATES: max(dates, default=today) > today,
     }

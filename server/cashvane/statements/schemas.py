@@ -110,6 +110,7 @@ class PreviewSkippedLine(ResponseModel):
 
 
 class PreviewWarning(StrEnum):
+    UNREADABLE_LINES = "unreadable_lines"
     OTHER_ACCOUNT_NUMBER = "other_account_number"
     OTHER_CURRENCY = "other_currency"
     BALANCE_MISMATCH = "balance_mismatch"

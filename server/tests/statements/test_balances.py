@@ -83,6 +83,12 @@ def test_data_never_ends_after_today(owner):
     assert get_balance_and_data_end(owner)[1] == "2026-06-15"
 
 
+def test_future_row_does_not_extend_the_data(owner):
+    import_new_account(owner, create_csv("2026-03-20,A,-1.00", "2026-12-20,B,-1.00"))
+
+    assert get_balance_and_data_end(owner)[1] == "2026-03-20"
+
+
 def test_future_row_is_added_to_the_balance_once(owner):
     account_id = import_new_account(owner, create_csv("2026-03-20,A,-1.00"))
     content = create_csv("2026-12-20,B,-50.00")

@@ -91,10 +91,11 @@ def test_rows_of_another_user_are_not_an_overlap(owner, other_owner):
         (create_csv("2026-04-30,Shop,-1.00"), []),
         (create_csv("2026-05-01,Shop,-1.00"), ["missing_month"]),
         (create_csv("2026-04-01,Shop,-1.00", "2026-12-04,Shop,-1.00"), ["future_dates"]),
+        (create_csv("2026-04-01,Shop,-1.00", "2026-04-31,Shop,-1.00"), ["unreadable_lines"]),
         ("Account in EUR\n" + create_csv("2026-04-01,Shop,-1.00"), ["other_currency"]),
     ],
 )
-def test_preview_warns_of_a_statement_that_may_not_belong(owner, content, warnings):
+def test_preview_warns_of_a_doubtful_statement(owner, content, warnings):
     account_id = import_new_account(owner, MARCH)
 
     assert preview_file(owner, content, account_id=account_id)["warnings"] == warnings

@@ -67,6 +67,13 @@ Date,Description,Amount,Running Bal.
 Date,Amount,Payee
 2026-03-14,-12.50,Corner Shop
 2026-03-16,900.00,Client""",
+    "two_digit_years": "Datum;Text;Betrag\n14.03.26;Corner Shop;-12,50\n16.03.26;Client;900,00",
+    "markers_under_a_description_label": """Details,Date,Description,Amount
+DEBIT,2026-03-14,Corner Shop,-12.50
+CREDIT,2026-03-16,Client,900.00""",
+    "description_under_a_reference_label": """Date,Amount,Transaction Ref1
+2026-03-14,-12.50,Corner Shop
+2026-03-16,900.00,Client""",
     "repeated_header": """Date,Payee,Amount\n2026-03-14,Corner Shop,-12.50
 Date,Payee,Amount\n2026-03-16,Client,900.00""",
     "unknown_language": """Siku;Maelezo;Kiasi;Baqi

@@ -67,6 +67,10 @@ def test_two_digit_year_is_the_field_that_keeps_the_dates_close():
     assert read_dates(create_file("14/03/26", "28/03/26")) == ["2026-03-14", "2026-03-28"]
 
 
+def test_consecutive_days_are_not_taken_for_consecutive_years():
+    assert read_dates(create_file("14/03/26", "15/03/26")) == ["2026-03-14", "2026-03-15"]
+
+
 def test_ambiguous_order_raises_a_question_with_both_readings():
     question = get_question(create_file("03/03/2026", "02/03/2026"))
 

@@ -41,6 +41,18 @@ def test_merchant_named_like_a_summary_is_kept(name):
     assert read_rows(f"{HEADER}2026-03-02,{name},-40.00") == [("2026-03-02", "-40.00", name)]
 
 
+def test_row_of_a_second_table_is_skipped():
+    content = HEADER + ROW + ROW + "Date,Payee,Debit,Credit\n2026-03-09,Other,2.00,"
+
+    assert read_skip_reasons(content) == [(5, "other_table")]
+
+
+def test_summary_table_of_a_card_statement_is_skipped_as_a_summary():
+    reasons = read_skip_reasons((FILES_DIRECTORY / "taiwan_credit.csv").read_bytes(), "credit")
+
+    assert reasons == [(3, "summary"), (6, "summary"), (11, "summary")]
+
+
 def test_description_continues_on_the_next_line():
     assert read_rows(HEADER + ROW + ",Main Street\n")[0][2] == "Shop Main Street"
 

@@ -22,6 +22,7 @@ import type { PreviewFlow, PreviewPage } from '../usePreviewFlow';
 import { AccountFields } from './AccountFields';
 import { ReadingOptions } from './ReadingOptions';
 import { SummaryHeader } from './SummaryHeader';
+import { SummaryNotices } from './SummaryNotices';
 import { NewRows, OmittedRows } from './SummaryRows';
 
 interface Props {
@@ -120,19 +121,7 @@ export function ImportSummary({
       }
       footer={footer}
     >
-      {summary.new_count === 0 && summary.duplicate_count > 0 && (
-        <Banner tone="positive" message={t('statements.summary.nothingNew')} />
-      )}
-      {summary.overlapping_account_name !== null && (
-        <Banner
-          message={t('statements.summary.overlap', {
-            name: summary.overlapping_account_name,
-          })}
-        />
-      )}
-      {summary.warnings.map(warning => (
-        <Banner key={warning} message={t(`statements.warnings.${warning}`)} />
-      ))}
+      <SummaryNotices summary={summary} />
       <AccountFields
         control={form.control}
         summary={summary}

@@ -1,12 +1,12 @@
 import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { SummaryStep } from '../../../api/statements';
 import {
-  AmountText,
   AppText,
   Divider,
+  FittedText,
   IconCircle,
   ListRow,
   RowGroup,
@@ -19,13 +19,24 @@ type Row = SummaryStep['new_rows'][number];
 
 function StatementRow({ row, currency }: { row: Row; currency: string }) {
   const { t } = useTranslation();
-  const { formatDate } = useFormat();
+  const { formatDate, formatMoney } = useFormat();
   return (
     <ListRow
       title={row.description || t('statements.noDescription')}
       subtitle={formatDate(row.posted_date)}
       numberOfLines={2}
-      trailing={<AmountText isSigned amount={row.amount} currency={currency} />}
+      trailing={
+        <View style={styles.amount}>
+          <FittedText
+            isTabular
+            variant="bodyStrong"
+            align="right"
+            color={Number(row.amount) > 0 ? 'primary' : 'text'}
+          >
+            {formatMoney(row.amount, currency, { sign: 'always' })}
+          </FittedText>
+        </View>
+      }
     />
   );
 }
@@ -85,10 +96,9 @@ export function OmittedRows({ summary, currency }: Props) {
             onPress={() => setOpenSheet('duplicates')}
           />
         )}
-        {skippedLines[0] && (
+        {skippedLines.length > 0 && (
           <ListRow
             title={t('statements.skipped.title')}
-            subtitle={t(`statements.skipped.reasons.${skippedLines[0].reason}`)}
             value={formatNumber(summary.skipped_count)}
             leading={<IconCircle icon="remove-circle" color={palette.amber} />}
             onPress={() => setOpenSheet('skipped')}
@@ -135,3 +145,5 @@ export function OmittedRows({ summary, currency }: Props) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ amount: { maxWidth: '48%' } });

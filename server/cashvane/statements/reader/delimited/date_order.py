@@ -9,7 +9,7 @@ from cashvane.statements.reader.questions import Answers, Choice, Question, Ques
 _KEY = "date_order"
 # Fewer dates than this are too often in sequence by chance.
 _MIN_SORTED_DATE_COUNT = 6
-_MAX_USUAL_SPAN_DAYS = 366
+_MAX_USUAL_SPAN_DAYS = 364
 _IMPLAUSIBLE_SPAN_FACTOR = 5
 
 

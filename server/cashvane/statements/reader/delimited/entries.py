@@ -111,7 +111,7 @@ def _read_record(record: Record, layout: Layout) -> Entry | SkipReason:
     return Entry(
         line_number=record.line_number,
         posted_date=posted_date,
-        description=description or type_text,
+        description=description or type_text or _clean_label(marker_text),
         amount=amount,
         debit=debit,
         credit=credit,
@@ -131,7 +131,7 @@ def _read_record(record: Record, layout: Layout) -> Entry | SkipReason:
 def _find_skip_reason(
     record: Record, layout: Layout, description: str, marker_text: str
 ) -> SkipReason | None:
-    if _is_summary(description):
+    if is_summary(description):
         return SkipReason.SUMMARY
     if _is_misaligned(record, layout):
         return SkipReason.MISALIGNED
@@ -151,7 +151,7 @@ def _explain_missing_date(record: Record, layout: Layout) -> SkipReason:
     has_amount = any(
         parse_amount(_get_text(record, column)) for column in layout.amounts.list_value_columns()
     )
-    if any(map(_is_summary, record.cells)):
+    if any(map(is_summary, record.cells)):
         return SkipReason.SUMMARY
     if not has_amount:
         return SkipReason.NOT_A_TRANSACTION
@@ -167,7 +167,7 @@ def _explain_missing_date(record: Record, layout: Layout) -> SkipReason:
     return SkipReason.PENDING if is_awaiting_posting else SkipReason.NO_DATE
 
 
-def _is_summary(text: str) -> bool:
+def is_summary(text: str) -> bool:
     if not text or len(text) > _MAX_SUMMARY_LENGTH:
         return False
     return vocabulary.SUMMARY.match(normalize_phrase(text)) is not None

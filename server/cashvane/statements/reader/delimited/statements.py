@@ -10,9 +10,14 @@ from cashvane.statements.reader.delimited.balances import RunningBalance
 from cashvane.statements.reader.delimited.columns import profile_columns, select_dated_records
 from cashvane.statements.reader.delimited.date_column import read_date_column
 from cashvane.statements.reader.delimited.decimal_mark import resolve_decimal_mark
-from cashvane.statements.reader.delimited.entries import Entry, Layout, read_entries
+from cashvane.statements.reader.delimited.entries import Entry, Layout, is_summary, read_entries
 from cashvane.statements.reader.delimited.notes import Notes, read_notes
-from cashvane.statements.reader.delimited.records import Record, has_date_and_amount, split_records
+from cashvane.statements.reader.delimited.records import (
+    Record,
+    has_date_and_amount,
+    has_values,
+    split_records,
+)
 from cashvane.statements.reader.delimited.signs import resolve_amounts
 from cashvane.statements.reader.delimited.table import Table, find_table
 from cashvane.statements.reader.delimited.text_columns import choose_text_columns
@@ -76,9 +81,16 @@ def _list_lines_outside_table(table: Table) -> list[SkippedLine]:
     """List the rows of other tables, and title rows that could be mistaken for transactions."""
     titles = [record for record in table.title_records if has_date_and_amount(record.cells)]
     return [
-        SkippedLine(record.line_number, SkipReason.OTHER_TABLE, record.join_cells())
+        SkippedLine(record.line_number, _explain_outside_record(record), record.join_cells())
         for record in titles + table.other_records
     ]
+
+
+def _explain_outside_record(record: Record) -> SkipReason:
+    texts = [cell for cell in record.cells if cell and not has_values([cell])]
+    if texts and has_date_and_amount(record.cells) and not any(map(is_summary, texts)):
+        return SkipReason.OTHER_TABLE
+    return SkipReason.SUMMARY
 
 
 def _find_label_currency(layout: Layout) -> str | None:

@@ -52,7 +52,7 @@ def _is_direction_column(column: Column) -> bool:
     sides = {HeaderRole.DEBIT, HeaderRole.CREDIT}
     if column.has_any_role(HeaderRole.DIRECTION) or sides <= column.roles:
         return len({sample.casefold() for sample in column.samples}) <= _MAX_MARKER_COUNT
-    if column.has_any_role(HeaderRole.METADATA, HeaderRole.STATUS, HeaderRole.DESCRIPTION):
+    if column.has_any_role(HeaderRole.METADATA, HeaderRole.STATUS):
         return False
     # Without a label, a column of "C" alone may just as well mean "cleared".
     directions = set(map(parse_marker, column.samples))
@@ -100,17 +100,15 @@ def _choose_description_columns(columns: list[Column]) -> list[Column]:
         for column in columns
         if column not in named and column.has_any_role(HeaderRole.MEMO) and _count_letters(column)
     ]
-    if named:
+    if any(map(_count_letters, named)) or (named and named == columns):
         return (named + memos)[:_MAX_DESCRIPTION_COLUMN_COUNT]
-    unlabelled = [
-        column for column in columns if column.roles <= {HeaderRole.TYPE, HeaderRole.MEMO}
-    ]
-    return sorted(filter(_count_letters, unlabelled), key=_count_letters, reverse=True)[:2]
+    ranked = sorted(filter(_count_letters, columns), key=_count_letters, reverse=True)
+    return ranked[:_MAX_DESCRIPTION_COLUMN_COUNT]
 
 
 def _count_letters(column: Column) -> int:
-    """Count the letters of the column's distinct values, except in codes such as "TX8841A"."""
-    words = [word for sample in set(column.samples) for word in sample.split()]
+    """Count the letters of the column's distinct words, except in codes such as "TX8841A"."""
+    words = {word for sample in column.samples for word in sample.split()}
     return sum(
         sum(map(str.isalpha, word))
         for word in words
