@@ -256,6 +256,7 @@ def upgrade() -> None:
         sa.Column("is_unavailable", sa.Boolean(), nullable=False),
         sa.Column("is_relinked", sa.Boolean(), nullable=False),
         sa.Column("data_end_date", sa.Date(), nullable=True),
+        sa.Column("gap_end_date", sa.Date(), nullable=True),
         sa.Column("balance_date", sa.Date(), nullable=True),
         sa.Column("import_options", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.CheckConstraint("currency ~ '^[A-Z]{3}$'", name=op.f("ck_accounts_currency")),
