@@ -1,5 +1,6 @@
 from uuid import UUID
 
+from sqlalchemy import ColumnElement, true
 from sqlmodel import Session, col, func, select, update
 
 from cashvane.categories.models import Category, CategoryRule, Taxonomy
@@ -101,7 +102,9 @@ def update_category(
         category.name = changes.name
     if changes.archived is not None:
         category.archived = changes.archived
-        refresh_suggestions(session, classifier, profile, IS_UNCATEGORIZED)
+        # Archiving changes only its own suggestions; any row may match a restored category.
+        is_affected = _is_suggested(category_id) if changes.archived else true()
+        refresh_suggestions(session, classifier, profile, IS_UNCATEGORIZED, is_affected)
     record_change(session, profile.user_id, Resource.CATEGORIES)
     return category
 
@@ -138,11 +141,16 @@ def delete_category(
         raise ApiError(409, ErrorCode.CATEGORY_IN_USE, message)
     session.exec(
         update(Transaction)
-        .where(col(Transaction.suggested_category_id) == category_id)
+        .where(_is_suggested(category_id))
         .values(suggested_category_id=None, suggestion_confidence=None, suggestion_reason=None)
     )
     session.delete(category)
-    refresh_suggestions(session, classifier, profile, IS_UNCATEGORIZED)
+    refresh_suggestions(session, classifier, profile, IS_UNCATEGORIZED, _is_suggested(None))
     record_change(
         session, profile.user_id, Resource.CATEGORIES, Resource.TRANSACTIONS, Resource.RULES
     )
+
+
+def _is_suggested(category_id: UUID | None) -> ColumnElement[bool]:
+    """Match the rows whose suggestion is `category_id`; None matches those without one."""
+    return col(Transaction.suggested_category_id) == category_id

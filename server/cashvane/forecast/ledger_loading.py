@@ -27,12 +27,13 @@ def load_ledger(
     rates = {
         account.id: rate
         for account in accounts
-        if not account.is_closed and (rate := context.convert(Decimal(1), account.currency).amount)
+        if not account.is_closed
+        and (rate := context.convert_amount(Decimal(1), account.currency).amount)
     }
     if not rates:
         return Ledger([], [])
-    first_dates: dict[UUID, date] = {
-        row.account_id: row.first_date for row in context.fetch_rows(queries.FIRST_DATES_QUERY)
+    first_dates: dict[UUID, date | None] = {
+        row.id: row.first_date for row in context.fetch_rows(queries.FIRST_DATES_QUERY)
     }
     end_dates = {
         account_id: min(source.data_end_date, context.today)
@@ -44,8 +45,10 @@ def load_ledger(
             id=account.id,
             name=account.name,
             is_card=account.type is AccountType.CREDIT,
-            balance=context.convert(account.current_balance, account.currency).amount,
-            data_start=first_dates.get(account.id, context.today),
+            balance=context.convert_amount(account.current_balance, account.currency).amount,
+            data_start=max(
+                first_dates.get(account.id) or context.today, account.gap_end_date or date.min
+            ),
             data_end=end_dates.get(account.id, context.today),
             last_statement_date=account.last_statement_date,
             payment_due_date=account.payment_due_date,

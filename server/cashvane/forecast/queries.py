@@ -5,6 +5,7 @@ from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import aliased
 from sqlmodel import col
 
+from cashvane.accounts.models import Account
 from cashvane.forecast.schedule_fitting import MIN_OCCURRENCE_COUNT
 from cashvane.reports.expressions import IS_OWN_TRANSACTION
 from cashvane.transactions.models import Transaction
@@ -33,11 +34,14 @@ IS_CANDIDATE = COUNTERPARTY_KEY.in_(
     select(func.unnest(bindparam("counterparty_keys", type_=ARRAY(String))))
 )
 
-FIRST_DATES_QUERY = (
-    select(col(Transaction.account_id), func.min(Transaction.posted_date).label("first_date"))
-    .where(IS_OWN_TRANSACTION)
-    .group_by(col(Transaction.account_id))
-)
+# One index lookup per account. The date is NULL for an account without transactions.
+FIRST_DATES_QUERY = select(
+    col(Account.id),
+    select(func.min(Transaction.posted_date))
+    .where(col(Transaction.account_id) == Account.id)
+    .scalar_subquery()
+    .label("first_date"),
+).where(col(Account.user_id) == bindparam("user_id"))
 
 # The counterparties that can recur, largest mean amount first.
 COUNTERPARTIES_QUERY = (

@@ -4,6 +4,7 @@ from uuid import UUID
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import Session, col, delete, select
 
+from cashvane.database import lock_user_data
 from cashvane.errors import NotFoundError
 from cashvane.events.schemas import Resource
 from cashvane.forecast.calculation import MIN_HISTORY_DAYS, Forecast, compute_forecast
@@ -65,12 +66,14 @@ def dismiss_item(context: ReportContext, item_key: str) -> None:
     if index is None:
         raise NotFoundError("item_key", item_key)
     user_id = context.profile.user_id
+    lock_user_data(context.session, user_id)
     statement = insert(RecurringDismissal).values(user_id=user_id, item_key=keyed_items[index].key)
     context.session.exec(statement.on_conflict_do_nothing())
     record_change(context.session, user_id, Resource.PLANNING)
 
 
 def restore_item(session: Session, user_id: UUID, item_key: str) -> None:
+    lock_user_data(session, user_id)
     session.exec(
         delete(RecurringDismissal).where(
             col(RecurringDismissal.user_id) == user_id, col(RecurringDismissal.item_key) == item_key

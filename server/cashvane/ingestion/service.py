@@ -13,6 +13,7 @@ from cashvane.classification.interface import Classifier
 from cashvane.classification.merchants import parse_merchant
 from cashvane.ingestion.batches import IngestionResult, TransactionBatch
 from cashvane.ingestion.reconciliation import StoredTransaction, reconcile_transactions
+from cashvane.ingestion.statistics import request_statistics_refresh
 from cashvane.ingestion.writes import delete_rows, insert_rows, update_rows
 from cashvane.profiles.models import Profile
 from cashvane.transactions.models import Transaction
@@ -61,6 +62,7 @@ def ingest_transactions(
         update_rows(session, categorizer, [(row.id, item) for row, item in updates], now)
     if inserts:
         insert_rows(session, categorizer, profile.user_id, inserts, now)
+        request_statistics_refresh(session, len(inserts))
 
     changed_amounts: set[Decimal] = {item.amount for item in transactions}
     changed_amounts.update(row.amount for row, _ in updates)

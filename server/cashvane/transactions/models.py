@@ -23,7 +23,14 @@ class Transaction(TableModel, table=True):
         UniqueConstraint("account_id", "provider_txn_ref"),
         CheckConstraint("suggestion_confidence BETWEEN 0 AND 1", name="suggestion_confidence"),
         Index("ix_transactions_user_date", "user_id", "posted_date", "id"),
-        Index("ix_transactions_user_merchant", "user_id", "merchant_key"),
+        Index("ix_transactions_account_date", "account_id", "posted_date"),
+        # Partial, so that the planner never takes it for a date range of a user new to it.
+        Index(
+            "ix_transactions_user_merchant",
+            "user_id",
+            "merchant_key",
+            postgresql_where=text("merchant_key IS NOT NULL"),
+        ),
         Index("ix_transactions_pending", "account_id", postgresql_where=text("pending")),
         Index("ix_transactions_category", "category_id"),
         Index("ix_transactions_suggested_category", "suggested_category_id"),

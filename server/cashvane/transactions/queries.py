@@ -109,7 +109,9 @@ def get_review_queue(session: Session, user_id: UUID) -> ReviewQueue:
         select(col(Transaction.id))
         .where(
             *conditions,
-            col(Transaction.category_id) == Transaction.suggested_category_id,
+            # The planner expects 0.5% of rows to pass a bare comparison of two columns, and then
+            # reads the whole queue instead of stopping at the limit.
+            func.coalesce(col(Transaction.category_id) == Transaction.suggested_category_id, False),
             col(Transaction.suggestion_confidence) >= CONFIDENCE_THRESHOLD,
         )
         .order_by(*NEWEST_FIRST)
