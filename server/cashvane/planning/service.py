@@ -3,7 +3,7 @@ from uuid import UUID
 
 from sqlmodel import Session, col, select
 
-from cashvane.database import acquire_transaction_lock
+from cashvane.database import lock_user_data
 from cashvane.errors import ApiError, ErrorCode, NotFoundError
 from cashvane.events.schemas import Resource
 from cashvane.planning.models import PlannedItem
@@ -23,8 +23,7 @@ def list_planned_items(session: Session, user_id: UUID) -> Sequence[PlannedItem]
 
 
 def create_planned_item(session: Session, profile: Profile, body: PlannedItemInput) -> PlannedItem:
-    # Serializes concurrent requests, which could otherwise pass the limit together.
-    acquire_transaction_lock(session, f"planned-items:{profile.user_id}")
+    lock_user_data(session, profile.user_id)
     if len(list_planned_items(session, profile.user_id)) >= MAX_PLANNED_ITEMS:
         message = f"A user can have at most {MAX_PLANNED_ITEMS} planned items."
         raise ApiError(409, ErrorCode.PLANNED_ITEM_LIMIT_REACHED, message)
@@ -49,10 +48,9 @@ def delete_planned_item(session: Session, user_id: UUID, item_id: UUID) -> None:
 
 
 def _lock_planned_item(session: Session, user_id: UUID, item_id: UUID) -> PlannedItem:
+    lock_user_data(session, user_id)
     item = session.exec(
-        select(PlannedItem)
-        .where(PlannedItem.id == item_id, PlannedItem.user_id == user_id)
-        .with_for_update()
+        select(PlannedItem).where(PlannedItem.id == item_id, PlannedItem.user_id == user_id)
     ).first()
     if item is None:
         raise NotFoundError("item_id", item_id)
