@@ -2,6 +2,7 @@
 
 import re
 from dataclasses import dataclass
+from functools import lru_cache
 
 from cashvane.classification.descriptors import Descriptor, parse_descriptor
 from cashvane.classification.display_names import format_name
@@ -78,15 +79,20 @@ class Merchant:
 
 def parse_merchant(description: str) -> Merchant:
     """Return the merchant of `description`, without prefixes, store numbers or references."""
-    descriptor = parse_descriptor(description)
-    words = _extract_name_words(descriptor)
-    key = _create_key(words)
-    return Merchant(key=key, name=format_name(words) if key else _describe_channel(descriptor))
+    return _extract_merchant(parse_descriptor(description))
 
 
 def extract_merchant_key(descriptor: Descriptor) -> str | None:
     """Return the merchant key of an already parsed `descriptor`."""
-    return _create_key(_extract_name_words(descriptor))
+    return _extract_merchant(descriptor).key
+
+
+# The categorizer and its classifier each ask for one description's merchant, one after the other.
+@lru_cache(maxsize=64)
+def _extract_merchant(descriptor: Descriptor) -> Merchant:
+    words = _extract_name_words(descriptor)
+    key = _create_key(words)
+    return Merchant(key=key, name=format_name(words) if key else _describe_channel(descriptor))
 
 
 def _create_key(words: list[str]) -> str | None:
