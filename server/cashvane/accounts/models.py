@@ -49,6 +49,8 @@ class Account(TableModel, table=True):
     is_relinked: bool = False
     # The end of an imported account's statements, or the last read of an unavailable account.
     data_end_date: date | None = None
+    # The first date after a period that the bank no longer served when the account was next read.
+    gap_end_date: date | None = None
     # Imported accounts only: the date on which `current_balance` applied.
     balance_date: date | None = None
     # Imported accounts only: the owner's answers about the statement's format.

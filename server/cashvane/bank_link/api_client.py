@@ -102,19 +102,19 @@ class FdxApiClient:
         if time.monotonic() > self._deadline:
             raise TransientBankError(f"sync exceeds {MAX_SYNC_SECONDS} seconds")
         if not self._is_refresh_due():
-            reply = self._send(path, query)
+            reply = self._send_request(path, query)
             if not _is_token_refused(reply):
                 return reply
         self._tokens = self._oauth.refresh_tokens(self._transport, self._tokens)
         self._save_tokens(self._tokens)
-        return self._send(path, query)
+        return self._send_request(path, query)
 
     def _is_refresh_due(self) -> bool:
         if self._tokens.refresh_token is None or self._tokens.expires_at is None:
             return False
         return self._tokens.expires_at - TOKEN_EXPIRY_MARGIN <= datetime.now(UTC)
 
-    def _send(self, path: str, query: Mapping[str, str]) -> Reply:
+    def _send_request(self, path: str, query: Mapping[str, str]) -> Reply:
         headers = {
             "Authorization": f"Bearer {self._tokens.access_token}",
             "x-fapi-interaction-id": str(uuid4()),

@@ -42,7 +42,7 @@ class FdxBankLink:
         with self._open_transport() as transport:
             client = FdxApiClient(self._institution, transport, self._oauth, tokens, save_tokens)
             reader = ConsentReader(client, self._institution, today)
-            return reader.read(cursor, oldest_pending_dates)
+            return reader.read_accounts(cursor, oldest_pending_dates)
 
     def remove_link(self, tokens: BankTokens) -> None:
         with self._open_transport() as transport:

@@ -37,7 +37,9 @@ class ConsentReader:
         self._today = today
         self._transaction_count = 0
 
-    def read(self, cursor: str | None, oldest_pending_dates: Mapping[str, date]) -> SyncResult:
+    def read_accounts(
+        self, cursor: str | None, oldest_pending_dates: Mapping[str, date]
+    ) -> SyncResult:
         synced_dates = decode_cursor(cursor)
         references, account_list_complete = self._list_account_references()
         snapshots: list[AccountSnapshot] = []

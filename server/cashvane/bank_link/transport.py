@@ -56,12 +56,14 @@ class Transport:
         self._timeout_seconds = timeout_seconds
 
     def get(self, url: str, query: Mapping[str, str], headers: Mapping[str, str]) -> Reply:
-        return self._send(self._client.build_request("GET", url, params=query, headers=headers))
+        return self._send_request(
+            self._client.build_request("GET", url, params=query, headers=headers)
+        )
 
     def post(self, url: str, form: Mapping[str, str], auth: httpx2.Auth) -> Reply:
-        return self._send(self._client.build_request("POST", url, data=form), auth)
+        return self._send_request(self._client.build_request("POST", url, data=form), auth)
 
-    def _send(self, request: httpx2.Request, auth: httpx2.Auth | None = None) -> Reply:
+    def _send_request(self, request: httpx2.Request, auth: httpx2.Auth | None = None) -> Reply:
         try:
             return self._runner.run(self._read_reply(request, auth))
         except TimeoutError:

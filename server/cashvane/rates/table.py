@@ -23,7 +23,7 @@ class RateTable:
         self._dates = {currency: sorted(rates) for currency, rates in units_per_usd.items()}
         self.currencies = tuple(sorted({PIVOT_CURRENCY, *units_per_usd}))
 
-    def convert(
+    def convert_amount(
         self, amount: Decimal, currency: str, base_currency: str, rate_date: date
     ) -> ConvertedAmount:
         """Convert `amount` from `currency` to `base_currency` at the rates of `rate_date`.

@@ -11,7 +11,7 @@ from cashvane.reports.calculations.comparison import calculate_percent_change
 from cashvane.reports.calculations.complete_months import list_months
 from cashvane.reports.context import ReportContext
 from cashvane.reports.expressions import IS_OWN_TRANSACTION
-from cashvane.reports.history_queries import load_history
+from cashvane.reports.history_queries import load_complete_months
 from cashvane.reports.month_totals import (
     FlowTotals,
     MonthTotals,
@@ -27,7 +27,7 @@ from cashvane.reports.schemas.analysis import (
     MonthStatus,
     MonthSummary,
 )
-from cashvane.reports.sources import list_sources
+from cashvane.reports.sources import Source, list_sources
 from cashvane.transactions.models import Transaction
 
 TREND_MONTH_COUNT = 12
@@ -42,10 +42,13 @@ def create_analysis_report(
     current_month = get_month(context.today)
     earliest_date: date | None = context.fetch_rows(EARLIEST_DATE_QUERY)[0][0]
     earliest_month = get_month(earliest_date) if earliest_date else None
-    complete_months = _load_complete_months(context, first_month, second_month)
+    sources = list_sources(context, load_accounts(context))
+    complete_months = _load_months_to_label(context, sources, first_month, second_month)
 
-    # With fewer than two complete months, the month in progress is all there is to compare.
-    last_month = complete_months[-1] if len(complete_months) >= 2 else current_month
+    # With fewer than two complete months, the month in which the data ends is compared.
+    data_end_date = max((source.data_end_date for source in sources), default=context.today)
+    data_end_month = min(get_month(data_end_date), current_month)
+    last_month = complete_months[-1] if len(complete_months) >= 2 else data_end_month
     first_month = first_month or add_months(last_month, -1)
     second_month = second_month or last_month
     trend_start = add_months(last_month, 1 - TREND_MONTH_COUNT)
@@ -77,11 +80,12 @@ def create_analysis_report(
     )
 
 
-def _load_complete_months(context: ReportContext, *chosen_months: date | None) -> list[date]:
+def _load_months_to_label(
+    context: ReportContext, sources: Sequence[Source], *chosen_months: date | None
+) -> list[date]:
     """Return the complete months back to the start of the trend and of `chosen_months`."""
     month_ages = [count_months_between(month, context.today) for month in chosen_months if month]
-    sources = list_sources(context, load_accounts(context))
-    return load_history(context, sources, max([TREND_MONTH_COUNT, *month_ages])).complete_months
+    return load_complete_months(context, sources, max([TREND_MONTH_COUNT, *month_ages]))
 
 
 def _summarize_month(

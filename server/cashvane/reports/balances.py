@@ -67,5 +67,5 @@ def calculate_balances(
 
 def _sum_balances(context: ReportContext, accounts: Sequence[Account]) -> ConvertedAmount:
     return sum_amounts(
-        context.convert(account.current_balance, account.currency) for account in accounts
+        context.convert_amount(account.current_balance, account.currency) for account in accounts
     )

@@ -108,7 +108,7 @@ def _load_cash_changes(context: ReportContext, first_month: date) -> Mapping[dat
     for row in context.fetch_rows(
         CASH_CHANGES_QUERY, start_date=first_month, end_date_exclusive=next_month
     ):
-        changes[row.month] += context.convert(row.amount, row.currency, row.rate_date).amount
+        changes[row.month] += context.convert_amount(row.amount, row.currency, row.rate_date).amount
     return changes
 
 

@@ -24,12 +24,12 @@ class ReportContext:
     rates: RateTable
     today: date
 
-    def convert(
+    def convert_amount(
         self, amount: Decimal, currency: str, rate_date: date | None = None
     ) -> ConvertedAmount:
         """Convert to the base currency at the rate of `rate_date`, by default today's."""
         base_currency = self.profile.base_currency
-        return self.rates.convert(amount, currency, base_currency, rate_date or self.today)
+        return self.rates.convert_amount(amount, currency, base_currency, rate_date or self.today)
 
     def round_amount(self, amount: Decimal) -> Decimal:
         return round_amount(amount, self.profile.base_currency)

@@ -1,8 +1,7 @@
-"""The span of an owner's transaction history, and the complete months inside it."""
+"""The complete months of an owner's transaction history."""
 
 from collections import defaultdict
 from collections.abc import Sequence
-from dataclasses import dataclass
 from datetime import date, timedelta
 from decimal import Decimal
 from uuid import UUID
@@ -48,47 +47,40 @@ FIRST_DATE_QUERY = POSTED_DATES_QUERY.limit(1)
 DISTINCT_DATES_QUERY = POSTED_DATES_QUERY.distinct()
 
 
-@dataclass(frozen=True)
-class History:
-    """Both dates are None when there are no transactions."""
-
-    start_date: date | None
-    covered_through: date | None
-    complete_months: list[date]
-
-
-def load_history(context: ReportContext, sources: Sequence[Source], month_limit: int) -> History:
-    """Return the history with its last `month_limit` complete months, oldest first."""
-    if not sources:
-        return History(None, None, [])
-    account_ids, covered_through = _select_defining_sources(context, sources)
+def load_complete_months(
+    context: ReportContext, sources: Sequence[Source], month_limit: int
+) -> list[date]:
+    """Return the last `month_limit` complete months of the history, oldest first."""
+    spending_sources = _list_spending_sources(context, sources)
+    starting_sources = spending_sources[:1] or sources
+    account_ids = [account_id for source in starting_sources for account_id in source.account_ids]
     first_rows = context.fetch_rows(FIRST_DATE_QUERY, account_ids=account_ids)
     if not first_rows:
-        return History(None, None, [])
-    start_date: date = first_rows[0].posted_date
+        return []
+    covered_through = min(
+        (source.covered_through for source in spending_sources),
+        default=max(source.covered_through for source in sources),
+    )
 
-    start_month = get_month(start_date)
+    start_month = get_month(first_rows[0].posted_date)
     last_month = get_last_complete_month(covered_through, context.today)
     months = list_months(max(start_month, add_months(last_month, 1 - month_limit)), last_month)
-    # The gaps need every date of the source, so they are read only while its history is short.
+    # This check needs every date of the source, so it runs only while the history is short.
     if start_month in months:
         date_rows = context.fetch_rows(DISTINCT_DATES_QUERY, account_ids=account_ids)
         if is_first_month_partial([row.posted_date for row in date_rows]):
             months.remove(start_month)
-    return History(start_date, covered_through, months)
+    gap_end_date = max(source.gap_end_date or date.min for source in spending_sources or sources)
+    return [month for month in months if month >= gap_end_date]
 
 
-def _select_defining_sources(
-    context: ReportContext, sources: Sequence[Source]
-) -> tuple[list[UUID], date]:
-    """Return the accounts whose first transaction starts the history, and its last date."""
-    recent_spend = _load_recent_spend(context, sources) if len(sources) > 1 else {}
-    spending_sources = [source for source, spend in recent_spend.items() if spend > 0]
-    if not spending_sources:
-        account_ids = [account_id for source in sources for account_id in source.account_ids]
-        return account_ids, max(source.covered_through for source in sources)
-    main_source = max(spending_sources, key=lambda source: recent_spend[source])
-    return list(main_source.account_ids), min(source.covered_through for source in spending_sources)
+def _list_spending_sources(context: ReportContext, sources: Sequence[Source]) -> list[Source]:
+    """Return the sources with recent spend, largest first. A sole source needs no query."""
+    if len(sources) <= 1:
+        return list(sources)
+    recent_spend = _load_recent_spend(context, sources)
+    spending_sources = [source for source in sources if recent_spend[source] > 0]
+    return sorted(spending_sources, key=lambda source: -recent_spend[source])
 
 
 def _load_recent_spend(context: ReportContext, sources: Sequence[Source]) -> dict[Source, Decimal]:
@@ -103,7 +95,7 @@ def _load_recent_spend(context: ReportContext, sources: Sequence[Source]) -> dic
     )
     spend_by_account: dict[UUID, Decimal] = defaultdict(Decimal)
     for row in context.fetch_rows(ACCOUNT_SPEND_QUERY.where(or_(*periods))):
-        converted = context.convert(row.spend, row.currency, row.rate_date)
+        converted = context.convert_amount(row.spend, row.currency, row.rate_date)
         spend_by_account[row.account_id] += converted.amount
     return {
         source: sum((spend_by_account[account_id] for account_id in source.account_ids), Decimal(0))

@@ -1,27 +1,22 @@
-from sqlalchemy import func, select
-
 from cashvane.months import get_month
 from cashvane.reports.balances import calculate_balances, load_accounts
 from cashvane.reports.baseline import calculate_baseline, create_cash_chart
 from cashvane.reports.context import ReportContext
-from cashvane.reports.expressions import IS_OWN_TRANSACTION
-from cashvane.reports.history_queries import load_history
+from cashvane.reports.history_queries import load_complete_months
 from cashvane.reports.month_totals import FlowTotals, list_omitted_currencies, load_month_totals
 from cashvane.reports.schemas.home import CategorySpend, HomeReport
 from cashvane.reports.schemas.runway import RunwayEstimate
 from cashvane.reports.sources import list_outdated_sources, list_sources
-from cashvane.transactions.flows import NEEDS_REVIEW
+from cashvane.transactions.queries import count_unreviewed_transactions
 
 TOP_CATEGORY_COUNT = 3
-
-UNREVIEWED_COUNT_QUERY = select(func.count()).where(IS_OWN_TRANSACTION, NEEDS_REVIEW)
 
 
 def create_home_report(context: ReportContext) -> HomeReport:
     accounts = load_accounts(context)
     balances = calculate_balances(context, accounts)
     sources = list_sources(context, accounts)
-    window = load_history(context, sources, context.profile.burn_window_months).complete_months
+    window = load_complete_months(context, sources, context.profile.burn_window_months)
     current_month = get_month(context.today)
     totals = load_month_totals(context, [*window, current_month])
     current_totals = totals[current_month]
@@ -53,7 +48,7 @@ def create_home_report(context: ReportContext) -> HomeReport:
         runway=RunwayEstimate.model_validate(baseline.runway),
         is_runway_approximate=balances.cash.is_approximate or baseline.is_burn_approximate,
         chart=chart,
-        unreviewed_count=context.fetch_rows(UNREVIEWED_COUNT_QUERY)[0][0],
+        unreviewed_count=count_unreviewed_transactions(context.session, context.profile.user_id),
         last_synced_at=min(sync_times, default=None),
         data_end_date=min((source.data_end_date for source in sources), default=None),
         outdated_sources=list_outdated_sources(sources, context.today),

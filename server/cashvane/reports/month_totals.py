@@ -99,7 +99,7 @@ def load_month_totals(context: ReportContext, months: Collection[date]) -> dict[
     totals: dict[date, MonthTotals] = defaultdict(MonthTotals)
     if months:
         for row in context.fetch_rows(MONTH_TOTALS_QUERY.where(_create_month_condition(months))):
-            amount = context.convert(row.amount, row.currency, row.rate_date)
+            amount = context.convert_amount(row.amount, row.currency, row.rate_date)
             _add_row(totals[row.month], row, amount)
     return {month: totals[month] for month in months}
 

@@ -19,7 +19,7 @@ from cashvane.reports.calculations.runway import (
     find_shortfall_offset,
 )
 from cashvane.reports.context import ReportContext
-from cashvane.reports.history_queries import load_history
+from cashvane.reports.history_queries import load_complete_months
 from cashvane.reports.month_totals import MonthTotals, list_omitted_currencies, load_month_totals
 from cashvane.reports.schemas.runway import BurnMonth, RunwayEstimate, RunwayReport, WhatIf
 from cashvane.reports.sources import list_outdated_sources, list_sources
@@ -33,7 +33,7 @@ def create_runway_report(context: ReportContext) -> RunwayReport:
     accounts = load_accounts(context)
     balances = calculate_balances(context, accounts)
     sources = list_sources(context, accounts)
-    reference_months = load_history(context, sources, REFERENCE_MONTH_COUNT).complete_months
+    reference_months = load_complete_months(context, sources, REFERENCE_MONTH_COUNT)
     window = reference_months[-context.profile.burn_window_months :]
     totals = load_month_totals(context, window)
     baseline = calculate_baseline(balances, list(totals.values()), context.today)
@@ -95,7 +95,7 @@ def _sum_planned_changes(context: ReportContext, items: Sequence[PlannedItem]) -
     for item in items:
         month_offset = count_months_between(context.today, item.month)
         if month_offset >= 0:
-            changes[month_offset] += context.convert(item.amount, item.currency).amount
+            changes[month_offset] += context.convert_amount(item.amount, item.currency).amount
     return dict(changes)
 
 

@@ -6,6 +6,7 @@ from dataclasses import dataclass
 from datetime import date, timedelta
 from uuid import UUID
 
+from cashvane.accounts.models import Account
 from cashvane.clock import get_local_date
 from cashvane.months import get_month
 from cashvane.reports.balances import AccountWithConnection
@@ -22,6 +23,7 @@ class Source:
     account_ids: tuple[UUID, ...]
     data_end_date: date
     is_imported: bool
+    gap_end_date: date | None
 
     @property
     def covered_through(self) -> date:
@@ -35,28 +37,33 @@ def list_sources(context: ReportContext, accounts: Sequence[AccountWithConnectio
     An account with its own `data_end_date` is imported, or one that its bank has stopped returning.
     """
     sources = []
-    synced_account_ids: dict[UUID, list[UUID]] = defaultdict(list)
+    synced_accounts: dict[UUID, list[Account]] = defaultdict(list)
     for account, connection in accounts:
+        # Without a rate its rows are in no total, so its months would count as 0.
+        if account.currency not in context.rates.currencies:
+            continue
         if account.data_end_date and (account.is_unavailable or not connection):
-            sources.append(
-                Source(
-                    account.name, (account.id,), account.data_end_date, is_imported=not connection
-                )
-            )
+            sources.append(_create_source(account.name, [account], account.data_end_date))
         elif connection:
-            synced_account_ids[connection.id].append(account.id)
+            synced_accounts[connection.id].append(account)
 
     connections = {connection.id: connection for _, connection in accounts if connection}
-    for connection_id, account_ids in synced_account_ids.items():
+    for connection_id, own_accounts in synced_accounts.items():
         connection = connections[connection_id]
         if connection.last_synced_at:
             sync_date = get_local_date(connection.last_synced_at, context.profile.time_zone)
-            sources.append(
-                Source(
-                    connection.institution_name, tuple(account_ids), sync_date, is_imported=False
-                )
-            )
+            sources.append(_create_source(connection.institution_name, own_accounts, sync_date))
     return sources
+
+
+def _create_source(name: str, accounts: Sequence[Account], data_end_date: date) -> Source:
+    return Source(
+        name=name,
+        account_ids=tuple(account.id for account in accounts),
+        data_end_date=data_end_date,
+        is_imported=accounts[0].connection_id is None,
+        gap_end_date=max(filter(None, (item.gap_end_date for item in accounts)), default=None),
+    )
 
 
 def list_outdated_sources(sources: Sequence[Source], today: date) -> list[OutdatedSource]:

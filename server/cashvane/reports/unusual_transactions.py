@@ -95,7 +95,8 @@ def find_unusual_transactions(
         CANDIDATES_QUERY.where(or_(false(), *conditions)), **_get_date_range(window_months)
     )
     base_amounts = {
-        row.id: context.convert(row.amount, row.currency, row.posted_date).amount for row in rows
+        row.id: context.convert_amount(row.amount, row.currency, row.posted_date).amount
+        for row in rows
     }
     largest_rows = sorted(rows, key=lambda row: (-abs(base_amounts[row.id]), row.id))
 
@@ -116,7 +117,7 @@ def _load_thresholds(context: ReportContext, months: Sequence[date]) -> Threshol
     extremes_by_month = {month: MonthExtremes() for month in months}
     for row in rows:
         max_amount, min_amount, negative_sum = (
-            context.convert(amount, row.currency, row.rate_date).amount
+            context.convert_amount(amount, row.currency, row.rate_date).amount
             for amount in (row.max_amount, row.min_amount, row.negative_sum)
         )
         extremes = extremes_by_month[row.month]
@@ -138,7 +139,9 @@ def _create_threshold_condition(
     context: ReportContext, thresholds: Thresholds, currency: str, rate_date: date
 ) -> ColumnElement[bool]:
     inflow, outflow = (
-        context.rates.convert(amount, context.profile.base_currency, currency, rate_date).amount
+        context.rates.convert_amount(
+            amount, context.profile.base_currency, currency, rate_date
+        ).amount
         for amount in (thresholds.inflow, thresholds.outflow)
     )
     return and_(

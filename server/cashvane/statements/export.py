@@ -122,7 +122,7 @@ def _iterate_pages(
 def _format_row(
     row: ExportRow, labels: ExportLabels, rates: RateTable, base_currency: str
 ) -> list[str]:
-    base_amount = rates.convert(row.amount, row.currency, base_currency, row.posted_date)
+    base_amount = rates.convert_amount(row.amount, row.currency, base_currency, row.posted_date)
     has_rate = not base_amount.omitted_currencies
     flags = {
         "pending": row.pending,

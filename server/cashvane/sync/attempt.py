@@ -16,7 +16,7 @@ from cashvane.unit_of_work import open_session, record_change
 
 
 class AttemptSupersededError(Exception):
-    """The connection was deleted or linked again while the attempt was waiting for the bank."""
+    """The connection was deleted, linked again or had its cursor reset during the bank's read."""
 
 
 @dataclass(slots=True)

@@ -67,6 +67,8 @@ def _run_attempt(session: Session, runtime: Runtime, attempt: SyncAttempt) -> ti
 
     lock_user_data(session, attempt.user_id)
     connection = lock_connection(session, attempt)
+    if connection.sync_cursor != attempt.cursor:
+        raise AttemptSupersededError
     connection = store_sync_result(session, runtime, connection, result, attempt.cursor is None)
     if not _is_complete(result):
         # The rows are kept, but last_synced_at does not advance: reports read it as the data's end.
@@ -88,11 +90,15 @@ def _read_bank(session: Session, runtime: Runtime, attempt: SyncAttempt) -> Sync
     if time_zone is None:
         raise AttemptSupersededError
 
+    # A bank can date a posting in UTC. Were that after the range, the pending row would look
+    # dropped, and be deleted with the owner's edits.
+    now = runtime.clock()
+    end_date = max(get_local_date(now, time_zone), get_local_date(now, "UTC"))
     result = runtime.bank_links[attempt.institution_id].sync_transactions(
         attempt.cursor,
         tokens=decrypt_tokens(runtime.settings, attempt.encrypted_tokens),
         save_tokens=partial(save_tokens, runtime, attempt),
-        today=get_local_date(runtime.clock(), time_zone),
+        today=end_date,
         oldest_pending_dates=_load_oldest_pending_dates(session, attempt.connection_id),
     )
     if attempt.cursor is None and not result.snapshots and _has_unread_accounts(result):

@@ -50,6 +50,10 @@ def store_sync_result(
     for own_account in own_accounts:
         own_account.is_relinked |= is_new_link
 
+    profile = session.get_one(Profile, connection.user_id)
+    previous_sync_date = get_local_date(
+        connection.last_synced_at or connection.created_at, profile.time_zone
+    )
     batches = []
     for snapshot in result.snapshots:
         account = matches.get(snapshot.account.reference)
@@ -58,12 +62,9 @@ def store_sync_result(
             session.add(account)
         # An account that two logins share stays with the first, so that it is counted once.
         if account.connection_id == connection.id:
+            _update_gap(account, snapshot, previous_sync_date)
             batches.append(_apply_snapshot(account, snapshot))
 
-    profile = session.get_one(Profile, connection.user_id)
-    previous_sync_date = get_local_date(
-        connection.last_synced_at or connection.created_at, profile.time_zone
-    )
     read_ids = {batch.account_id for batch in batches}
     for own_account in own_accounts:
         if own_account.id not in read_ids:
@@ -90,6 +91,14 @@ def _create_account(connection: Connection, source: BankAccount) -> Account:
     return Account.model_validate(
         source, update={"user_id": connection.user_id, "connection_id": connection.id}
     )
+
+
+def _update_gap(account: Account, snapshot: AccountSnapshot, previous_sync_date: date) -> None:
+    """Record a range that the bank shortened past the last read, or shrink the recorded gap."""
+    if snapshot.start_date > (account.data_end_date or previous_sync_date):
+        account.gap_end_date = snapshot.start_date
+    elif account.gap_end_date and snapshot.complete:
+        account.gap_end_date = min(account.gap_end_date, snapshot.start_date)
 
 
 def _apply_snapshot(account: Account, snapshot: AccountSnapshot) -> TransactionBatch:

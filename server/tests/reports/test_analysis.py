@@ -1,3 +1,5 @@
+from datetime import date
+
 import pytest
 
 from tests.fixtures.reports import add_burning_account, add_monthly_outflows
@@ -36,6 +38,12 @@ class TestMonths:
         month = owner.get_json("/analysis")["second_month"]
 
         assert (month["month"], month["status"]) == ("2026-06", "in_progress")
+
+    def test_opens_on_the_last_month_with_data_when_a_short_history_is_old(self, owner):
+        account = owner.add_account(data_end_date=date(2026, 2, 20))
+        owner.add_transaction(posted_date="2026-02-02", account=account)
+
+        assert owner.get_json("/analysis")["second_month"]["month"] == "2026-02"
 
     def test_labels_a_month_that_the_history_covers_in_part(self, owner):
         owner.add_transaction(posted_date="2026-03-20")

@@ -96,6 +96,11 @@ class TestHistoryStart:
 
         assert list_burn_months(owner) == list(WINDOW_MONTHS)
 
+    def test_an_account_without_an_exchange_rate_adds_no_history(self, owner):
+        add_monthly_outflows(owner, owner.add_account("500", currency="XOF"), [100] * 3)
+
+        assert owner.get_json("/runway")["runway"]["status"] == "not_enough_history"
+
 
 @pytest.mark.parametrize("path", ["/home", "/runway"])
 class TestOutdatedSources:

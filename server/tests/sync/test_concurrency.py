@@ -14,7 +14,7 @@ from cashvane.sync.job import sync_connection
 from cashvane.transactions.models import Transaction
 from dev.fake_bank.schemas import Faults
 from dev.processes import wait_until
-from tests.fixtures.sync import build_checking, build_transaction, load_table
+from tests.fixtures.sync import build_card, build_checking, build_transaction, load_table
 
 
 @pytest.fixture
@@ -136,3 +136,20 @@ def test_sync_that_loses_its_database_connection_is_repeated(bank, runtime, work
 
     assert bank.get_status() == "active"
     assert bank.load_rows().keys() == {"t1", "t2"}
+
+
+def test_shared_account_keeps_its_history_when_its_login_is_removed_during_a_sync(
+    connect_bank, run_before_next_read, worker, clock
+):
+    card = build_card(build_transaction("old", posted_date="2026-01-10"))
+    second = connect_bank(build_checking(reference="other", mask="5555"))
+    first = connect_bank(card)
+    second.login.add_account(card)
+    second.sync()
+    run_before_next_read(first.remove)
+
+    second.sync()
+    clock.advance(minutes=1)
+    worker.run_scheduler()
+
+    assert second.load_rows().keys() == {"old"}

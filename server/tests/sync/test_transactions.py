@@ -187,3 +187,19 @@ def test_empty_pages_do_not_end_the_read(create_bank):
     bank.connect()
 
     assert sum(row.amount for row in bank.load_rows().values()) == Decimal(-820)
+
+
+def test_edits_survive_a_posting_that_is_dated_after_the_owners_local_date(
+    create_owner, connect_bank, clock
+):
+    bank = connect_bank(
+        build_checking(build_transaction("p1", posted_date="2026-06-14", pending=True)),
+        owner=create_owner(time_zone="America/Los_Angeles"),
+    )
+    bank.edit_row("p1", note="flyers")
+    clock.advance(hours=14)
+    bank.login.put_transactions("checking", [build_transaction("p1", posted_date="2026-06-16")])
+
+    bank.sync()
+
+    assert [row.note for row in bank.load_rows().values()] == ["flyers"]

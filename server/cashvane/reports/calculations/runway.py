@@ -14,6 +14,10 @@ MIN_COMPLETE_MONTHS = 2
 # A longer runway has no zero date; a tiny burn would otherwise overflow `date`.
 MAX_DATED_RUNWAY_MONTHS = 1200
 
+# Currency conversion rounds at 28 digits. Rounding to these places removes that error, which would
+# turn exactly 3 months into 2.9, or a burn of exactly 0 into a positive one.
+CONVERSION_PLACES = 12
+
 # The net planned amount by the number of calendar months after the current month.
 PlannedChanges = Mapping[int, Decimal]
 
@@ -38,7 +42,8 @@ def calculate_burn(monthly_net_outflows: Sequence[Decimal]) -> Fraction | None:
     """Return the mean of `monthly_net_outflows`, or None with too few complete months."""
     if len(monthly_net_outflows) < MIN_COMPLETE_MONTHS:
         return None
-    return Fraction(sum(monthly_net_outflows)) / len(monthly_net_outflows)
+    net_outflow = round(Fraction(sum(monthly_net_outflows)), CONVERSION_PLACES)
+    return net_outflow / len(monthly_net_outflows)
 
 
 def calculate_runway(
@@ -53,7 +58,7 @@ def calculate_runway(
     if burn <= 0:
         return Runway(RunwayStatus.CASH_FLOW_POSITIVE)
     exact_months = _calculate_months_to_zero(cash, burn, planned_changes or {})
-    months = Decimal(math.floor(exact_months * 10)).scaleb(-1)
+    months = Decimal(math.floor(round(exact_months, CONVERSION_PLACES) * 10)).scaleb(-1)
     zero_date = add_fractional_months(today, months) if months <= MAX_DATED_RUNWAY_MONTHS else None
     return Runway(RunwayStatus.BURNING, months, zero_date)
 
