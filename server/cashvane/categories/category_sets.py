@@ -1,6 +1,7 @@
 """Gives a user the system categories of their business type."""
 
 from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import aliased
 from sqlmodel import Session, col, exists, update
 
 from cashvane.categories.models import Category, CategoryRule
@@ -16,6 +17,7 @@ from cashvane.classification.interface import Classifier
 from cashvane.events.schemas import Resource
 from cashvane.profiles.models import BusinessType, Profile
 from cashvane.transactions.models import ReviewState, Transaction
+from cashvane.transfers.service import match_transfers
 from cashvane.unit_of_work import record_change
 
 
@@ -58,10 +60,18 @@ def switch_category_set(
         | col(Transaction.category_edited_at).is_not(None),
     )
     is_used_by_rule = exists().where(col(CategoryRule.category_id) == Category.id)
+    merged_category = aliased(Category)
+    is_used_by_merge = exists().where(
+        col(merged_category.merged_into_id) == Category.id,
+        col(merged_category.key).in_(current_keys),
+    )
     session.exec(
         user_categories.where(
-            col(Category.key).in_(previous_keys - current_keys), ~is_used_by_owner, ~is_used_by_rule
+            col(Category.key).in_(previous_keys - current_keys),
+            ~(is_used_by_owner | is_used_by_rule | is_used_by_merge),
         ).values(archived=True)
     )
     refresh_suggestions(session, classifier, profile)
-    record_change(session, profile.user_id, Resource.CATEGORIES)
+    # Which merchants the classifier recognizes depends on the business type.
+    match_transfers(session, profile.user_id)
+    record_change(session, profile.user_id, Resource.CATEGORIES, Resource.TRANSACTIONS)

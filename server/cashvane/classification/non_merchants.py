@@ -9,6 +9,7 @@ _ISSUER = (
     r"|bank of america|bk of amer|bofa|wells fargo|wf|us bank|synchrony|brex|ramp|divvy"
     r"|apple ?card|visa|master ?card|mbna|rbc|td|bmo|cibc|scotia(?:bank)?)"
 )
+_STORE_CARD_ISSUER = r"(?-x:amazon|costco|(?:the )?home depot|lowe ?s|sam ?s club|staples|target)"
 _ISSUER_QUALIFIER = (
     r"(?:des|inc|us|bank|gsbank|business|credit|card|crd|visa|mc|online|mobile|ach|bill|auto|e)"
 )
@@ -23,6 +24,7 @@ _CARD_PAYMENT = re.compile(
     | ^(?:(?:ach|debit|orig|co|name|online|bill|payment|to|business)\ )*{_ISSUER}
         (?:\ {_ISSUER_QUALIFIER}|\ \d+)*\ {_PAYMENT}\b
     | \b{_PAYMENT}\ (?:[\d\ ]+\ )?to\ (?:{_ISSUER}\ )?(?:business\ |credit\ )*(?:card|crd)\b
+    | ^{_STORE_CARD_ISSUER}\ (?:business\ |store\ )?card\ {_PAYMENT}\b | ^ba\ electronic\ payment\b
     | \b{_PAYMENT}\ to\ {_ISSUER}[\ \dx]*$
     | \b{_PAYMENT}\ (?:received\ )?thank\ ?you\b | \bthank\ you\ for\ your\ payment\b
     | \bcredit\ crd\b | ^auto(?:pay|matic)\ payment[\ \d]*$

@@ -10,6 +10,7 @@ from sqlmodel import Session, col, select
 from cashvane.categories.models import CategoryRule
 from cashvane.categories.service import resolve_category
 from cashvane.categories.suggestions import IS_UNCATEGORIZED, refresh_suggestions
+from cashvane.classification.interface import SuggestionReason
 from cashvane.database import lock_user_data
 from cashvane.errors import NotFoundError
 from cashvane.events.schemas import Resource
@@ -18,9 +19,13 @@ from cashvane.rules.learning import learn_rules, withdraw_correction
 from cashvane.runtime import Runtime
 from cashvane.transactions.models import AppliedEdit, ReviewState, Transaction
 from cashvane.transactions.schemas import TransactionEdit
+from cashvane.transactions.write_order import is_latest_write
+from cashvane.transfers.overrides import set_transfer_flag
+from cashvane.transfers.service import match_transfers
 from cashvane.unit_of_work import record_change
 
 EARLIEST_EDIT_TIME = datetime(1970, 1, 1, tzinfo=UTC)
+LEARNED_REASONS = (SuggestionReason.RULE, SuggestionReason.OWNER_HISTORY)
 
 
 def apply_edit(
@@ -69,6 +74,8 @@ def apply_edit(
             session, runtime.classifier, profile, IS_UNCATEGORIZED, merchant_keys=merchant_keys
         )
     session.flush()
+    if edit.is_transfer:
+        match_transfers(session, profile.user_id, {row.amount for row in transactions})
     return rules
 
 
@@ -81,10 +88,6 @@ def register_client_id(session: Session, user_id: UUID, client_id: UUID) -> bool
         .returning(col(AppliedEdit.client_id))
     )
     return session.exec(statement).first() is not None
-
-
-def is_latest_write(edited_at: datetime, field_edited_at: datetime | None) -> bool:
-    return field_edited_at is None or edited_at >= field_edited_at
 
 
 def apply_category(transaction: Transaction, edit: TransactionEdit, edited_at: datetime) -> bool:
@@ -119,20 +122,7 @@ def apply_flags_and_note(
         transaction.is_one_time = edit.is_one_time
         transaction.one_time_edited_at = edited_at
     if edit.is_transfer is not None and is_latest_write(edited_at, transaction.transfer_edited_at):
-        transaction.is_transfer = edit.is_transfer
-        transaction.transfer_edited_at = edited_at
-        if not edit.is_transfer:
-            clear_transfer_pair(session, transaction, edited_at)
-
-
-def clear_transfer_pair(session: Session, transaction: Transaction, edited_at: datetime) -> None:
-    if transaction.transfer_pair_id is None:
-        return
-    paired_transaction = session.get_one(Transaction, transaction.transfer_pair_id)
-    transaction.transfer_pair_id = paired_transaction.transfer_pair_id = None
-    if is_latest_write(edited_at, paired_transaction.transfer_edited_at):
-        paired_transaction.is_transfer = False
-        paired_transaction.transfer_edited_at = edited_at
+        set_transfer_flag(session, transaction, edit.is_transfer, edited_at)
 
 
 def restore_automatic_categories(
@@ -143,7 +133,10 @@ def restore_automatic_categories(
     for transaction in transactions:
         withdraw_correction(session, transaction)
     merchant_keys = {row.merchant_key for row in transactions if row.merchant_key}
-    is_affected = col(Transaction.id).in_([row.id for row in transactions]) | col(
-        Transaction.merchant_key
-    ).in_(merchant_keys)
-    refresh_suggestions(session, runtime.classifier, profile, is_affected)
+    is_restored = col(Transaction.id).in_([row.id for row in transactions])
+    # Undo can have changed only a suggestion that came from the merchant's rule or history.
+    is_same_merchant = col(Transaction.merchant_key).in_(merchant_keys)
+    is_learned = col(Transaction.suggestion_reason).in_(LEARNED_REASONS)
+    refresh_suggestions(
+        session, runtime.classifier, profile, is_restored | (is_same_merchant & is_learned)
+    )

@@ -89,3 +89,11 @@ def test_deleting_the_account_revokes_the_token(owner):
     owner.add_transaction()
     owner.delete("/account").raise_for_status()
     assert owner.get("/profile").status_code == 401
+
+
+def test_changing_business_type_keeps_the_target_of_a_merged_shared_key_active(owner):
+    body = {"target_id": owner.get_category_id("rent")}
+    utilities_id = owner.get_category_id("utilities")
+    owner.post(f"/categories/{utilities_id}/merge", json=body).raise_for_status()
+    owner.patch("/profile", json={"business_type": "hospitality"}).raise_for_status()
+    assert "rent" in list_active_keys(owner)

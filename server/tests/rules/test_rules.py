@@ -151,3 +151,11 @@ def test_refund_is_suggested_the_category_of_the_merchants_charges(owner):
     review_transaction(owner, owner.add_transaction("BLUE OAK"), "marketing")
     refund = owner.add_transaction("BLUE OAK", amount="10")
     assert str(refund.suggested_category_id) == owner.get_category_id("marketing")
+
+
+def test_undo_does_not_uncategorize_the_merchants_other_rows(owner):
+    unreviewed, accepted, exception = (owner.add_transaction("SYSCO FOOD SUPPLY") for _ in range(3))
+    review_transaction(owner, exception, "marketing")
+    review_transaction(owner, accepted, "food_cost")
+    undo_review(owner, accepted)
+    assert get_stored_category_id(owner, unreviewed) == owner.get_category_id("food_cost")

@@ -1,5 +1,6 @@
 import pytest
 
+from cashvane.classification.rule_based import RuleBasedClassifier
 from cashvane.transfers import service
 from tests.fixtures.sync import build_card, build_checking, build_transaction
 
@@ -155,5 +156,64 @@ def test_deleting_an_imported_account_releases_the_rows_paired_with_it(owner, co
     assert "out" in get_flagged(bank)
 
     owner.delete(f"/accounts/{imported_row.account_id}").raise_for_status()
+
+    assert get_flagged(bank) == set()
+
+
+def test_flagging_a_cleared_side_again_restores_its_pair(paired_bank):
+    paired_bank.edit_row("out", is_transfer=False)
+
+    paired_bank.edit_row("out", is_transfer=True)
+
+    assert get_flagged(paired_bank) == {"out", "in"}
+
+
+def test_flagging_a_cleared_side_again_leaves_a_side_that_the_owner_also_cleared(paired_bank):
+    paired_bank.edit_row("out", is_transfer=False)
+    paired_bank.edit_row("in", is_transfer=False)
+
+    paired_bank.edit_row("out", is_transfer=True)
+
+    assert get_flagged(paired_bank) == {"out"}
+
+
+def test_changing_business_type_releases_a_row_that_becomes_a_recognized_merchant(
+    owner, runtime, connect_bank
+):
+    runtime.classifier = RuleBasedClassifier()
+    bank = connect_bank(
+        build_checking(build_transaction("out", "-500", "2026-06-03", "VALLEY PRODUCE")),
+        build_card(INFLOW),
+    )
+    assert get_flagged(bank) == {"out", "in"}
+
+    owner.patch("/profile", json={"business_type": "hospitality"}).raise_for_status()
+
+    assert get_flagged(bank) == set()
+
+
+@pytest.mark.parametrize(
+    "text", ["HOME DEPOT CARD PAYMENT", "AMAZON BUSINESS CARD PAYMENT", "BA ELECTRONIC PAYMENT"]
+)
+def test_card_payment_that_resembles_a_merchant_is_paired(runtime, connect_bank, text):
+    runtime.classifier = RuleBasedClassifier()
+    outflow, inflow = (row.model_copy(update={"description": text}) for row in (OUTFLOW, INFLOW))
+
+    bank = connect_bank(build_checking(outflow), build_card(inflow))
+
+    assert get_flagged(bank) == {"out", "in"}
+
+
+@pytest.mark.parametrize("business_type", ["general", "hospitality"])
+def test_supplier_charge_and_catering_deposit_are_not_paired_by_the_production_classifier(
+    create_owner, runtime, connect_bank, business_type
+):
+    runtime.classifier = RuleBasedClassifier()
+
+    bank = connect_bank(
+        build_checking(build_transaction("sale", "500", "2026-06-04", "CATERING DEPOSIT")),
+        build_card(build_transaction("purchase", "-500", "2026-06-03", "SYSCO")),
+        owner=create_owner(business_type=business_type),
+    )
 
     assert get_flagged(bank) == set()
