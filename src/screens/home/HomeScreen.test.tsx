@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { setAppState } from '../../../dev/jest/device';
 import { FakeServer } from '../../../dev/jest/FakeServer';
 import { renderScreen } from '../../../dev/jest/renderScreen';
 import {
@@ -8,6 +9,7 @@ import {
   buildUndatedRunway,
   LABOR,
 } from '../../../dev/jest/reportFixtures';
+import { relaunchRuntime } from '../../../dev/jest/testRuntime';
 import type { HomeReport } from '../../api/reports';
 import { HomeScreen } from './HomeScreen';
 
@@ -28,6 +30,19 @@ test('leads with cash and the runway', async () => {
   expect(screen.getByText('$12,000.50')).toBeOnTheScreen();
   expect(screen.getByText('3.0 months')).toBeOnTheScreen();
   expect(screen.getByText('Cash lasts until Apr 24, 2027')).toBeOnTheScreen();
+});
+
+test('draws from the cache after a restart, without waiting for a reply', async () => {
+  const firstRuntime = await renderHome();
+  await setAppState('background');
+  screen.unmount();
+  firstRuntime.server.reply('GET', '/home', () => new Promise(() => {}));
+
+  await renderScreen(HomeScreen, {
+    runtime: await relaunchRuntime(firstRuntime),
+  });
+
+  expect(screen.getByText('$12,000.50')).toBeOnTheScreen();
 });
 
 test('without accounts shows zero cash, no runway and a way to add one', async () => {
