@@ -3,7 +3,6 @@
  * With --check, exits 1 if a file was stale.
  */
 import { execFileSync } from 'node:child_process';
-import { createHash } from 'node:crypto';
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import openapiTS, { astToString } from 'openapi-typescript';
@@ -15,7 +14,6 @@ import { PYTHON_PATH, ROOT_DIRECTORY, SERVER_DIRECTORY } from './paths';
 const OPENAPI_PATH = path.join(SERVER_DIRECTORY, 'openapi.json');
 const SCHEMA_PATH = path.join(ROOT_DIRECTORY, 'src/api/schema.d.ts');
 const LIMITS_PATH = path.join(ROOT_DIRECTORY, 'src/api/limits.ts');
-const HASH_PATH = path.join(ROOT_DIRECTORY, 'src/api/schemaHash.ts');
 const HEADER =
   '// Generated from server/openapi.json by `npm run generate:api`. Do not edit.\n\n';
 
@@ -39,17 +37,12 @@ async function generateFiles(): Promise<void> {
   const json = readFileSync(OPENAPI_PATH, 'utf8');
   const types = await openapiTS(json, { defaultNonNullable: false });
   await writeSource(SCHEMA_PATH, astToString(types));
-  const document = JSON.parse(json);
-  const limits = JSON.stringify(extractInputLimits(document));
+  const limits = JSON.stringify(extractInputLimits(JSON.parse(json)));
   await writeSource(LIMITS_PATH, `export const limits = ${limits} as const;`);
-  const hash = createHash('sha256')
-    .update(JSON.stringify(document.components.schemas))
-    .digest('hex');
-  await writeSource(HASH_PATH, `export const SCHEMA_HASH = '${hash}';`);
 }
 
 async function main(): Promise<void> {
-  const filePaths = [OPENAPI_PATH, SCHEMA_PATH, LIMITS_PATH, HASH_PATH];
+  const filePaths = [OPENAPI_PATH, SCHEMA_PATH, LIMITS_PATH];
   const previousContents = filePaths.map(readIfPresent);
   await generateFiles();
   const stalePaths = filePaths.filter(

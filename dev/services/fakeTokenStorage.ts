@@ -2,6 +2,7 @@ import type { TokenStorage } from '../../src/services/tokenStorage';
 
 export function createFakeTokenStorage(): TokenStorage {
   let storedToken: string | null = null;
+  let unrevokedTokens: string[] = [];
   return {
     async getToken() {
       return storedToken;
@@ -11,6 +12,12 @@ export function createFakeTokenStorage(): TokenStorage {
     },
     async clearToken() {
       storedToken = null;
+    },
+    async getUnrevokedTokens() {
+      return unrevokedTokens;
+    },
+    async setUnrevokedTokens(tokens) {
+      unrevokedTokens = tokens;
     },
   };
 }

@@ -14,8 +14,8 @@ export type ApiClient = Client<paths>;
 interface ApiClientOptions {
   apiUrl: string;
   getToken(): string | null;
-  /** Called with the token that the server refused. */
-  onUnauthorized(token: string): void;
+  /** Called when the server refuses the current token. */
+  onUnauthorized(): void;
   onConnectionError(): void;
 }
 
@@ -50,20 +50,29 @@ async function readApiError(response: Response): Promise<ApiError> {
   return new ApiError(isUnreachable ? 'network' : 'unknown', response.status);
 }
 
-/** Creates a client whose calls reject with ApiError unless the status is 2xx. */
+/**
+ * Creates a client whose calls reject with ApiError unless the status is 2xx.
+ * A call uses the session's token unless it sets its own Authorization header.
+ */
 export function createApiClient(options: ApiClientOptions): ApiClient {
   async function sendRequest(request: Request): Promise<Response> {
-    const token = options.getToken();
+    const token = request.headers.has('Authorization')
+      ? null
+      : options.getToken();
     if (token !== null) {
       request.headers.set('Authorization', `Bearer ${token}`);
     }
     try {
       const response = await fetchWithTimeout(request);
+      // A reply that outlives its session must not reach the next user.
+      if (token !== null && token !== options.getToken()) {
+        throw new ApiError('unauthenticated', 401);
+      }
       if (response.ok) {
         return response;
       }
       if (response.status === 401 && token !== null) {
-        options.onUnauthorized(token);
+        options.onUnauthorized();
       }
       throw await readApiError(response);
     } catch (error) {

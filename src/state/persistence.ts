@@ -2,9 +2,12 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Reducer, UnknownAction } from '@reduxjs/toolkit';
 import {
   createMigrate,
+  getStoredState,
   persistReducer,
   REHYDRATE,
   type MigrationManifest,
+  type PersistConfig,
+  type PersistedState,
   type Storage,
 } from 'redux-persist';
 
@@ -14,6 +17,8 @@ interface PersistOptions<State> {
   migrations?: MigrationManifest;
   /** The fields to store. The default is all of them. */
   whitelist?: (keyof State & string)[];
+  /** Starts from the initial state if the stored value is unreadable. Only for data that the server has too. */
+  isRefetchable?: boolean;
 }
 
 /** Matches a stored value that could not be read, parsed or migrated. */
@@ -21,12 +26,23 @@ export function isFailedRehydration(action: UnknownAction): boolean {
   return action.type === REHYDRATE && action.err !== undefined;
 }
 
+function readStateIfPossible<State>(config: PersistConfig<State>) {
+  return getStoredState(config).catch(
+    () => undefined,
+  ) as Promise<PersistedState>;
+}
+
 /** Returns a function that persists a slice under its own storage key. */
 export function createSlicePersister(onWriteError: () => void) {
   return function persistSlice<State>(
     key: string,
     reducer: Reducer<State>,
-    { version, migrations = {}, whitelist }: PersistOptions<State>,
+    {
+      version,
+      migrations = {},
+      whitelist,
+      isRefetchable,
+    }: PersistOptions<State>,
   ): Reducer<State> {
     // After a failed read, redux-persist would store the initial state over the data.
     let hasReadFailed = false;
@@ -46,6 +62,7 @@ export function createSlicePersister(onWriteError: () => void) {
         version,
         whitelist,
         migrate: createMigrate(migrations),
+        getStoredState: isRefetchable ? readStateIfPossible : undefined,
         // The default treats a read slower than 5 seconds as failed.
         timeout: 0,
         writeFailHandler: onWriteError,

@@ -4,14 +4,11 @@ import { sessionExpired, userDataCleared } from './sessionSlice';
 
 interface QueryCacheState {
   userId: string | null;
-  /** The SCHEMA_HASH of the app version that stored `snapshot`. */
-  schemaHash: string | null;
   snapshot: string[];
 }
 
 const initialState: QueryCacheState = {
   userId: null,
-  schemaHash: null,
   snapshot: [],
 };
 

@@ -10,6 +10,9 @@ import { queryCacheSlice } from './queryCacheSlice';
 import { sessionSlice } from './sessionSlice';
 import { storageSlice, storageWriteFailed } from './storageSlice';
 
+/** The development checks warn about their own run time. The default is 32 ms. */
+const CHECK_WARNING_MS = 1_000;
+
 function createRootReducer(onWriteError: () => void) {
   const persistSlice = createSlicePersister(onWriteError);
   return combineReducers({
@@ -26,6 +29,7 @@ function createRootReducer(onWriteError: () => void) {
     }),
     queryCache: persistSlice('queryCache', queryCacheSlice.reducer, {
       version: 1,
+      isRefetchable: true,
     }),
     session: persistSlice('session', sessionSlice.reducer, {
       version: 1,
@@ -42,7 +46,11 @@ export function createStore() {
     }),
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
-        serializableCheck: { ignoredActions: [FLUSH, PERSIST, REHYDRATE] },
+        immutableCheck: { warnAfter: CHECK_WARNING_MS },
+        serializableCheck: {
+          ignoredActions: [FLUSH, PERSIST, REHYDRATE],
+          warnAfter: CHECK_WARNING_MS,
+        },
       }),
   });
   return store;

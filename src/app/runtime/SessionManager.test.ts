@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { waitFor } from '@testing-library/react-native';
 
+import { createDeferred } from '../../../dev/jest/createDeferred';
 import { setAppState } from '../../../dev/jest/device';
 import { createErrorResponse } from '../../../dev/jest/FakeServer';
 import {
@@ -88,22 +88,34 @@ test('a 401 signs out and remembers whose edits are on the phone', async () => {
 
 test("a late 401 for an earlier session's token keeps the current session", async () => {
   const runtime = await launchSignedIn();
-  let sendReply = (_response: Response) => {};
-  runtime.server.reply(
-    'GET',
-    '/categories',
-    () => new Promise<Response>(resolve => (sendReply = resolve)),
+  const reply = createDeferred();
+  runtime.server.reply('GET', '/categories', () =>
+    reply.promise.then(() => createErrorResponse(401, 'unauthenticated')),
   );
   const call = runtime.api.GET('/categories');
   await signInUser(runtime, 'user-2');
 
-  sendReply(createErrorResponse(401, 'unauthenticated'));
+  reply.resolve();
 
   await expect(call).rejects.toThrow();
   expect(getSession(runtime)).toMatchObject({
     status: 'signedIn',
     userId: 'user-2',
   });
+});
+
+test("a late reply to an earlier user's request is rejected", async () => {
+  const runtime = await launchSignedIn();
+  const reply = createDeferred();
+  runtime.server.reply('PATCH', '/profile', () =>
+    reply.promise.then(() => TEST_PROFILE),
+  );
+  const call = runtime.api.PATCH('/profile', { body: { language: 'en' } });
+  await signInUser(runtime, 'user-2');
+
+  reply.resolve();
+
+  await expect(call).rejects.toMatchObject({ code: 'unauthenticated' });
 });
 
 test.each([
@@ -124,21 +136,7 @@ test.each([
   },
 );
 
-test('signing out revokes the token on the server', async () => {
-  const { server, session } = await launchSignedIn();
-
-  await session.signOut();
-
-  await waitFor(() =>
-    expect(
-      server
-        .getRequests('POST', '/auth/sign-out')[0]
-        ?.headers.get('Authorization'),
-    ).toBe('Bearer token-of-user-1'),
-  );
-});
-
-test('signing out offline leaves nothing of the user on the phone', async () => {
+test("signing out offline clears the user's data and the session token", async () => {
   const runtime = await launchSignedIn();
   await setAppState('background');
   expect(await readStorage()).toContain(TEST_PROFILE.business_name);

@@ -12,12 +12,14 @@ import {
   userDataCleared,
 } from '../../state/sessionSlice';
 import type { AppStore } from '../../state/store';
+import type { RevocationQueue } from './RevocationQueue';
 
 interface SessionDependencies {
   api: ApiClient;
   biometrics: Biometrics;
   persistor: Persistor;
   queryClient: QueryClient;
+  revocations: RevocationQueue;
   store: AppStore;
   tokenStorage: TokenStorage;
 }
@@ -37,7 +39,8 @@ export class SessionManager {
   async restoreSession(): Promise<void> {
     const { store, tokenStorage } = this.dependencies;
     if (store.getState().session.userId === null) {
-      // The iOS keychain survives a reinstall.
+      // The keychain outlives a reset of the app's storage and, on iOS, a reinstall.
+      await this.revokeToken(await tokenStorage.getToken().catch(() => null));
       await this.clearKeychain();
     } else {
       this.token = await tokenStorage.getToken();
@@ -75,10 +78,9 @@ export class SessionManager {
     await persistor.flush();
   };
 
-  /** Clears this phone at once, also offline, and revokes the token if the server is reachable. */
+  /** Clears this phone at once. Offline, the token is revoked after the next reconnection. */
   signOut = async (): Promise<void> => {
-    this.revokeToken();
-    await this.clearUserData();
+    await Promise.all([this.revokeToken(this.token), this.clearUserData()]);
   };
 
   /** Rejects, and clears nothing, unless the server deleted the account. */
@@ -89,22 +91,18 @@ export class SessionManager {
 
   /** Returns to sign-in and keeps unsent edits for the same user. */
   endSession = async (): Promise<void> => {
-    this.revokeToken();
-    await this.discardToken(sessionExpired());
+    await Promise.all([this.revokeToken(this.token), this.expireSession()]);
   };
 
-  /** Handles the server's refusal of `token`, which may belong to an earlier session. */
-  async expireToken(token: string): Promise<void> {
-    if (token === this.token) {
-      await this.discardToken(sessionExpired());
-    }
+  /** Handles the server's refusal of the current token. */
+  expireSession(): Promise<void> {
+    return this.discardToken(sessionExpired());
   }
 
-  private revokeToken(): void {
-    const headers = { Authorization: `Bearer ${this.token}` };
-    this.dependencies.api
-      .POST('/auth/sign-out', { headers })
-      .catch(ignoreError);
+  private async revokeToken(token: string | null): Promise<void> {
+    if (token !== null) {
+      await this.dependencies.revocations.addToken(token);
+    }
   }
 
   private clearUserData(): Promise<void> {

@@ -8,6 +8,7 @@ import { connectionFailed } from '../../state/connectivitySlice';
 import { createStore, type AppStore } from '../../state/store';
 import type { AppConfig } from '../config';
 import { restoreQueryCache } from './queryPersistence';
+import { RevocationQueue } from './RevocationQueue';
 import { SessionManager } from './SessionManager';
 
 /** The long-lived objects behind the UI, created once per launch. */
@@ -16,6 +17,7 @@ export interface Runtime {
   config: AppConfig;
   persistor: Persistor;
   queryClient: QueryClient;
+  revocations: RevocationQueue;
   session: SessionManager;
   store: AppStore;
 }
@@ -33,7 +35,7 @@ function rehydrateStore(store: AppStore): Promise<Persistor> {
 }
 
 /**
- * Restores the stored state, session and cache, without any request.
+ * Restores the stored state, session and cache, without waiting for the server.
  * Rejects if storage cannot be read: starting from defaults would turn the
  * lock off and drop unsent edits.
  */
@@ -47,18 +49,21 @@ export async function createRuntime(
   const api = createApiClient({
     apiUrl: config.apiUrl,
     getToken: () => session.getToken(),
-    onUnauthorized: token => session.expireToken(token),
+    onUnauthorized: () => session.expireSession(),
     onConnectionError: () => store.dispatch(connectionFailed()),
   });
+  const revocations = new RevocationQueue(api, services.tokenStorage);
   const session: SessionManager = new SessionManager({
     api,
     biometrics: services.biometrics,
     persistor,
     queryClient,
+    revocations,
     store,
     tokenStorage: services.tokenStorage,
   });
+  await revocations.restoreTokens();
   await session.restoreSession();
   restoreQueryCache(store, queryClient);
-  return { api, config, persistor, queryClient, session, store };
+  return { api, config, persistor, queryClient, revocations, session, store };
 }

@@ -1,12 +1,14 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { waitFor } from '@testing-library/react-native';
 
-import { setAppState } from '../../../dev/jest/device';
+import { setAppState, setDeviceConnected } from '../../../dev/jest/device';
 import {
   launchRuntime,
   relaunchRuntime,
   signInUser,
 } from '../../../dev/jest/testRuntime';
 import { createQueryKey } from '../../api/queryKeys';
+import { editQueued, selectUnsentEditCount } from '../../state/editQueueSlice';
 import { queryCacheSaved } from '../../state/queryCacheSlice';
 
 const HOME_KEY = createQueryKey('home', ['transactions']);
@@ -39,19 +41,46 @@ test('saves at once when the app moves to the background', async () => {
   expect(queryClient.getQueryData(HOME_KEY)).toEqual(HOME_DATA);
 });
 
-test.each([
-  ['another user', { userId: 'user-2' }],
-  ['an app version with other API types', { schemaHash: 'other' }],
-])('ignores a cache stored by %s', async (_name, changes) => {
+test('ignores a cache stored for another user', async () => {
   const runtime = await launchWithHomeData();
   await setAppState('background');
   runtime.store.dispatch(
-    queryCacheSaved({ ...runtime.store.getState().queryCache, ...changes }),
+    queryCacheSaved({
+      ...runtime.store.getState().queryCache,
+      userId: 'user-2',
+    }),
   );
 
   const { queryClient } = await relaunchRuntime(runtime);
 
   expect(queryClient.getQueryData(HOME_KEY)).toBeUndefined();
+});
+
+async function relaunchWithCorruptCache() {
+  const runtime = await launchWithHomeData();
+  await setDeviceConnected(false);
+  runtime.store.dispatch(
+    editQueued({ transactionIds: ['row-1'], changes: { note: 'Unsent' } }),
+  );
+  await runtime.stop();
+  await AsyncStorage.setItem('persist:queryCache', '{"snapshot":');
+  return launchRuntime(runtime);
+}
+
+test('an unreadable cache does not stop the launch or drop unsent edits', async () => {
+  const { store } = await relaunchWithCorruptCache();
+
+  expect(selectUnsentEditCount(store.getState())).toBe(1);
+});
+
+test('an unreadable cache is replaced by the next save', async () => {
+  const runtime = await relaunchWithCorruptCache();
+  runtime.queryClient.setQueryData(HOME_KEY, HOME_DATA);
+  await setAppState('background');
+
+  const { queryClient } = await relaunchRuntime(runtime);
+
+  expect(queryClient.getQueryData(HOME_KEY)).toEqual(HOME_DATA);
 });
 
 test("a second user on the same phone gets none of the first user's data", async () => {

@@ -4,26 +4,21 @@ import {
   createQuerySnapshot,
   restoreQuerySnapshot,
 } from '../../api/querySnapshot';
-import { SCHEMA_HASH } from '../../api/schemaHash';
 import { selectIsForeground } from '../../state/connectivitySlice';
 import { observeStore, type Stop } from '../../state/observeStore';
 import { queryCacheSaved } from '../../state/queryCacheSlice';
 import type { AppStore } from '../../state/store';
 import type { Runtime } from './createRuntime';
 
-export const SAVE_DELAY_MS = 1_000;
+const SAVE_DELAY_MS = 1_000;
 
-/** Skips a cache from another user, or from an app version with different API types. */
+/** Restores the cache only for the signed-in user who stored it. */
 export function restoreQueryCache(
   store: AppStore,
   queryClient: QueryClient,
 ): void {
   const { queryCache, session } = store.getState();
-  if (
-    session.status === 'signedIn' &&
-    queryCache.userId === session.userId &&
-    queryCache.schemaHash === SCHEMA_HASH
-  ) {
+  if (session.status === 'signedIn' && queryCache.userId === session.userId) {
     restoreQuerySnapshot(queryClient, queryCache.snapshot);
   }
 }
@@ -42,7 +37,6 @@ export function startQueryPersistence({
     store.dispatch(
       queryCacheSaved({
         userId: store.getState().session.userId,
-        schemaHash: SCHEMA_HASH,
         snapshot: createQuerySnapshot(queryClient),
       }),
     );

@@ -22,20 +22,25 @@ function selectCanSendEdits(state: RootState): boolean {
   return selectIsSignedIn(state) && selectIsOnline(state);
 }
 
+function selectIsOnlineInForeground(state: RootState): boolean {
+  return selectIsOnline(state) && selectIsForeground(state);
+}
+
 function selectCanReceiveEvents(state: RootState): boolean {
-  return (
-    selectIsSignedIn(state) &&
-    selectIsOnline(state) &&
-    selectIsForeground(state)
-  );
+  return selectIsSignedIn(state) && selectIsOnlineInForeground(state);
 }
 
 export function startBackgroundTasks(runtime: Runtime): Stop {
-  const { store } = runtime;
+  const { revocations, store } = runtime;
   return combineStops([
     observeStore(store, state => state.preferences.language, applyLanguage),
     startLockTasks(store),
     startConnectivityMonitor(runtime),
+    observeStore(
+      store,
+      selectIsOnlineInForeground,
+      canSend => canSend && revocations.revokeTokens(),
+    ),
     runWhile(store, selectIsSignedIn, () => startQueryPersistence(runtime)),
     startEditPersistence(runtime),
     runWhile(store, selectCanSendEdits, () => startEditReplay(runtime)),

@@ -51,3 +51,22 @@ test('clears the item that it wrote', async () => {
     service: writeItem.mock.lastCall[0].service,
   });
 });
+
+test('keeps unrevoked tokens apart from the session token', async () => {
+  const passwords = new Map<string, string>();
+  writeItem.mockImplementation(async ({ service }, _username, password) =>
+    passwords.set(service, password),
+  );
+  readItem.mockImplementation(
+    async ({ service }) =>
+      passwords.has(service) && { password: passwords.get(service) },
+  );
+
+  await nativeTokenStorage.setUnrevokedTokens(['token-1', 'token-2']);
+
+  expect(await nativeTokenStorage.getToken()).toBeNull();
+  expect(await nativeTokenStorage.getUnrevokedTokens()).toEqual([
+    'token-1',
+    'token-2',
+  ]);
+});
