@@ -1,5 +1,7 @@
 import type { Query, QueryClient, QueryKey } from '@tanstack/react-query';
 
+import { waitWhileOnline } from './waitWhileOnline';
+
 /** The names that the server sends on /events when data changes. */
 export type Resource =
   'profile' | 'accounts' | 'transactions' | 'categories' | 'rules' | 'planning';
@@ -20,7 +22,10 @@ export function hasParams(queryKey: QueryKey): boolean {
   return queryKey[2] !== undefined;
 }
 
-/** Refetches the mounted queries that depend on `resources` and marks the others stale. */
+/**
+ * Refetches the mounted queries that depend on `resources` and marks the others stale.
+ * Resolves when the refetches end or the app goes offline.
+ */
 export async function invalidateResources(
   queryClient: QueryClient,
   resources: readonly Resource[],
@@ -35,5 +40,7 @@ export async function invalidateResources(
 
   // Invalidation reuses a first fetch in flight, whose reply may predate the change.
   await queryClient.cancelQueries({ predicate: dependsOnResources });
-  await queryClient.invalidateQueries({ predicate: dependsOnResources });
+  await waitWhileOnline(
+    queryClient.invalidateQueries({ predicate: dependsOnResources }),
+  );
 }

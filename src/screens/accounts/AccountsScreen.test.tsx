@@ -162,6 +162,24 @@ describe('removing a connection', () => {
     ).toBeOnTheScreen();
   });
 
+  test('closes the dialog when the network fails during the refetch', async () => {
+    const { server } = await openRemovalDialog();
+    server
+      .reply('DELETE', CONNECTION_PATH, undefined)
+      .reply('GET', '/accounts', () => new Promise<never>(() => {}));
+    await pressButton('Remove');
+    await waitFor(() =>
+      expect(server.getRequests('GET', '/accounts')).toHaveLength(2),
+    );
+
+    await setDeviceConnected(false);
+    server.dropConnections();
+
+    expect(
+      await screen.findByText('Harbor Bank was removed.'),
+    ).toBeOnTheScreen();
+  });
+
   test('keeps the dialog open when it fails', async () => {
     const { server } = await openRemovalDialog();
     server.replyWithError('DELETE', CONNECTION_PATH, 500, 'internal_error');

@@ -161,6 +161,17 @@ test('a list of institutions that failed to load is requested again', async () =
   ).toBeOnTheScreen();
 });
 
+test('Connect stops waiting for the institutions when the network fails', async () => {
+  const server = createServer();
+  server.reply('GET', '/institutions', () => new Promise<never>(() => {}));
+  await renderAccounts(server);
+  await pressButton('Connect');
+
+  await setDeviceConnected(false);
+
+  expect(screen.getByRole('button', { name: 'Connect' })).not.toBeBusy();
+});
+
 test('without institutions, importing is the only action', async () => {
   const { navigation } = await renderAccounts(
     createServer().reply('GET', '/institutions', { institutions: [] }),

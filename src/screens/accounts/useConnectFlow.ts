@@ -1,10 +1,11 @@
 import { useState } from 'react';
 
 import { useInstitutions, type Institution } from '../../api/bankLink';
+import { waitWhileOnline } from '../../api/waitWhileOnline';
 import { showErrorToast } from '../../components';
 import { useLinkFlow } from '../../components/banking/useLinkFlow';
 
-export type ConnectFlow = ReturnType<typeof useConnectFlow>;
+type ConnectFlow = ReturnType<typeof useConnectFlow>;
 
 export interface AddAccountProps {
   connectFlow: ConnectFlow;
@@ -20,12 +21,12 @@ export function useConnectFlow() {
 
   async function loadInstitutions(): Promise<Institution[]> {
     setIsLoadingInstitutions(true);
-    const { data, error } = await institutionsQuery.refetch();
+    const result = await waitWhileOnline(institutionsQuery.refetch());
     setIsLoadingInstitutions(false);
-    if (error) {
-      showErrorToast(error);
+    if (result?.error) {
+      showErrorToast(result.error);
     }
-    return data ?? [];
+    return result?.data ?? [];
   }
 
   async function start() {
