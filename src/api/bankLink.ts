@@ -13,9 +13,9 @@ import { createQueryKey, invalidateResources } from './queryKeys';
 import type { components } from './schema';
 
 export type Institution = components['schemas']['Institution'];
-export type LinkRequest = components['schemas']['LinkSessionCreate'];
+type LinkRequest = components['schemas']['LinkSessionCreate'];
 
-export type LinkResult =
+type LinkResult =
   | { outcome: 'linked'; connectionId: string }
   | { outcome: 'cancelled' | 'denied' | 'failed' };
 

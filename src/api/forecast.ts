@@ -44,7 +44,7 @@ export function useRecurringItems() {
   });
 }
 
-export interface DismissalChange {
+interface DismissalChange {
   key: string;
   isDismissed: boolean;
 }

@@ -25,20 +25,22 @@ function isInfiniteData(data: unknown): data is InfiniteData<unknown> {
   return typeof data === 'object' && data !== null && 'pageParams' in data;
 }
 
-function truncatePages(data: unknown): unknown {
-  if (!isInfiniteData(data)) {
-    return data;
-  }
+export function truncatePages<Page, PageParam>(
+  { pages, pageParams }: InfiniteData<Page, PageParam>,
+  pageCount: number,
+): InfiniteData<Page, PageParam> {
   return {
-    pages: data.pages.slice(0, MAX_SNAPSHOT_PAGE_COUNT),
-    pageParams: data.pageParams.slice(0, MAX_SNAPSHOT_PAGE_COUNT),
+    pages: pages.slice(0, pageCount),
+    pageParams: pageParams.slice(0, pageCount),
   };
 }
 
 function serializeQuery({ queryKey, state }: Query): string {
   const storedQuery: StoredQuery = {
     queryKey,
-    data: truncatePages(state.data),
+    data: isInfiniteData(state.data)
+      ? truncatePages(state.data, MAX_SNAPSHOT_PAGE_COUNT)
+      : state.data,
     updatedAt: state.dataUpdatedAt,
   };
   return JSON.stringify(storedQuery);

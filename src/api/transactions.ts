@@ -28,6 +28,7 @@ import {
   type RowSnapshot,
   type Transaction,
 } from './editOverlay';
+import { truncatePages } from './querySnapshot';
 import {
   createDetailQueryKey,
   createListQueryKey,
@@ -100,11 +101,7 @@ function usePages(filters: TransactionFilters, isNearTop: boolean) {
     if (shouldTrim) {
       queryClient.setQueryData<ListSnapshot>(
         queryKey,
-        list =>
-          list && {
-            pages: list.pages.slice(0, MAX_REFETCH_PAGE_COUNT),
-            pageParams: list.pageParams.slice(0, MAX_REFETCH_PAGE_COUNT),
-          },
+        list => list && truncatePages(list, MAX_REFETCH_PAGE_COUNT),
       );
       void queryClient.invalidateQueries({ queryKey, exact: true });
     }

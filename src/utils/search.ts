@@ -1,4 +1,5 @@
-function normalizeText(text: string): string {
+/** Removes differences of case and character width. */
+export function normalizeText(text: string): string {
   return text.normalize('NFKC').toLowerCase();
 }
 

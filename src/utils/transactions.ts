@@ -23,10 +23,3 @@ export function getTransferSide(
     direction: Number(transaction.amount) < 0 ? 'to' : 'from',
   };
 }
-
-/** Joins the parts of a one-line summary, skipping those that are absent. */
-export function joinDetails(
-  details: readonly (string | false | undefined)[],
-): string {
-  return details.filter(Boolean).join(' · ');
-}

@@ -5,10 +5,9 @@ import { EmptyView } from './EmptyView';
 interface Props {
   error: unknown;
   onRetry: () => void;
-  isRetrying?: boolean;
 }
 
-export function ErrorView({ error, onRetry, isRetrying }: Props) {
+export function ErrorView({ error, onRetry }: Props) {
   const { t } = useTranslation();
   return (
     <EmptyView
@@ -16,11 +15,7 @@ export function ErrorView({ error, onRetry, isRetrying }: Props) {
       tone="warning"
       title={t('common.loadFailed')}
       message={getErrorMessage(error, t)}
-      action={{
-        label: t('common.actions.retry'),
-        onPress: onRetry,
-        isPending: isRetrying,
-      }}
+      action={{ label: t('common.actions.retry'), onPress: onRetry }}
     />
   );
 }

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyView } from './EmptyView';
 
 /** Replaces content that is not cached while the app is offline. */
-export function OfflineView({ onRetry }: { onRetry?: () => void }) {
+export function OfflineView() {
   const { t } = useTranslation();
   return (
     <EmptyView
@@ -10,13 +10,6 @@ export function OfflineView({ onRetry }: { onRetry?: () => void }) {
       tone="neutral"
       title={t('common.offline.title')}
       message={t('common.offline.noData')}
-      action={
-        onRetry && {
-          label: t('common.actions.retry'),
-          variant: 'secondary',
-          onPress: onRetry,
-        }
-      }
     />
   );
 }

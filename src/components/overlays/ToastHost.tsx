@@ -15,10 +15,7 @@ import {
   spacing,
   TRANSITION_DURATION_MS,
 } from '../../theme';
-import {
-  REVIEW_BUTTON_RISE,
-  TAB_BAR_HEIGHT,
-} from '../layout/useBottomClearance';
+import { TAB_BAR_CLEARANCE } from '../layout/useBottomClearance';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { TextButton } from '../ui/TextButton';
@@ -68,9 +65,7 @@ export function ToastHost() {
       <Toast
         config={TOAST_CONFIG}
         position="bottom"
-        bottomOffset={
-          insets.bottom + TAB_BAR_HEIGHT + REVIEW_BUTTON_RISE + spacing.sm
-        }
+        bottomOffset={insets.bottom + TAB_BAR_CLEARANCE}
         animationConfig={{ type: 'timing', duration }}
       />
     </View>

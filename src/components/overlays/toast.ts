@@ -49,3 +49,18 @@ export function resumeToasts({
 export function showErrorToast(error: unknown): void {
   showToast({ tone: 'error', message: t => getErrorMessage(error, t) });
 }
+
+/** Shows the outcome of `request` when it settles, and returns whether it succeeded. */
+export async function showResultToast(
+  request: Promise<unknown>,
+  successMessage: DeferredText,
+): Promise<boolean> {
+  try {
+    await request;
+  } catch (error) {
+    showErrorToast(error);
+    return false;
+  }
+  showToast({ message: successMessage });
+  return true;
+}

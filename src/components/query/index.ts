@@ -1,4 +1,3 @@
 export { ActionSheet, type SheetAction } from './ActionSheet';
-export { useReportUpdateTime } from './OfflineNoticeProvider';
 export { QueryView } from './QueryView';
 export { useOfflineReason } from './useOfflineReason';

@@ -1,15 +1,12 @@
 import { useUpdateProfile, type ProfileUpdate } from '../../api/profile';
-import { showErrorToast, showToast } from '../../components';
+import { showResultToast } from '../../components';
 
 /** Updates the profile and reports the result in a toast. */
 export function useSaveProfile() {
   const { mutateAsync, isPending, isSuccess } = useUpdateProfile();
 
   function saveProfile(update: ProfileUpdate): void {
-    mutateAsync(update).then(
-      () => showToast({ message: t => t('profile.saved') }),
-      showErrorToast,
-    );
+    void showResultToast(mutateAsync(update), t => t('profile.saved'));
   }
 
   return { saveProfile, isPending, isSuccess };

@@ -48,7 +48,7 @@ export function useImport() {
     },
     // A request that lost its reply may still have stored the rows.
     onSettled() {
-      invalidateResources(queryClient, ['accounts', 'transactions']);
+      void invalidateResources(queryClient, ['accounts', 'transactions']);
     },
   });
 }

@@ -5,7 +5,7 @@ import type { Account } from '../../../api/accounts';
 import { AppText, FittedText, ListRow } from '../../../components';
 import { AccountTypeIcon } from '../../../components/banking/AccountTypeIcon';
 import { useOpenTransactions } from '../../../components/reports';
-import { useFormat } from '../../../utils';
+import { joinDetails, useFormat } from '../../../utils';
 
 /** On a narrower screen, or with larger text, the name needs the icon's space. */
 const MIN_WIDTH_WITH_ICON = 340;
@@ -62,9 +62,7 @@ export function AccountRow({ account }: { account: Account }) {
   return (
     <ListRow
       title={account.name}
-      subtitle={[typeText, account.mask, getStatusText()]
-        .filter(Boolean)
-        .join(' · ')}
+      subtitle={joinDetails([typeText, account.mask, getStatusText()])}
       numberOfLines={3}
       leading={
         width / fontScale >= MIN_WIDTH_WITH_ICON && (

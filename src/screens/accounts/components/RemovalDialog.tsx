@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmDialog, showErrorToast, showToast } from '../../../components';
+import { ConfirmDialog, showResultToast } from '../../../components';
 import { useFormat } from '../../../utils';
 
 interface Props {
@@ -27,17 +27,12 @@ export function RemovalDialog({
 
   async function confirmRemoval() {
     setIsPending(true);
-    try {
-      await removeSource();
-      showToast({
-        tone: 'success',
-        message: translate => translate('accounts.remove.done', { name }),
-      });
+    const isRemoved = await showResultToast(removeSource(), translate =>
+      translate('accounts.remove.done', { name }),
+    );
+    setIsPending(false);
+    if (isRemoved) {
       onClose();
-    } catch (error) {
-      showErrorToast(error);
-    } finally {
-      setIsPending(false);
     }
   }
 

@@ -8,11 +8,10 @@ import {
   useUpdateCategory,
   type Category,
 } from '../../../api/categories';
-import { ConfirmDialog } from '../../../components';
+import { ConfirmDialog, showResultToast } from '../../../components';
 import { CategoryPicker } from '../../../components/categories/CategoryPicker';
 import { ActionSheet } from '../../../components/query';
 import { useFormat } from '../../../utils';
-import { reportResult } from '../reportResult';
 import { CategoryNameSheet } from './CategoryNameSheet';
 
 export interface CategorySelection {
@@ -54,14 +53,14 @@ export function CategoryActions({
   const closeStep = () => showStep(null);
 
   function toggleArchived() {
-    void reportResult(
+    void showResultToast(
       updateCategory.mutateAsync({ id, archived: !archived }),
       translate => translate(`categories.${archiveAction}.done`, { name }),
     );
   }
 
   async function confirmMerge() {
-    await reportResult(
+    await showResultToast(
       mergeCategory.mutateAsync({ sourceId: id, targetId }),
       translate => translate('categories.merge.done', { name, target }),
     );
@@ -69,7 +68,7 @@ export function CategoryActions({
   }
 
   async function confirmDeletion() {
-    await reportResult(deleteCategory.mutateAsync(id), translate =>
+    await showResultToast(deleteCategory.mutateAsync(id), translate =>
       translate('categories.delete.done', { name }),
     );
     closeStep();

@@ -18,7 +18,7 @@ import {
 } from '../../../components';
 import { useOfflineReason } from '../../../components/query';
 import { getErrorMessage } from '../../../i18n';
-import { useFormat } from '../../../utils';
+import { normalizeText, useFormat } from '../../../utils';
 
 interface FormValues {
   name: string;
@@ -34,7 +34,7 @@ interface Props {
 
 /** Removes differences of case, character width and spacing, as the server does. */
 function normalizeName(name: string): string {
-  return name.normalize('NFKC').toLowerCase().trim().replace(/\s+/g, ' ');
+  return normalizeText(name).trim().replace(/\s+/g, ' ');
 }
 
 export function CategoryForm({

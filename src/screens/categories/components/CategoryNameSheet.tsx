@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Category } from '../../../api/categories';
-import { DiscardDialog, Sheet } from '../../../components';
+import { FormSheet } from '../../../components';
 import { CategoryForm } from './CategoryForm';
 
 interface Props {
@@ -21,35 +21,22 @@ export function CategoryNameSheet({
 }: Props) {
   const { t } = useTranslation();
   const [hasChanges, setHasChanges] = useState(false);
-  const [isDiscardOpen, setIsDiscardOpen] = useState(false);
-
-  function discardChanges() {
-    setIsDiscardOpen(false);
-    onClose();
-  }
 
   return (
-    <>
-      <Sheet
-        isOpen={isOpen}
-        onClose={hasChanges ? () => setIsDiscardOpen(true) : onClose}
-        isSwipeDisabled={hasChanges}
-        title={
-          category ? t('categories.rename.title') : t('categories.add.title')
-        }
-      >
-        <CategoryForm
-          category={category}
-          categories={categories}
-          onDirtyChange={setHasChanges}
-          onSaved={onClose}
-        />
-      </Sheet>
-      <DiscardDialog
-        isOpen={isDiscardOpen}
-        onClose={() => setIsDiscardOpen(false)}
-        onConfirm={discardChanges}
+    <FormSheet
+      isOpen={isOpen}
+      onClose={onClose}
+      hasChanges={hasChanges}
+      title={
+        category ? t('categories.rename.title') : t('categories.add.title')
+      }
+    >
+      <CategoryForm
+        category={category}
+        categories={categories}
+        onDirtyChange={setHasChanges}
+        onSaved={onClose}
       />
-    </>
+    </FormSheet>
   );
 }

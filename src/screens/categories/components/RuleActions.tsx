@@ -2,10 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import type { Category } from '../../../api/categories';
 import { useDeleteRule, useUpdateRule, type Rule } from '../../../api/rules';
-import { ConfirmDialog } from '../../../components';
+import { ConfirmDialog, showResultToast } from '../../../components';
 import { CategoryPicker } from '../../../components/categories/CategoryPicker';
 import { ActionSheet } from '../../../components/query';
-import { reportResult } from '../reportResult';
 
 export interface RuleSelection {
   rule: Rule;
@@ -32,14 +31,15 @@ export function RuleActions({
 
   function changeCategory(categoryId: string) {
     if (categoryId !== rule.category_id) {
-      void reportResult(updateRule.mutateAsync({ id, categoryId }), translate =>
-        translate('categories.rules.change.done', { merchant }),
+      void showResultToast(
+        updateRule.mutateAsync({ id, categoryId }),
+        translate => translate('categories.rules.change.done', { merchant }),
       );
     }
   }
 
   async function confirmDeletion() {
-    await reportResult(deleteRule.mutateAsync(id), translate =>
+    await showResultToast(deleteRule.mutateAsync(id), translate =>
       translate('categories.rules.delete.done', { merchant }),
     );
     closeStep();

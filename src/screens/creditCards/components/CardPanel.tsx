@@ -10,13 +10,13 @@ import { useFormat } from '../../../utils';
 import { CardFace } from './CardFace';
 import { UtilizationMeter } from './UtilizationMeter';
 
-interface DetailRowProps {
+interface CardFigureRowProps {
   label: string;
   value: string;
   onPress?: () => void;
 }
 
-function DetailRow({ label, value, onPress }: DetailRowProps) {
+function CardFigureRow({ label, value, onPress }: CardFigureRowProps) {
   const content = (
     <>
       <AppText variant="secondary" color="textSecondary" style={styles.label}>
@@ -70,7 +70,7 @@ export function CardPanel({
             currency={card.currency}
           />
         )}
-        <DetailRow
+        <CardFigureRow
           label={t(`creditCards.spend.${card.cycle_basis}`, {
             date: formatShortDate(card.cycle_start_date),
           })}
@@ -78,14 +78,14 @@ export function CardPanel({
           onPress={() => openTransactions(cycleFilters)}
         />
         {Number(card.pending_spend) !== 0 && (
-          <DetailRow
+          <CardFigureRow
             label={t('creditCards.pending')}
             value={formatMoney(card.pending_spend, card.currency)}
             onPress={() => openTransactions({ ...cycleFilters, pending: true })}
           />
         )}
         {card.payment_due_date !== null && (
-          <DetailRow
+          <CardFigureRow
             label={t('creditCards.paymentDue')}
             value={formatShortDate(card.payment_due_date)}
           />

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { RecurringItem } from '../../../api/forecast';
-import { ActionButton, AppText, Banner } from '../../../components';
-import { useIsOnline } from '../../../state/hooks';
+import { ActionButton, AppText, Banner, DetailRow } from '../../../components';
+import { useOfflineReason } from '../../../components/query';
 import { spacing } from '../../../theme';
 import { useFormat } from '../../../utils';
 
@@ -14,17 +14,6 @@ interface Props {
   onToggleDismissal: () => void;
 }
 
-function DetailRow({ label, value }: { label: string; value: string }) {
-  return (
-    <View accessible style={styles.row}>
-      <AppText color="textSecondary">{label}</AppText>
-      <AppText variant="bodyMedium" align="right" style={styles.value}>
-        {value}
-      </AppText>
-    </View>
-  );
-}
-
 export function RecurringItemDetails({
   item,
   currency,
@@ -33,39 +22,41 @@ export function RecurringItemDetails({
 }: Props) {
   const { t } = useTranslation();
   const { formatDate, formatMoney } = useFormat();
-  const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason();
   return (
     <View style={styles.details}>
-      <DetailRow
-        label={
-          item.is_amount_fixed
-            ? t('forecast.recurring.details.fixedAmount')
-            : t('forecast.recurring.details.typicalAmount')
-        }
-        value={formatMoney(item.amount, currency, { sign: 'always' })}
-      />
-      {item.previous_amount !== null && (
+      <View>
         <DetailRow
-          label={t('forecast.recurring.details.previousAmount')}
-          value={formatMoney(item.previous_amount, currency)}
+          label={
+            item.is_amount_fixed
+              ? t('forecast.recurring.details.fixedAmount')
+              : t('forecast.recurring.details.typicalAmount')
+          }
+          value={formatMoney(item.amount, currency, { sign: 'always' })}
         />
-      )}
-      <DetailRow
-        label={t('forecast.recurring.details.frequency')}
-        value={t(`forecast.recurring.frequency.${item.frequency}`)}
-      />
-      <DetailRow
-        label={t('forecast.recurring.details.nextDate')}
-        value={formatDate(item.next_date, 'weekdayMonthDay')}
-      />
-      <DetailRow
-        label={t('forecast.recurring.details.lastDate')}
-        value={formatDate(item.last_date, 'weekdayMonthDay')}
-      />
-      <DetailRow
-        label={t('forecast.recurring.details.account')}
-        value={item.account_name}
-      />
+        {item.previous_amount !== null && (
+          <DetailRow
+            label={t('forecast.recurring.details.previousAmount')}
+            value={formatMoney(item.previous_amount, currency)}
+          />
+        )}
+        <DetailRow
+          label={t('forecast.recurring.details.frequency')}
+          value={t(`forecast.recurring.frequency.${item.frequency}`)}
+        />
+        <DetailRow
+          label={t('forecast.recurring.details.nextDate')}
+          value={formatDate(item.next_date, 'weekdayMonthDay')}
+        />
+        <DetailRow
+          label={t('forecast.recurring.details.lastDate')}
+          value={formatDate(item.last_date, 'weekdayMonthDay')}
+        />
+        <DetailRow
+          label={t('forecast.recurring.details.account')}
+          value={item.account_name}
+        />
+      </View>
       {item.is_on_card && Number(item.amount) < 0 && (
         <Banner
           tone="neutral"
@@ -80,11 +71,8 @@ export function RecurringItemDetails({
         }
         variant={item.is_dismissed ? 'primary' : 'secondary'}
         isPending={isPending}
-        disabledReason={
-          isOnline ? undefined : t('common.offline.actionUnavailable')
-        }
+        disabledReason={offlineReason}
         onPress={onToggleDismissal}
-        style={styles.action}
       />
       <AppText variant="secondary" color="textSecondary" align="center">
         {item.is_dismissed
@@ -97,7 +85,4 @@ export function RecurringItemDetails({
 
 const styles = StyleSheet.create({
   details: { gap: spacing.md },
-  row: { flexDirection: 'row', gap: spacing.lg },
-  value: { flex: 1 },
-  action: { marginTop: spacing.sm },
 });

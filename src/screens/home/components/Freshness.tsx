@@ -2,7 +2,7 @@ import { useEffect, useReducer } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useAccounts } from '../../../api/accounts';
+import { isSyncRunning, useAccounts } from '../../../api/accounts';
 import type { HomeReport } from '../../../api/reports';
 import { AppText, Icon } from '../../../components';
 import { spacing } from '../../../theme';
@@ -24,11 +24,7 @@ function useFreshnessLabel(report: HomeReport): string | null {
   const connections = useAccounts().data?.connections ?? [];
   useRenderEveryMinute();
 
-  if (
-    connections.some(
-      ({ status }) => status === 'linking' || status === 'syncing',
-    )
-  ) {
+  if (connections.some(isSyncRunning)) {
     return t('home.freshness.syncing');
   }
   if (report.last_synced_at) {

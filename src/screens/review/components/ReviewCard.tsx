@@ -10,11 +10,10 @@ import {
   IconButton,
 } from '../../../components';
 import { spacing } from '../../../theme';
-import { useFormat } from '../../../utils';
+import { joinDetails, useFormat } from '../../../utils';
 import {
   formatAccountName,
   getTransactionTitle,
-  joinDetails,
 } from '../../../utils/transactions';
 import { SuggestionBox } from './SuggestionBox';
 

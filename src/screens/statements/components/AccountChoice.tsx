@@ -5,7 +5,7 @@ import type { AccountType, UploadChoices } from '../../../api/statements';
 import { ListRow, RowGroup, Skeleton, SkeletonRows } from '../../../components';
 import { AccountTypeIcon } from '../../../components/banking/AccountTypeIcon';
 import { QueryView } from '../../../components/query';
-import { useFormat } from '../../../utils';
+import { joinDetails, useFormat } from '../../../utils';
 import { StepHeading } from './StepHeading';
 
 const ACCOUNT_TYPES = ['checking', 'savings', 'credit'] as const;
@@ -31,9 +31,7 @@ export function AccountChoice({ fileAccountType, onChoose }: Props) {
       <ListRow
         key={account.id}
         title={account.name}
-        subtitle={[account.currency, account.mask, dataEnd]
-          .filter(Boolean)
-          .join(' · ')}
+        subtitle={joinDetails([account.currency, account.mask, dataEnd])}
         leading={<AccountTypeIcon type={account.type} />}
         onPress={() => onChoose({ account_id: account.id })}
       />

@@ -64,6 +64,11 @@ export function ImportSummary({
       action();
     }
   }
+  function discardChanges() {
+    setDiscardAction(undefined);
+    discardAction?.();
+  }
+
   useBackButton(hasUnsentChanges, () => confirmDiscard(onBack));
 
   function askAgain() {
@@ -145,7 +150,7 @@ export function ImportSummary({
       <DiscardDialog
         isOpen={discardAction !== undefined}
         onClose={() => setDiscardAction(undefined)}
-        onConfirm={() => discardAction?.()}
+        onConfirm={discardChanges}
       />
     </Screen>
   );

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { QuestionStep } from '../../../api/statements';
 import { AppText, ListRow } from '../../../components';
 import { createStyles, radius, spacing } from '../../../theme';
-import { useFormat } from '../../../utils';
+import { joinDetails, useFormat } from '../../../utils';
 
 /** The row that a question about direction refers to. Other questions have none. */
 export function QuestionExample({ question }: { question: QuestionStep }) {
@@ -18,9 +18,7 @@ export function QuestionExample({ question }: { question: QuestionStep }) {
   return (
     <ListRow
       title={description || t('statements.noDescription')}
-      subtitle={[t('statements.line', { line }), subject]
-        .filter(Boolean)
-        .join(' · ')}
+      subtitle={joinDetails([t('statements.line', { line }), subject])}
       numberOfLines={3}
       trailing={
         <AppText isTabular variant="bodyStrong">

@@ -4,7 +4,7 @@ import type { StatementOverview } from '../../../api/statements';
 import { IconCircle, ListRow, RowGroup } from '../../../components';
 import { AccountTypeIcon } from '../../../components/banking/AccountTypeIcon';
 import { palette } from '../../../theme';
-import { useFormat } from '../../../utils';
+import { joinDetails, useFormat } from '../../../utils';
 import { StepHeading } from './StepHeading';
 
 interface Props {
@@ -26,9 +26,7 @@ export function StatementChoice({ statements, onChoose }: Props) {
     return (
       <ListRow
         key={statement.index}
-        title={
-          names.filter(Boolean).join(' · ') || t('statements.part.unnamed')
-        }
+        title={joinDetails(names) || t('statements.part.unnamed')}
         subtitle={t('statements.part.rowCount', {
           count,
           total: formatNumber(count),

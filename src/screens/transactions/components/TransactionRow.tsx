@@ -14,12 +14,11 @@ import {
 } from '../../../components';
 import { CardCell } from '../../../components/lists/CardCell';
 import { spacing } from '../../../theme';
-import { useFormat } from '../../../utils';
+import { joinDetails, useFormat } from '../../../utils';
 import {
   formatAccountName,
   getTransactionTitle,
   getTransferSide,
-  joinDetails,
 } from '../../../utils/transactions';
 
 const MIN_WIDE_WINDOW_WIDTH = 360;

@@ -8,6 +8,7 @@ import {
   AppText,
   Badge,
   CategoryIcon,
+  DetailRow,
   RowGroup,
 } from '../../../components';
 import { spacing } from '../../../theme';
@@ -17,22 +18,6 @@ import {
   getTransactionTitle,
   getTransferSide,
 } from '../../../utils/transactions';
-
-function FieldRow({ label, value }: { label: string; value: string }) {
-  return (
-    <View accessible style={styles.field}>
-      <AppText color="textSecondary">{label}</AppText>
-      <AppText
-        selectable
-        variant="bodyMedium"
-        align="right"
-        style={styles.value}
-      >
-        {value}
-      </AppText>
-    </View>
-  );
-}
 
 interface Props {
   transaction: Transaction;
@@ -63,15 +48,15 @@ export function TransactionSummary({ transaction, category }: Props) {
           {getTransactionTitle(transaction)}
         </AppText>
         {transaction.pending && (
-          <Badge label={t('transactions.status.pending')} tone="warning" />
+          <Badge label={t('transactions.status.pending')} />
         )}
       </View>
       <RowGroup>
-        <FieldRow
+        <DetailRow
           label={t('transactions.detail.date')}
           value={formatDate(transaction.posted_date, 'date')}
         />
-        <FieldRow
+        <DetailRow
           label={t('transactions.detail.account')}
           value={formatAccountName(
             transaction.account_name,
@@ -79,14 +64,14 @@ export function TransactionSummary({ transaction, category }: Props) {
           )}
         />
         {otherSide && (
-          <FieldRow
+          <DetailRow
             label={t(
               `transactions.detail.transferAccount.${otherSide.direction}`,
             )}
             value={otherSide.account}
           />
         )}
-        <FieldRow
+        <DetailRow
           label={t('transactions.detail.description')}
           value={transaction.description}
         />
@@ -97,6 +82,4 @@ export function TransactionSummary({ transaction, category }: Props) {
 
 const styles = StyleSheet.create({
   headline: { alignItems: 'center', gap: spacing.xs },
-  field: { flexDirection: 'row', gap: spacing.lg, paddingVertical: 13 },
-  value: { flex: 1 },
 });
