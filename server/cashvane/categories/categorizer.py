@@ -9,7 +9,7 @@ from uuid import UUID
 from sqlmodel import Session, select
 
 from cashvane.categories.history import ReviewHistory, load_review_history, select_usual_category
-from cashvane.categories.models import Category, CategoryRule
+from cashvane.categories.models import REQUIRED_CORRECTION_COUNT, Category, CategoryRule
 from cashvane.categories.taxonomy import INCOME_KEYS
 from cashvane.classification.interface import (
     CONFIDENCE_THRESHOLD,
@@ -115,8 +115,12 @@ class Categorizer:
         if category_id not in self._active_ids:
             return None
         baseline = self._suggest_from_classifier(classification)
-        if baseline and baseline.category_id == category_id and is_confident(baseline):
-            confidence = max(confidence, baseline.confidence)
+        if baseline and baseline.category_id == category_id:
+            if is_confident(baseline):
+                confidence = max(confidence, baseline.confidence)
+            elif review_counts[category_id] >= REQUIRED_CORRECTION_COUNT:
+                # Agreeing with the classifier creates no rule, but counts as much as correcting it.
+                confidence = max(confidence, CONFIDENCE_THRESHOLD)
         return CategorySuggestion(category_id, confidence, SuggestionReason.OWNER_HISTORY)
 
     def _suggest_from_classifier(

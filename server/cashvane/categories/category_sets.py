@@ -16,7 +16,8 @@ from cashvane.categories.taxonomy import (
 from cashvane.classification.interface import Classifier
 from cashvane.events.schemas import Resource
 from cashvane.profiles.models import BusinessType, Profile
-from cashvane.transactions.models import ReviewState, Transaction
+from cashvane.transactions.flows import HAS_OWNER_CATEGORY
+from cashvane.transactions.models import Transaction
 from cashvane.transfers.service import match_transfers
 from cashvane.unit_of_work import record_change
 
@@ -55,9 +56,7 @@ def switch_category_set(
     )
     # An automatic category on an unreviewed row is not a use: it is about to be recomputed.
     is_used_by_owner = exists().where(
-        col(Transaction.category_id) == Category.id,
-        (col(Transaction.review_state) == ReviewState.REVIEWED)
-        | col(Transaction.category_edited_at).is_not(None),
+        col(Transaction.category_id) == Category.id, HAS_OWNER_CATEGORY
     )
     is_used_by_rule = exists().where(col(CategoryRule.category_id) == Category.id)
     merged_category = aliased(Category)

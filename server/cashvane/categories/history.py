@@ -6,7 +6,8 @@ from uuid import UUID
 
 from sqlmodel import Session, col, func, not_, select
 
-from cashvane.transactions.models import ReviewState, Transaction
+from cashvane.transactions.flows import HAS_OWNER_CATEGORY
+from cashvane.transactions.models import Transaction
 
 # (merchant_key, is_inflow) -> reviewed row count per category id.
 ReviewHistory = dict[tuple[str, bool], Counter[UUID]]
@@ -19,16 +20,18 @@ PRIOR_DISSENT_COUNT = 0.4
 def load_review_history(
     session: Session, user_id: UUID, merchant_keys: Collection[str] | None
 ) -> ReviewHistory:
+    """Count the reviewed rows, and the unreviewed ones whose category the owner set."""
     is_inflow = col(Transaction.amount) > 0
+    edited_at = func.greatest(Transaction.review_edited_at, Transaction.category_edited_at)
     statement = (
         select(Transaction.merchant_key, is_inflow, Transaction.category_id, func.count())
         .where(
             Transaction.user_id == user_id,
-            Transaction.review_state == ReviewState.REVIEWED,
+            HAS_OWNER_CATEGORY,
             not_(Transaction.is_transfer),
         )
         .group_by(col(Transaction.merchant_key), is_inflow, col(Transaction.category_id))
-        .order_by(func.max(Transaction.review_edited_at).desc())
+        .order_by(func.max(edited_at).desc())
     )
     if merchant_keys is not None:
         statement = statement.where(col(Transaction.merchant_key).in_(merchant_keys))

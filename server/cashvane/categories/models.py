@@ -7,6 +7,8 @@ from sqlmodel import Field
 from cashvane.columns import TableModel, create_enum_column
 
 MAX_CATEGORY_NAME_LENGTH = 40
+# The corrections of one merchant to one category that create a CategoryRule.
+REQUIRED_CORRECTION_COUNT = 2
 
 
 class CategoryKind(StrEnum):

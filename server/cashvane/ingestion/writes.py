@@ -14,6 +14,7 @@ from sqlmodel import Session, col
 
 from cashvane.bank_link.interface import BankTransaction
 from cashvane.categories.categorizer import Categorization, Categorizer
+from cashvane.transactions.flows import HAS_OWNER_CATEGORY
 from cashvane.transactions.models import ReviewState, Transaction
 
 _BANK_FIELDS_BY_COLUMN = {
@@ -71,11 +72,8 @@ def update_rows(
         *(sa.Column(name, getattr(Transaction, name).type) for name in column_names),
         prefixes=["TEMPORARY"],
     )
-    has_automatic_category = col(Transaction.category_edited_at).is_(None) & (
-        col(Transaction.review_state) == ReviewState.UNREVIEWED
-    )
     category_id = sa.case(
-        (has_automatic_category, changes.c.category_id), else_=col(Transaction.category_id)
+        (HAS_OWNER_CATEGORY, col(Transaction.category_id)), else_=changes.c.category_id
     )
 
     connection = session.connection()

@@ -6,15 +6,13 @@ from uuid import UUID
 from sqlmodel import Session, col, func, select, update
 
 from cashvane.categories.categorizer import load_categorizer
-from cashvane.categories.models import CategoryRule
+from cashvane.categories.models import REQUIRED_CORRECTION_COUNT, CategoryRule
 from cashvane.categories.suggestions import refresh_suggestions
 from cashvane.classification.interface import Classifier
 from cashvane.events.schemas import Resource
 from cashvane.profiles.models import Profile
 from cashvane.transactions.models import Transaction
 from cashvane.unit_of_work import record_change
-
-REQUIRED_CORRECTION_COUNT = 2
 
 
 def learn_rules(

@@ -1,9 +1,9 @@
-"""The one definition of spend and income, as SQL expressions.
+"""The one definition of spend, income and review status, as SQL expressions.
 
 A query that uses `IS_INCOME` must outer-join Category on `CATEGORY_JOIN`.
 """
 
-from sqlalchemy import and_, case, not_
+from sqlalchemy import and_, case, not_, or_
 from sqlmodel import col
 
 from cashvane.categories.models import Category, CategoryKind
@@ -23,6 +23,12 @@ IS_INCOME = case(
         col(Category.kind) == CategoryKind.INCOME,
     ),
     else_=col(Transaction.amount) > 0,
+)
+
+# The owner set or accepted the category, so nothing automatic changes it.
+HAS_OWNER_CATEGORY = or_(
+    col(Transaction.review_state) == ReviewState.REVIEWED,
+    col(Transaction.category_edited_at).is_not(None),
 )
 
 NEEDS_REVIEW = and_(
