@@ -1,4 +1,4 @@
-"""Conversion rounds each amount at 28 digits; that error must not reach the runway."""
+"""The runway is the same in every base currency."""
 
 from datetime import date
 from decimal import Decimal
@@ -25,3 +25,14 @@ def test_foreign_account_that_breaks_even_is_cash_flow_positive(owner, account):
     add_monthly_outflows(owner, account, [5_000, 5_000, -10_000])
 
     assert owner.get_json("/runway")["runway"]["status"] == "cash_flow_positive"
+
+
+def test_what_if_does_not_change_with_the_base_currency(owner, account):
+    add_monthly_outflows(owner, account, [3_000, 4_000, 5_000])
+    owner.patch("/profile", json={"base_currency": "EUR"}).raise_for_status()
+    item = {"label": "Oven", "month": "2026-07", "amount": "-2000"}
+    owner.post("/planned-items", json=item).raise_for_status()
+
+    owner.patch("/profile", json={"base_currency": "USD"}).raise_for_status()
+
+    assert owner.get_json("/runway")["what_if"]["runway"]["months"] == "2.5"
