@@ -37,6 +37,7 @@ _CHANNEL_PREFIX = re.compile(
          | paypal\ +(?:des:)?(?:inst\ xfer|echeck|purchase)(?:\ +id:)?
          | (?:[財财]付通|支付[寶宝]|微信支付|[銀银][聯联]|京东支付|云闪付|快捷支付
              |刷卡消[費费]|消[費费]|退款|連加|街口支付|綠界|藍新|line\ ?pay)(?=\s*[-*:_]|\s)
+             (?![\s:*_-]*(?:[撥拨]款|請款|提領))  # In its own payout the channel is the merchant.
          | 代[繳扣缴](?!代)
        ){_NOT_A_FEE}[\s:*_-]*)+
     """,

@@ -131,7 +131,10 @@ def test_money_movement_is_not_applied(description, is_inflow):
     assert get_applied_key(description, is_inflow=is_inflow, code="5812") is None
 
 
-@pytest.mark.parametrize("description", ["STRIPE", "SHOPIFY TRANSFER", "DOORDASH", "美团外卖 结算"])
+@pytest.mark.parametrize(
+    "description",
+    ["STRIPE", "SHOPIFY TRANSFER", "DOORDASH", "美团外卖 结算", "LINE PAY 撥款", "綠界 撥款"],
+)
 def test_platform_payout_is_sales(description):
     assert get_applied_key(description, HOSPITALITY, is_inflow=True) == "sales_income"
 
