@@ -1,10 +1,8 @@
 import { getRelativeDate } from '../support/dates';
 import { expect, test } from './fixtures';
 
-test('restaurant', async ({ app, capture, createOwner, page, t }) => {
-  const owner = await createOwner({ business_type: 'hospitality' });
-  await owner.linkBank({ template: 'restaurant' });
-  await app.launch(owner);
+test('restaurant', async ({ app, capture, page, restaurant, t }) => {
+  await app.launch(restaurant.owner);
   await page.getByRole('tab', { name: t('common.tabs.Analysis') }).click();
   await expect(page.getByText(t('analysis.total.spend'))).toBeVisible();
   await capture('spend');

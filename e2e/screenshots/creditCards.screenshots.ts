@@ -11,12 +11,13 @@ async function openCreditCards(page: Page, t: TFunction) {
     .waitFor();
 }
 
-test('two cards', async ({ app, capture, createOwner, page, t }) => {
-  const owner = await createOwner({ business_type: 'hospitality' });
-  await owner.linkBank({ template: 'restaurant' });
-  await app.launch(owner);
+test('restaurant', async ({ app, capture, page, restaurant, t }) => {
+  await app.launch(restaurant.owner);
   await openCreditCards(page, t);
-  await page.getByText('Business Visa').waitFor();
+  await page
+    .getByText(t('creditCards.balance'), { exact: true })
+    .first()
+    .waitFor();
   await capture('list');
 });
 

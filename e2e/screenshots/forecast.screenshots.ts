@@ -2,20 +2,20 @@ import {
   buildBiweeklyRows,
   buildShortfallAccount,
 } from '../support/forecastAccount';
+import { buildCharge } from '../support/transactions';
 import { expect, test } from './fixtures';
 
 const LONG_NAME =
   'NORTHERN CALIFORNIA COMMERCIAL KITCHEN EQUIPMENT LEASING AND MAINTENANCE GROUP';
 
-test('restaurant', async ({ app, capture, context, createOwner, page, t }) => {
+test('restaurant', async ({ app, capture, page, restaurant, t }) => {
   const pressButton = (name: string) =>
     page.getByRole('button', { name }).last().click();
-  const owner = await createOwner({ business_type: 'hospitality' });
-  await owner.linkBank({ template: 'restaurant' });
-  await app.launch(owner);
+  await app.launch(restaurant.owner);
   await pressButton(t('forecast.entry.title'));
   await expect(page.getByText(t('forecast.upcoming.title'))).toBeVisible();
-  await capture('overview', { height: 1500 });
+  await capture('overview');
+  await capture('overview-full', { height: 1500 });
 
   await pressButton(t('forecast.recurring.title'));
   await expect(
@@ -27,8 +27,7 @@ test('restaurant', async ({ app, capture, context, createOwner, page, t }) => {
   await capture('item');
   await pressButton(t('forecast.recurring.dismiss'));
   await expect(page.getByTestId('toast')).toBeVisible();
-  await context.setOffline(true);
-  await capture('dismissed-offline');
+  await capture('dismissed');
 });
 
 test('shortfall with long values', async ({
@@ -60,6 +59,22 @@ test('shortfall with long values', async ({
     page.getByText(t('forecast.recurring.frequency.biweekly')).first(),
   ).toBeVisible();
   await capture('price-rise');
+});
+
+test('nothing recurring', async ({ app, capture, createOwner, page, t }) => {
+  const owner = await createOwner();
+  const transactions = [buildCharge('COSTCO', 100), buildCharge('STAPLES', 3)];
+  await owner.linkBank({ accounts: [{ balance: '8200.00', transactions }] });
+  await app.launch(owner);
+  await page.getByRole('button', { name: t('forecast.entry.title') }).click();
+  await expect(page.getByText(t('forecast.upcoming.none'))).toBeVisible();
+  await capture('nothing-upcoming');
+
+  await page
+    .getByRole('button', { name: t('forecast.recurring.title') })
+    .click();
+  await page.getByText(t('forecast.recurring.empty.title')).waitFor();
+  await capture('nothing-recurring');
 });
 
 test('short history', async ({ app, capture, createOwner, page, t }) => {

@@ -2,23 +2,26 @@ import { defineConfig } from '@playwright/test';
 
 import { LANGUAGES } from '../../src/i18n/languages';
 import { BASE_CONFIG } from '../support/environment';
+import type { Options } from './fixtures';
 
-const COLOR_SCHEMES = ['light', 'dark'] as const;
-const VIEWPORTS = [
-  { width: 390, height: 844 },
-  { width: 320, height: 640 },
-];
+const REGULAR_VIEWPORT = { width: 390, height: 844 };
+const SMALL_VIEWPORT = { width: 320, height: 640 };
 
-/** One project per variant, named like `dark-zh-Hant-320`. */
-export default defineConfig(BASE_CONFIG, {
+const DEFAULT_TEXT_PROJECTS = LANGUAGES.flatMap(locale =>
+  [REGULAR_VIEWPORT, SMALL_VIEWPORT].map(viewport => ({
+    name: `${locale}-${viewport.width}`,
+    use: { locale, viewport },
+  })),
+);
+
+// The worst case for each script: the narrowest phone, with text at 130%.
+const LARGE_TEXT_PROJECTS = ['en', 'zh-Hant'].map(locale => ({
+  name: `${locale}-large-text`,
+  use: { locale, viewport: SMALL_VIEWPORT, fontScale: 1.3 },
+}));
+
+export default defineConfig<Options>(BASE_CONFIG, {
   testMatch: '*.screenshots.ts',
   use: { deviceScaleFactor: 2, contextOptions: { reducedMotion: 'reduce' } },
-  projects: COLOR_SCHEMES.flatMap(colorScheme =>
-    LANGUAGES.flatMap(locale =>
-      VIEWPORTS.map(viewport => ({
-        name: `${colorScheme}-${locale}-${viewport.width}`,
-        use: { colorScheme, locale, viewport },
-      })),
-    ),
-  ),
+  projects: [...DEFAULT_TEXT_PROJECTS, ...LARGE_TEXT_PROJECTS],
 });

@@ -1,7 +1,6 @@
+import { buildCharge } from '../support/transactions';
 import { expect, test } from './fixtures';
-
-const LONG_NAME =
-  'Juniper Kitchen, Bakery & Neighborhood Catering Company of Northern California L';
+import { LONG_NAME } from './longName';
 
 test('settings', async ({ app, capture, createOwner, page, t }) => {
   const pressButton = (name: string) =>
@@ -9,7 +8,7 @@ test('settings', async ({ app, capture, createOwner, page, t }) => {
   await app.launch(await createOwner({ business_type: 'hospitality' }));
   await page.getByTestId('tab-Profile').click();
   await expect(page.getByText(t('common.business.type'))).toBeVisible();
-  await capture('overview');
+  await capture('overview', { height: 1000 });
 
   await pressButton(t('profile.language'));
   await capture('language');
@@ -34,7 +33,7 @@ test('settings', async ({ app, capture, createOwner, page, t }) => {
   await capture('discard');
 });
 
-test('offline with a long name', async ({
+test('a long name and an unsent edit', async ({
   app,
   capture,
   context,
@@ -42,9 +41,21 @@ test('offline with a long name', async ({
   page,
   t,
 }) => {
-  await app.launch(await createOwner({ business_name: LONG_NAME }));
-  await page.getByTestId('tab-Profile').click();
-  await expect(page.getByText(t('common.business.type'))).toBeVisible();
+  const owner = await createOwner({ business_name: LONG_NAME });
+  await owner.linkBank({
+    accounts: [{ transactions: [buildCharge('GUSTO')] }],
+  });
+  await app.launch(owner);
+  await page.getByTestId('tab-Review').click();
+  await page.getByTestId('review-card').waitFor();
   await context.setOffline(true);
-  await capture('offline');
+  await page
+    .getByRole('button', { name: t('review.accept'), exact: true })
+    .click();
+  await page.getByTestId('tab-Profile').click();
+  await capture('long-name');
+
+  await page.getByRole('button', { name: t('profile.signOut.action') }).click();
+  await expect(page.getByText(t('profile.signOut.title'))).toBeVisible();
+  await capture('sign-out');
 });

@@ -1,5 +1,6 @@
 import { buildCharge, dragReviewCard } from '../support/transactions';
 import { expect, test } from './fixtures';
+import { LONG_NAME } from './longName';
 
 test('deck', async ({ app, capture, createOwner, page, t }) => {
   const acceptCard = () =>
@@ -11,7 +12,7 @@ test('deck', async ({ app, capture, createOwner, page, t }) => {
     buildCharge('COSTCO WHSE #0144', 2, '-386.40'),
     buildCharge('CON EDISON BILL PAY', 3, '-642.19'),
   ];
-  await owner.linkBank({ accounts: [{ transactions }] });
+  const login = await owner.linkBank({ accounts: [{ transactions }] });
   await app.launch(owner);
   await page.getByTestId('tab-Review').click();
   await acceptCard();
@@ -27,4 +28,10 @@ test('deck', async ({ app, capture, createOwner, page, t }) => {
   await acceptCard();
   await expect(page.getByText(t('review.empty.title'))).toBeVisible();
   await capture('all-caught-up');
+
+  const extremeCharge = buildCharge(LONG_NAME, 0, '-999999999.99');
+  await login.putTransactions([extremeCharge]);
+  await owner.syncBank(login);
+  await expect(page.getByTestId('review-card')).toContainText('999,999,999.99');
+  await capture('extremes');
 });

@@ -23,4 +23,14 @@ test('sign-in', async ({ app, capture, page, t }) => {
   await page.getByLabel(t('welcome.code.label')).fill(wrongCode);
   await expect(page.getByText(t('errors.codes.code_invalid'))).toBeVisible();
   await capture('code-wrong');
+
+  // The real refusals need a 10-minute wait and five wrong codes.
+  for (const code of ['code_expired', 'too_many_attempts'] as const) {
+    await page.route('**/api/auth/verify', route =>
+      route.fulfill({ status: 400, json: { code } }),
+    );
+    await page.getByLabel(t('welcome.code.label')).fill(wrongCode);
+    await expect(page.getByText(t(`errors.codes.${code}`))).toBeVisible();
+    await capture(code.replaceAll('_', '-'));
+  }
 });
