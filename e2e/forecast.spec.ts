@@ -21,7 +21,7 @@ test('warns a cash-flow positive business about payroll until it is dismissed', 
 
   await pressButton('Recurring items');
   await pressButton('Gusto');
-  await pressButton('Dismiss');
+  await pressButton('Leave out of the forecast');
   await expect(
     page.getByRole('heading', { name: 'Left out of the forecast' }),
   ).toBeVisible();

@@ -39,7 +39,7 @@ const SYSTEM_APPEARANCES = {
   repairs: { icon: 'hammer', color: palette.amber },
   sales_income: { icon: 'storefront', color: palette.green },
   shipping: { icon: 'paper-plane', color: palette.violet },
-  software: { icon: 'laptop', color: palette.indigo },
+  software: { icon: 'cloud', color: palette.indigo },
   taxes: { icon: 'receipt', color: palette.red },
   travel: { icon: 'airplane', color: palette.cyan },
   utilities: { icon: 'flash', color: palette.amber },

@@ -35,15 +35,19 @@ describe('formatMoney', () => {
     expect(formatMoney('250000.00', 'JPY', 'en')).toBe('¥250,000');
   });
 
+  it('shows the cents of a TWD amount that has any', () => {
+    expect(formatMoney('1200.50', 'TWD', 'zh-Hant')).toBe('NT$1,200.50');
+  });
+
   it('reads exponent notation', () => {
     expect(formatMoney('1.2E+3', 'USD', 'en')).toBe('$1,200.00');
   });
 
   it.each([
     ['USD', 'en', '$5.00'],
-    ['TWD', 'en', 'NT$5.00'],
+    ['TWD', 'en', 'NT$5'],
     ['USD', 'zh-Hant', 'US$5.00'],
-    ['TWD', 'zh-Hant', 'NT$5.00'],
+    ['TWD', 'zh-Hant', 'NT$5'],
     ['CNY', 'zh-Hans', '¥5.00'],
     ['JPY', 'zh-Hans', 'JP¥5'],
     ['CHF', 'en', 'CHF\u00A05.00'],

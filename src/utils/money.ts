@@ -18,13 +18,19 @@ export interface MoneyOptions {
 /** At most 12 integer digits, the range of the server's numeric(14,2) columns. */
 const AMOUNT_PATTERN = /^([1-9]\d{0,2}(,\d{3}){1,3}|\d{1,12})?(\.\d*)?$/;
 
+/** Taiwan's banks write whole amounts without cents, although TWD has two digits. */
+function getDisplayDigits(amount: DecimalValue, currency: string): number {
+  const isWhole = new Big(amount).mod(1).eq(0);
+  return currency === 'TWD' && isWhole ? 0 : getCurrencyDigits(currency);
+}
+
 export function formatMoney(
   amount: DecimalValue,
   currency: string,
   language: Language,
   { sign = 'auto', precision = 'exact' }: MoneyOptions = {},
 ): string {
-  const digits = precision === 'whole' ? 0 : getCurrencyDigits(currency);
+  const digits = precision === 'whole' ? 0 : getDisplayDigits(amount, currency);
   const rounded = new Big(amount).round(digits);
   const magnitude =
     precision === 'compact'

@@ -15,7 +15,7 @@ export interface BusinessFieldProps {
 export const BUSINESS_TYPES = [
   { type: 'general', icon: 'briefcase', color: palette.blue },
   { type: 'hospitality', icon: 'restaurant', color: palette.orange },
-  { type: 'freelance', icon: 'laptop', color: palette.violet },
+  { type: 'freelance', icon: 'person', color: palette.violet },
 ] as const satisfies {
   type: Profile['business_type'];
   icon: IconName;

@@ -59,5 +59,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
   },
   message: { flex: 1, paddingVertical: spacing.md },
-  action: { maxWidth: '40%' },
+  action: { maxWidth: '40%', justifyContent: 'flex-end' },
 });

@@ -1,4 +1,6 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../theme';
+import { SkeletonBlock } from '../feedback/Skeleton';
 import { AppText } from '../ui/AppText';
 import { FittedText } from '../ui/FittedText';
 
@@ -22,3 +24,17 @@ export function HeaderFigure({ figure, caption }: Props) {
     </View>
   );
 }
+
+/** As tall as a HeaderFigure with a caption, so that the content stays in place when it loads. */
+export function HeaderFigureSkeleton() {
+  return (
+    <View style={styles.skeleton}>
+      <SkeletonBlock isOnHeader width={210} height={40} />
+      <SkeletonBlock isOnHeader width={180} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  skeleton: { alignItems: 'center', gap: spacing.md },
+});

@@ -6,6 +6,7 @@ import { useCreditCards, type CreditCardsReport } from '../../api/creditCards';
 import {
   EmptyView,
   HeaderFigure,
+  HeaderFigureSkeleton,
   Screen,
   ScreenHeader,
 } from '../../components';
@@ -71,6 +72,7 @@ export function CreditCardsScreen() {
     <Screen
       header={
         <ScreenHeader title={t('creditCards.title')} onBack={navigation.goBack}>
+          {query.isLoading && <HeaderFigureSkeleton />}
           {query.data && query.data.cards.length > 0 && (
             <TotalOwed report={query.data} />
           )}

@@ -5,6 +5,7 @@ import { FORECAST_RESOURCES, useForecast } from '../../api/forecast';
 import { useRefresh } from '../../api/useRefresh';
 import {
   HeaderFigure,
+  HeaderFigureSkeleton,
   Panel,
   Screen,
   ScreenHeader,
@@ -37,6 +38,7 @@ export function ForecastScreen() {
 
   const header = (
     <ScreenHeader title={t('forecast.title')} onBack={navigation.goBack}>
+      {query.isLoading && <HeaderFigureSkeleton />}
       {data?.projection && (
         <HeaderFigure
           figure={formatMoney(

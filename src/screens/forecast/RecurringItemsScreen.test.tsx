@@ -47,7 +47,7 @@ test('moves a dismissed item to its own group', async () => {
   await renderItem();
 
   await pressButton(/Gusto/);
-  await pressButton('Dismiss');
+  await pressButton('Leave out of the forecast');
 
   expect(await screen.findByText(DISMISSED_HEADING)).toBeOnTheScreen();
 });
@@ -55,7 +55,7 @@ test('moves a dismissed item to its own group', async () => {
 test('undoes a dismissal from its toast', async () => {
   await renderItem();
   await pressButton(/Gusto/);
-  await pressButton('Dismiss');
+  await pressButton('Leave out of the forecast');
 
   await pressButton('Undo');
 
@@ -76,7 +76,7 @@ test('reports a failed dismissal and keeps the item', async () => {
   server.replyWithError('PUT', DISMISSAL_PATH, 500, 'internal_error');
 
   await pressButton(/Gusto/);
-  await pressButton('Dismiss');
+  await pressButton('Leave out of the forecast');
 
   expect(await screen.findByTestId('toast')).toHaveTextContent(/went wrong/);
   expect(
@@ -90,7 +90,9 @@ test('disables dismissal while offline', async () => {
 
   await setDeviceConnected(false);
 
-  expect(screen.getByRole('button', { name: 'Dismiss' })).toBeDisabled();
+  expect(
+    screen.getByRole('button', { name: 'Leave out of the forecast' }),
+  ).toBeDisabled();
 });
 
 test('explains an empty list', async () => {

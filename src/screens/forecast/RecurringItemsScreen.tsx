@@ -10,6 +10,7 @@ import { useRefresh } from '../../api/useRefresh';
 import {
   EmptyView,
   HeaderFigure,
+  HeaderFigureSkeleton,
   Screen,
   ScreenHeader,
   Skeleton,
@@ -58,6 +59,7 @@ export function RecurringItemsScreen() {
       title={t('forecast.recurring.title')}
       onBack={navigation.goBack}
     >
+      {query.isLoading && <HeaderFigureSkeleton />}
       {query.data && query.data.items.length > 0 && (
         <MonthlyTotals report={query.data} />
       )}

@@ -27,7 +27,7 @@ it('saves a new business type', async () => {
   await renderScreen(ProfileScreen);
   await pressText('Business type');
   await pressText('Hospitality');
-  await screen.findByText('Changes saved');
+  await screen.findByText('Changes saved.');
   expect(
     await screen.findByRole('button', { name: 'Business type' }),
   ).toHaveTextContent(/Hospitality/);

@@ -44,7 +44,7 @@ const waitForLastEdit = (server: TransactionServer, expected: object) =>
 it('shows the suggestion with its confidence and reason', async () => {
   await renderReview(buildTransactions(1));
   expect(screen.getByTestId('review-card')).toHaveTextContent(
-    /90% confidentFood costA merchant Cashvane knows/,
+    /90% confidentFood costA well-known merchant/,
   );
 });
 

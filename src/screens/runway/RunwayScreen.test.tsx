@@ -71,7 +71,7 @@ describe('headline', () => {
     await renderRunway();
 
     fireEvent.press(
-      await screen.findByRole('button', { name: 'How this is worked out' }),
+      await screen.findByRole('button', { name: 'How this is calculated' }),
     );
 
     expect(await screen.findByText('Average of 3 months')).toBeOnTheScreen();

@@ -8,6 +8,7 @@ import {
   AppText,
   Divider,
   FittedText,
+  IconCircle,
   OptionSheet,
   TapTarget,
 } from '../../../components';
@@ -15,7 +16,7 @@ import {
   getCategoryFilter,
   useOpenTransactions,
 } from '../../../components/reports';
-import { spacing } from '../../../theme';
+import { palette, spacing } from '../../../theme';
 import { useFormat } from '../../../utils';
 import type { Flow } from '../changeFormat';
 import { CategoryComparisonRow } from './CategoryComparisonRow';
@@ -113,6 +114,7 @@ export function FlowComparison({ report, flow }: Props) {
           }),
           description:
             selectedRow && formatTotal(selectedRow.comparison[side], 'exact'),
+          leading: <IconCircle icon="calendar" color={palette.blue} />,
         }))}
         onSelect={side =>
           openTransactions({

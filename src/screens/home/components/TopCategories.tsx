@@ -34,6 +34,7 @@ export function TopCategories({ report }: { report: HomeReport }) {
         <TextButton
           label={t('home.topCategories.compare')}
           onPress={() => navigation.navigate('Tabs', { screen: 'Analysis' })}
+          style={styles.compare}
         />
       }
     >
@@ -80,4 +81,5 @@ const styles = StyleSheet.create({
   details: { flex: 1, gap: spacing.xs },
   labels: { flexDirection: 'row', gap: spacing.sm },
   name: { flex: 1 },
+  compare: { justifyContent: 'flex-end' },
 });

@@ -31,6 +31,8 @@ export function ReviewCard({ transaction, category, onOpenDetail }: Props) {
   const { t } = useTranslation();
   const { formatShortDate } = useFormat();
   const isCompact = useWindowDimensions().height < MIN_FULL_CARD_WINDOW_HEIGHT;
+  const title = getTransactionTitle(transaction);
+  const isDescriptionRedundant = transaction.description === title;
   return (
     <View style={isCompact ? styles.compactCard : styles.card}>
       {!isCompact && (
@@ -45,13 +47,15 @@ export function ReviewCard({ transaction, category, onOpenDetail }: Props) {
           align="center"
           numberOfLines={1}
         >
-          {getTransactionTitle(transaction)}
+          {title}
         </AppText>
         <AppText
           variant="secondary"
           color="textSecondary"
           align="center"
           numberOfLines={1}
+          aria-hidden={isDescriptionRedundant}
+          style={isDescriptionRedundant && styles.invisible}
         >
           {transaction.description}
         </AppText>
@@ -93,6 +97,8 @@ export function ReviewCard({ transaction, category, onOpenDetail }: Props) {
 }
 
 const styles = StyleSheet.create({
+  // Keeps every card the same height, so that the buttons below do not move.
+  invisible: { opacity: 0 },
   card: { gap: spacing.md, padding: spacing.xl },
   compactCard: { gap: spacing.sm, padding: spacing.md },
   icon: { alignItems: 'center' },

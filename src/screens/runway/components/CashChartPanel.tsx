@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { CashChart, RunwayReport, Total } from '../../../api/reports';
 import { AppText, Divider, Panel } from '../../../components';
-import { LineChart } from '../../../components/charts';
+import { ChartLegend, LineChart } from '../../../components/charts';
 import type { ChartSeries } from '../../../components/charts/types';
 import {
   getEndMarkers,
@@ -80,6 +80,16 @@ export function CashChartPanel({ report, chart, burn }: Props) {
           testID="cash-chart"
         />
       </View>
+      {whatIf.points.length > 0 && (
+        <View style={styles.legend}>
+          <ChartLegend
+            items={[
+              { label: t('runway.chart.baseline'), color: projection.color },
+              { label: t('runway.whatIf.withPlan'), color: whatIf.color },
+            ]}
+          />
+        </View>
+      )}
       <View style={styles.divider}>
         <Divider />
       </View>
@@ -115,6 +125,7 @@ const styles = StyleSheet.create({
   figures: { flexDirection: 'row', gap: spacing.md },
   // The last label is centered on the chart's edge.
   wideLabels: { paddingRight: spacing.sm },
+  legend: { alignItems: 'center' },
   divider: { marginTop: spacing.sm, marginBottom: spacing.md },
   figure: { flex: 1 },
 });

@@ -7,10 +7,10 @@ import type { RunwayReport } from '../../../api/reports';
 import {
   AppText,
   HeaderFigure,
+  HeaderFigureSkeleton,
   Icon,
   IconButton,
   ScreenHeader,
-  SkeletonBlock,
 } from '../../../components';
 import { useRunwayText } from '../../../components/reports';
 import { createStyles, radius, spacing } from '../../../theme';
@@ -76,12 +76,7 @@ export function RunwayHeader({ report, isLoading }: Props) {
         )
       }
     >
-      {isLoading && (
-        <View style={styles.skeleton}>
-          <SkeletonBlock isOnHeader width={210} height={40} />
-          <SkeletonBlock isOnHeader width={180} />
-        </View>
-      )}
+      {isLoading && <HeaderFigureSkeleton />}
       {report && report.runway.status !== 'no_accounts' && (
         <RunwayFigure report={report} />
       )}
@@ -109,5 +104,4 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.headerControl,
   },
   afterCardsLabel: { flexShrink: 1 },
-  skeleton: { alignItems: 'center', gap: spacing.md },
 }));

@@ -76,7 +76,7 @@ test.each(['1,200.50', '１２００．５'])(
 
     pressButton('Save');
 
-    await screen.findByText('Planned item saved');
+    await screen.findByText('Planned item saved.');
     expect(server.getRequests('POST', '/planned-items')[0]?.body).toEqual({
       label: 'Van',
       month: '2027-02',
@@ -133,7 +133,7 @@ test("edits an item's direction and month", async () => {
 
   fireEvent.press(await screen.findByRole('button', { name: 'Save' }));
 
-  await screen.findByText('Planned item saved');
+  await screen.findByText('Planned item saved.');
   expect(server.getRequests('PUT', '/planned-items/{item_id}')).toMatchObject([
     {
       path: '/planned-items/oven-id',

@@ -66,7 +66,7 @@ export function AccountFields({
           <View style={styles.fieldWithHint}>
             <SelectField
               label={t('statements.form.currency')}
-              value={`${getCurrencyName(currency.value)} (${currency.value})`}
+              value={`${getCurrencyName(currency.value)} · ${currency.value}`}
               onPress={() => setIsChoosingCurrency(true)}
             />
             <AppText variant="secondary" color="textSecondary">

@@ -20,7 +20,7 @@ const APPEARANCES = {
   column: { icon: 'grid', color: palette.violet },
   number: { icon: 'calculator', color: palette.violet },
   in: { icon: 'arrow-down', color: palette.green },
-  out: { icon: 'arrow-up', color: palette.orange },
+  out: { icon: 'arrow-up', color: palette.red },
 } as const;
 
 interface ChoiceText {
