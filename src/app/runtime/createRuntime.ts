@@ -22,16 +22,18 @@ export interface Runtime {
   store: AppStore;
 }
 
-function rehydrateStore(store: AppStore): Promise<Persistor> {
-  return new Promise((resolve, reject) => {
-    const persistor = persistStore(store, null, () => {
-      if (store.getState().storage.hasReadFailed) {
-        reject(new Error('A persisted slice could not be read.'));
-      } else {
-        resolve(persistor);
-      }
-    });
+async function rehydrateStore(store: AppStore): Promise<Persistor> {
+  const persistor = await new Promise<Persistor>(resolve => {
+    const pendingPersistor = persistStore(store, null, () =>
+      resolve(pendingPersistor),
+    );
   });
+  if (store.getState().storage.hasReadFailed) {
+    // Rehydration schedules writes, which must not land after a reset of storage.
+    await persistor.flush();
+    throw new Error('A persisted slice could not be read.');
+  }
+  return persistor;
 }
 
 /**
@@ -56,6 +58,7 @@ export async function createRuntime(
   const session: SessionManager = new SessionManager({
     api,
     biometrics: services.biometrics,
+    fileCache: services.fileCache,
     persistor,
     queryClient,
     revocations,

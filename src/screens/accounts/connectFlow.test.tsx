@@ -87,7 +87,7 @@ test('the code reaches the server exactly as the bank issued it', async () => {
 });
 
 test.each<[AuthSessionResult, RegExp]>([
-  [{ type: 'cancelled' }, /was cancelled/],
+  [{ type: 'cancelled' }, /was canceled/],
   [redirectWith('error=access_denied&state=s1'), /didn’t allow access/],
   [redirectWith('error=server_error&state=s1'), /couldn’t finish/],
   [redirectWith('code=c1'), /couldn’t finish/],
