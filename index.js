@@ -11,6 +11,7 @@ import { nativeAuthBrowser } from './src/services/native/authBrowser';
 import { nativeBiometrics } from './src/services/native/biometrics';
 import { startCrashReporter } from './src/services/native/crashReporter';
 import { nativeDocumentPicker } from './src/services/native/documentPicker';
+import { nativeFileCache } from './src/services/native/fileCache';
 import { nativeShareSheet } from './src/services/native/shareSheet';
 import { nativeSplash } from './src/services/native/splash';
 import { nativeTokenStorage } from './src/services/native/tokenStorage';
@@ -21,6 +22,7 @@ const services = {
   biometrics: nativeBiometrics,
   crashReporter: startCrashReporter(BuildConfig.BUGSNAG_API_KEY),
   documentPicker: nativeDocumentPicker,
+  fileCache: nativeFileCache,
   shareSheet: nativeShareSheet,
   splash: nativeSplash,
   tokenStorage: nativeTokenStorage,

@@ -9,6 +9,7 @@ export function createFakeServices(): Services {
     biometrics: createFakeBiometrics(createFakePhone()),
     crashReporter: { reportCrash: () => {} },
     documentPicker: { pickDocument: async () => null },
+    fileCache: { deleteFiles: async () => {} },
     shareSheet: { shareFile: async () => {} },
     splash: { hide: async () => {} },
     tokenStorage: createFakeTokenStorage(),

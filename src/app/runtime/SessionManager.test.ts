@@ -174,3 +174,12 @@ test('a failed account deletion keeps the session', async () => {
 
   expect(getSession(runtime).status).toBe('signedIn');
 });
+
+test('signing out deletes the copies of statements and exports', async () => {
+  const { services, session } = await launchSignedIn();
+  const deleteFiles = jest.spyOn(services.fileCache, 'deleteFiles');
+
+  await session.signOut();
+
+  expect(deleteFiles).toHaveBeenCalled();
+});

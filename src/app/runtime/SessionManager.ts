@@ -4,6 +4,7 @@ import type { Persistor } from 'redux-persist';
 import { unwrap, type ApiClient } from '../../api/client';
 import { PROFILE_QUERY_KEY } from '../../api/profile';
 import type { Biometrics } from '../../services/biometrics';
+import type { FileCache } from '../../services/fileCache';
 import type { TokenStorage } from '../../services/tokenStorage';
 import {
   sessionExpired,
@@ -17,6 +18,7 @@ import type { RevocationQueue } from './RevocationQueue';
 interface SessionDependencies {
   api: ApiClient;
   biometrics: Biometrics;
+  fileCache: FileCache;
   persistor: Persistor;
   queryClient: QueryClient;
   revocations: RevocationQueue;
@@ -105,8 +107,12 @@ export class SessionManager {
     }
   }
 
-  private clearUserData(): Promise<void> {
-    return this.discardToken(userDataCleared());
+  private async clearUserData(): Promise<void> {
+    await Promise.all([
+      this.discardToken(userDataCleared()),
+      // Files that remain are deleted at the next sign-in, which clears user data too.
+      this.dependencies.fileCache.deleteFiles().catch(ignoreError),
+    ]);
   }
 
   private async discardToken(

@@ -1,7 +1,12 @@
+import { moveFile } from '@dr.pogodin/react-native-fs';
 import { keepLocalCopy, pick } from '@react-native-documents/picker';
 
 import { nativeDocumentPicker } from './documentPicker';
 
+jest.mock('@dr.pogodin/react-native-fs', () => ({ moveFile: jest.fn() }));
+jest.mock('./fileCache', () => ({
+  createCachePath: async (fileName: string) => `/cache/${fileName}`,
+}));
 jest.mock('@react-native-documents/picker', () => ({
   errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED' },
   isErrorWithCode: (error: object) => 'code' in error,
@@ -11,7 +16,7 @@ jest.mock('@react-native-documents/picker', () => ({
 
 const PICKED_DOCUMENT = { uri: 'content://1', name: '三月.csv', size: 7 };
 
-test('uploads a local copy of the picked document', async () => {
+test('uploads the picked document from the file cache', async () => {
   (pick as jest.Mock).mockResolvedValue([PICKED_DOCUMENT]);
   jest
     .mocked(keepLocalCopy)
@@ -25,9 +30,10 @@ test('uploads a local copy of the picked document', async () => {
   document?.appendToForm(form, 'file');
 
   expect(document).toMatchObject({ name: '三月.csv', byteCount: 7 });
+  expect(moveFile).toHaveBeenCalledWith('file:///copy', '/cache/statement');
   expect(append).toHaveBeenCalledWith(
     'file',
-    expect.objectContaining({ uri: 'file:///copy' }),
+    expect.objectContaining({ uri: 'file:///cache/statement' }),
   );
 });
 

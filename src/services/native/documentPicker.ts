@@ -1,3 +1,4 @@
+import { moveFile } from '@dr.pogodin/react-native-fs';
 import {
   errorCodes,
   isErrorWithCode,
@@ -6,6 +7,7 @@ import {
 } from '@react-native-documents/picker';
 
 import type { DocumentPicker } from '../documentPicker';
+import { createCachePath } from './fileCache';
 
 const UPLOAD_NAME = 'statement';
 // Android's networking module refuses a file part that has no type.
@@ -20,7 +22,9 @@ async function copyToCache(uri: string): Promise<string> {
   if (copy.status === 'error') {
     throw new Error('keepLocalCopy could not copy the picked document.');
   }
-  return copy.localUri;
+  const path = await createCachePath(UPLOAD_NAME);
+  await moveFile(copy.localUri, path);
+  return `file://${path}`;
 }
 
 async function showPicker() {

@@ -1,8 +1,12 @@
-import { Platform } from 'react-native';
+import { writeFile } from '@dr.pogodin/react-native-fs';
 import Share from 'react-native-share';
 
 import { nativeShareSheet } from './shareSheet';
 
+jest.mock('@dr.pogodin/react-native-fs', () => ({ writeFile: jest.fn() }));
+jest.mock('./fileCache', () => ({
+  createCachePath: async (fileName: string) => `/cache/${fileName}`,
+}));
 jest.mock('react-native-share', () => ({ open: jest.fn() }));
 
 /** Returns what Android's native reader returns for a response with a charset. */
@@ -25,23 +29,20 @@ function shareExport() {
   });
 }
 
-test('shares a data URL without the charset', async () => {
+test('writes the bytes of the blob to the file cache', async () => {
   await shareExport();
 
-  expect(Share.open).toHaveBeenLastCalledWith(
-    expect.objectContaining({ url: 'data:text/csv;base64,77u/YQ==' }),
+  expect(writeFile).toHaveBeenLastCalledWith(
+    '/cache/export.csv',
+    '77u/YQ==',
+    'base64',
   );
 });
 
-test.each([
-  ['ios', 'export.csv'],
-  ['android', 'export'],
-] as const)('passes the file name that %s needs', async (system, filename) => {
-  jest.replaceProperty(Platform, 'OS', system);
-
+test('shares the written file', async () => {
   await shareExport();
 
   expect(Share.open).toHaveBeenLastCalledWith(
-    expect.objectContaining({ filename }),
+    expect.objectContaining({ url: 'file:///cache/export.csv' }),
   );
 });

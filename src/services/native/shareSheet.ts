@@ -1,7 +1,8 @@
-import { Platform } from 'react-native';
+import { writeFile } from '@dr.pogodin/react-native-fs';
 import Share from 'react-native-share';
 
 import type { ShareSheet } from '../shareSheet';
+import { createCachePath } from './fileCache';
 
 /** The blob stays in native memory, which also encodes it, so its bytes are unchanged. */
 function readBase64(blob: Blob): Promise<string> {
@@ -18,15 +19,12 @@ function readBase64(blob: Blob): Promise<string> {
 
 export const nativeShareSheet: ShareSheet = {
   async shareFile({ baseName, extension, mimeType, content }) {
+    const path = await createCachePath(`${baseName}.${extension}`);
+    await writeFile(path, await readBase64(content), 'base64');
+    // The file stays afterwards: on Android the receiving app reads it after this resolves.
     await Share.open({
-      // On Android the library misparses a data URL whose type has a charset, as the blob's does.
-      url: `data:${mimeType};base64,${await readBase64(content)}`,
+      url: `file://${path}`,
       type: mimeType,
-      // On Android the library appends the extension of `type`.
-      filename:
-        Platform.OS === 'android' ? baseName : `${baseName}.${extension}`,
-      // The library's file provider exposes the internal cache directory, not the external one.
-      useInternalStorage: true,
       failOnCancel: false,
     });
   },

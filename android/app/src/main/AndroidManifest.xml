@@ -1,5 +1,8 @@
-<manifest xmlns:android="http://schemas.android.com/apk/res/android">
+<manifest xmlns:android="http://schemas.android.com/apk/res/android"
+  xmlns:tools="http://schemas.android.com/tools">
   <uses-permission android:name="android.permission.INTERNET" />
+  <!-- The file library declares this permission; the app writes only to its own cache. -->
+  <uses-permission android:name="android.permission.WRITE_EXTERNAL_STORAGE" tools:node="remove" />
 
   <!-- React Native's Gradle plugin allows cleartext traffic only in debug builds. -->
   <!-- React Navigation does not support the predictive back gesture. -->

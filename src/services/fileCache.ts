@@ -1,0 +1,4 @@
+/** Holds the copies of picked statements and of exported files. */
+export interface FileCache {
+  deleteFiles(): Promise<void>;
+}
