@@ -51,7 +51,7 @@ class Account(TableModel, table=True):
     data_end_date: date | None = None
     # The first date after a period that the bank no longer served when the account was next read.
     gap_end_date: date | None = None
-    # Imported accounts only: the date on which `current_balance` applied.
+    # Imported accounts only: the date of the last balance that a file or the owner stated.
     balance_date: date | None = None
     # Imported accounts only: the owner's answers about the statement's format.
     import_options: dict[str, object] = Field(default_factory=dict, sa_type=JSONB)

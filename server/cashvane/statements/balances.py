@@ -46,7 +46,8 @@ def calculate_balance(
     """Start from the more recent of the file's and the stored balance, and add the later rows."""
     sign = -1 if account_type == AccountType.CREDIT else 1
     last_row_date = _get_last_date(statement.rows, today) or date.min
-    stored_date = (account.balance_date or account.data_end_date) if account else None
+    stored_dates = [account.balance_date, account.data_end_date] if account else []
+    stored_date = max(filter(None, stored_dates), default=None)
 
     if statement.balance:
         amount, file_date = statement.balance
@@ -59,12 +60,14 @@ def calculate_balance(
         end_date = calculate_data_end(statement, account, today)
         return ResultingBalance(None, end_date, BalanceSource.UNKNOWN)
 
+    # Rows count from the last stated balance, so a month that is imported late still counts.
+    stated_date = account.balance_date or stored_date
     # A balance from the day on which the data ends includes only that day's known rows.
-    is_day_open = stored_date == account.data_end_date
+    is_day_open = stated_date == account.data_end_date
     later_rows = [
         row
         for row in new_rows
-        if row.posted_date > stored_date or (is_day_open and row.posted_date == stored_date)
+        if row.posted_date > stated_date or (is_day_open and row.posted_date == stated_date)
     ]
     if not later_rows:
         return ResultingBalance(account.current_balance, stored_date, BalanceSource.UNCHANGED)

@@ -58,7 +58,12 @@ def _remove_similar(description: str, candidates: list[str]) -> bool:
     tokens = split_tokens(description)
     for index, candidate in enumerate(candidates[:_MAX_COMPARED_COUNT]):
         candidate_tokens = split_tokens(candidate)
-        if _is_shortened(tokens, candidate_tokens) or _is_shortened(candidate_tokens, tokens):
+        if (
+            # An OFX file can split a description between NAME and MEMO in the middle of a word.
+            "".join(tokens) == "".join(candidate_tokens)
+            or _is_shortened(tokens, candidate_tokens)
+            or _is_shortened(candidate_tokens, tokens)
+        ):
             del candidates[index]
             return True
     return False

@@ -16,7 +16,7 @@ from cashvane.ingestion.service import ingest_transactions
 from cashvane.profiles.models import Profile
 from cashvane.runtime import Runtime
 from cashvane.statements import queries
-from cashvane.statements.balances import calculate_balance, calculate_data_end
+from cashvane.statements.balances import BalanceSource, calculate_balance, calculate_data_end
 from cashvane.statements.duplicates import partition_rows
 from cashvane.statements.reader.amounts import AMOUNT_LIMIT
 from cashvane.statements.reader.questions import UnansweredQuestionError
@@ -60,7 +60,8 @@ def import_statement(
     account = stored_account or _create_account(profile, request, uploaded, balance_amount)
     account.mask = account.mask or get_account_mask(statement)
     account.current_balance = balance_amount
-    account.balance_date = balance.balance_date
+    if request.balance is not None or balance.source == BalanceSource.FILE:
+        account.balance_date = balance.balance_date
     account.data_end_date = data_end_date
     account.import_options = uploaded.import_options.model_dump(mode="json")
     session.add(account)

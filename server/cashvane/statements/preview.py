@@ -115,7 +115,7 @@ def _create_summary(
         balance=balance.amount,
         balance_date=balance.balance_date,
         balance_source=balance.source,
-        warnings=_list_warnings(uploaded, dates, account, today),
+        warnings=_list_warnings(session, uploaded, dates, account, today),
         overlapping_account_name=queries.find_overlapping_account_name(
             session, profile.user_id, account, new_rows
         ),
@@ -137,7 +137,11 @@ def _create_skipped_lines(lines: list[SkippedLine]) -> list[PreviewSkippedLine]:
 
 
 def _list_warnings(
-    uploaded: UploadedStatement, dates: list[date], account: Account | None, today: date
+    session: Session,
+    uploaded: UploadedStatement,
+    dates: list[date],
+    account: Account | None,
+    today: date,
 ) -> list[PreviewWarning]:
     statement = uploaded.statement
     skip_reasons = {line.reason for line in uploaded.skipped_lines}
@@ -152,13 +156,16 @@ def _list_warnings(
         conditions |= {
             PreviewWarning.OTHER_ACCOUNT_NUMBER: len(masks) == 2,
             PreviewWarning.OTHER_CURRENCY: file_currency not in {None, account.currency},
-            PreviewWarning.MISSING_MONTH: _skips_month(account.data_end_date, dates),
+            PreviewWarning.MISSING_MONTH: (
+                _skips_month(account.data_end_date, min(dates, default=None))
+                or _skips_month(max(dates, default=None), queries.find_first_date(session, account))
+            ),
         }
     return [warning for warning in PreviewWarning if conditions.get(warning)]
 
 
-def _skips_month(data_end_date: date | None, dates: list[date]) -> bool:
-    """Return whether a whole month lies before `dates` with no data; burn would count it as 0."""
-    if data_end_date is None or not dates:
+def _skips_month(end_date: date | None, start_date: date | None) -> bool:
+    """Return whether a whole month lies between the dates; burn would count it as 0."""
+    if end_date is None or start_date is None:
         return False
-    return get_month(min(dates)) > add_months(get_month(data_end_date), 1)
+    return get_month(start_date) > add_months(get_month(end_date), 1)

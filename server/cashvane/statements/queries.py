@@ -1,6 +1,7 @@
 """Reads the stored rows that an import is compared with."""
 
 from collections.abc import Sequence
+from datetime import date
 from uuid import UUID
 
 import sqlalchemy as sa
@@ -48,6 +49,13 @@ def load_stored_rows(
         col(Transaction.posted_date).between(min(dates), max(dates)),
     )
     return [StoredRow(*row) for row in session.connection().execute(query).all()]
+
+
+def find_first_date(session: Session, account: Account) -> date | None:
+    query = select(func.min(Transaction.posted_date)).where(
+        Transaction.user_id == account.user_id, Transaction.account_id == account.id
+    )
+    return session.exec(query).one()
 
 
 def find_overlapping_account_name(

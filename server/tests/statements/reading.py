@@ -68,6 +68,12 @@ def parse_decimals(text):
     return [Decimal(value) for value in text.split()]
 
 
+def create_march_file(labels, *rows):
+    """Return a CSV file with a date column before `labels`, and one day for each of `rows`."""
+    lines = [f"2026-03-{day:02},{row}" for day, row in enumerate(rows, 1)]
+    return "\n".join([f"Date,{labels}", *lines])
+
+
 def create_ofx(transactions, account="<ACCTID>00441234<ACCTTYPE>CHECKING", trailer="", period=""):
     """Return an SGML statement with one <STMTTRN> around each of `transactions`."""
     rows = "".join(f"<STMTTRN>{fields}</STMTTRN>\n" for fields in transactions)

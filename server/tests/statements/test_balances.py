@@ -39,6 +39,15 @@ def test_newer_statement_without_a_balance_adds_only_its_later_rows(owner):
     assert get_balance_and_data_end(owner) == ("950.00", "2026-04-02")
 
 
+def test_month_that_is_imported_late_is_added_to_the_balance(owner):
+    account_id = import_new_account(owner, create_csv("2026-01-20,A,-1.00"))
+
+    import_file(owner, create_csv("2026-03-20,B,-30.00"), account_id)
+    import_file(owner, create_csv("2026-02-20,C,-200.00"), account_id)
+
+    assert get_balance_and_data_end(owner) == ("770.00", "2026-03-20")
+
+
 def test_later_charges_increase_what_a_card_owes(owner):
     header = "Date,Description,Debit,Credit"
     first = create_csv("2026-03-20,A,1.00,", header=header)

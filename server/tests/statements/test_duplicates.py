@@ -20,7 +20,9 @@ def test_stored_row_matches_only_one_of_two_identical_rows():
     assert list_new_descriptions(["Shop", "Shop"], ["Shop"]) == ["Shop"]
 
 
-@pytest.mark.parametrize("stored", ["HARBOR  COFFEE", "POS Harbor Coffee 0412", "Harbor Cof"])
+@pytest.mark.parametrize(
+    "stored", ["HARBOR  COFFEE", "POS Harbor Coffee 0412", "Harbor Cof", "Harb or Coffee"]
+)
 def test_description_written_differently_by_another_export_is_a_duplicate(stored):
     assert list_new_descriptions(["Harbor Coffee"], [stored]) == []
 

@@ -90,6 +90,7 @@ def test_rows_of_another_user_are_not_an_overlap(owner, other_owner):
     [
         (create_csv("2026-04-30,Shop,-1.00"), []),
         (create_csv("2026-05-01,Shop,-1.00"), ["missing_month"]),
+        (create_csv("2026-01-31,Shop,-1.00"), ["missing_month"]),
         (create_csv("2026-04-01,Shop,-1.00", "2026-12-04,Shop,-1.00"), ["future_dates"]),
         (create_csv("2026-04-01,Shop,-1.00", "2026-04-31,Shop,-1.00"), ["unreadable_lines"]),
         ("Account in EUR\n" + create_csv("2026-04-01,Shop,-1.00"), ["other_currency"]),

@@ -20,6 +20,8 @@ _MAX_CELL_LENGTH = 48
 
 # The commonest spelling, which needs none of the analysis below.
 _PLAIN_AMOUNT = re.compile(r"-?[0-9]{1,12}\.[0-9]{2}")
+# Zero in a spreadsheet's accounting format, such as "$ -".
+_ACCOUNTING_ZERO = re.compile(r"[A-Z]{0,2}[$€£¥￥]\s*-|-\s*€")
 _CELL = re.compile(r"(\D*?)((?:(?<![a-z])[.,])?\d(?:[\d.,' ]*\d)?)(\D*)", re.ASCII | re.IGNORECASE)
 _UNGROUPED_NUMBER = re.compile(r"(?P<whole>\d*)(?:(?P<mark>[.,])(?P<fraction>\d+))?")
 # Groups of two digits are Indian lakhs and crores.
@@ -62,6 +64,8 @@ def parse_amount(text: str) -> AmountCell | None:
         return None
     if _PLAIN_AMOUNT.fullmatch(text):
         return AmountCell(Decimal(text), ".", None, False, None, None)
+    if _ACCOUNTING_ZERO.fullmatch(text):
+        return AmountCell(Decimal(0), None, None, False, None, None)
     cell = _CELL.fullmatch(text if text.isascii() else fold_text(text))
     if cell is None:
         return None

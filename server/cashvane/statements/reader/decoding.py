@@ -3,7 +3,7 @@
 import re
 from enum import StrEnum
 
-from charset_normalizer import from_bytes
+from charset_normalizer import CharsetMatch, from_bytes
 
 from cashvane.profiles.models import Language
 from cashvane.statements.reader.errors import RefusalCause, StatementRefusedError
@@ -28,9 +28,10 @@ _UNICODE_ENCODINGS = ["utf_8", "utf_16", "utf_16_le"]
 _LIKELY_ENCODINGS = {
     Language.ENGLISH: [*_UNICODE_ENCODINGS, "cp1252", "cp950", "gb18030"],
     Language.TRADITIONAL_CHINESE: [*_UNICODE_ENCODINGS, "cp950", "big5hkscs", "gb18030"],
-    # The library takes a short GB18030 file for Big5 if it may.
-    Language.SIMPLIFIED_CHINESE: [*_UNICODE_ENCODINGS, "gb18030"],
+    Language.SIMPLIFIED_CHINESE: [*_UNICODE_ENCODINGS, "gb18030", "cp950"],
 }
+# Big5 text that is decoded as GB18030 has characters of Unicode's private use area.
+_PRIVATE_USE_CHARACTER = re.compile("[\ue000-\uf8ff]")
 
 _FILE_SIGNATURES = [
     (re.compile(signature, re.DOTALL), cause, format_name)
@@ -66,12 +67,20 @@ def list_likely_encodings(
     return [*_UNICODE_ENCODINGS, usual_encoding] if usual_encoding else _LIKELY_ENCODINGS[language]
 
 
-def decode_text(content: bytes, candidates: list[str]) -> str:
+def decode_text(content: bytes, candidates: list[str], language: Language) -> str:
     # The default threshold rejects valid statements, which are mostly digits and punctuation.
     matches = from_bytes(content, cp_isolation=candidates, threshold=float("inf"))
     if not matches:
         raise StatementRefusedError(
             RefusalCause.WRONG_ENCODING, f"The file is not text in any of {candidates}."
         )
-    # Matches come best first, but symbols such as "€" rank valid UTF-8 below Windows-1252.
-    return str(max(matches, key=lambda match: match.encoding == "utf_8"))
+    return str(max(matches, key=lambda match: _rank_match(match, language)))
+
+
+def _rank_match(match: CharsetMatch, language: Language) -> tuple[bool, bool]:
+    """Correct the library's order, which decides between matches of equal rank.
+
+    It ranks UTF-8 with a "€" below Windows-1252, and a short GB18030 file below Big5.
+    """
+    is_expected = language == Language.SIMPLIFIED_CHINESE and match.encoding == "gb18030"
+    return match.encoding == "utf_8", is_expected and not _PRIVATE_USE_CHARACTER.search(str(match))

@@ -24,6 +24,7 @@ from cashvane.statements.reader.results import (
     StatementRow,
 )
 from cashvane.statements.reader.sign_question import ask_sign
+from cashvane.statements.reader.vocabulary import is_summary
 
 _TRANSACTION_START = re.compile(r"<STMTTRNP?\s*>", re.IGNORECASE)
 _DATE = re.compile(r"(\d{4})-?(\d{2})-?(\d{2})")
@@ -34,6 +35,8 @@ _ACCOUNT_TYPES = {
     "CREDITLINE": AccountType.CREDIT,
 }
 _OUTFLOW_TYPES = {"DEBIT", "POS", "CHECK", "FEE", "SRVCHG", "DIRECTDEBIT", "CASH", "REPEATPMT"}
+# These can go either way, but are mostly money out.
+_USUAL_OUTFLOW_TYPES = {"ATM", "PAYMENT"}
 _INFLOW_TYPES = {"CREDIT", "DEP", "DIRECTDEP", "DIV"}
 
 
@@ -78,7 +81,9 @@ class _ResponseReader:
                 elements.append(element)
                 rows.append(row)
         types = [get_text(element, "TRNTYPE").upper() for element in elements]
-        rows = _correct_signs(rows, types, self._answers)
+        account_type = _get_account_type(response)
+        is_card = (account_type or self._default_account_type) == AccountType.CREDIT
+        rows = _correct_signs(rows, types, is_card, self._answers)
 
         default_currency = _get_currency(response, "CURDEF")
         rows_by_currency: dict[str | None, list[StatementRow]] = defaultdict(list)
@@ -89,14 +94,13 @@ class _ResponseReader:
             )
             rows_by_currency[currency or default_currency].append(row)
 
-        account_type = _get_account_type(response)
         main_currency = default_currency or next(iter(rows_by_currency), None)
         main_statement = Statement(
             rows=rows_by_currency.pop(main_currency, []),
             account_label=clean_text(get_text(response, "*/ACCTID")) or None,
             account_type=account_type,
             currency=main_currency,
-            balance=_read_balance(response, account_type or self._default_account_type),
+            balance=_read_balance(response, is_card),
             period_end_date=_get_date(response, "BANKTRANLIST/DTEND"),
         )
         return [main_statement] + [
@@ -135,8 +139,10 @@ def _read_transaction(element: Element, line_number: int) -> StatementRow | Skip
     date_tag = "DTPOSTED" if get_text(element, "DTPOSTED") else "DTUSER"
     posted_date, amount = _get_date(element, date_tag), _get_amount(element, "TRNAMT")
 
-    if element.tag == "STMTTRNP":
+    if element.tag == "STMTTRNP" or get_text(element, "TRNTYPE").upper() == "HOLD":
         reason = SkipReason.PENDING
+    elif is_summary(description):
+        reason = SkipReason.SUMMARY
     elif posted_date is None:
         reason = SkipReason.INVALID_DATE if get_text(element, date_tag) else SkipReason.NO_DATE
     elif amount is None:
@@ -148,33 +154,37 @@ def _read_transaction(element: Element, line_number: int) -> StatementRow | Skip
 
 
 def _correct_signs(
-    rows: list[StatementRow], types: list[str], answers: Answers
+    rows: list[StatementRow], types: list[str], is_card: bool, answers: Answers
 ) -> list[StatementRow]:
     """Correct the signs of a bank that, against the specification, writes debits as positive."""
     typed_rows = list(zip(rows, types, strict=True))
-    debits = [row for row, name in typed_rows if name in _OUTFLOW_TYPES and row.amount]
+    has_negative_amounts = any(row.amount < 0 for row in rows)
+    outflow_types = set(_OUTFLOW_TYPES)
+    if not has_negative_amounts and not is_card:
+        outflow_types |= _USUAL_OUTFLOW_TYPES
+    inflow_types = _INFLOW_TYPES | {"PAYMENT" if is_card else "INT"}
+    debits = [row for row, name in typed_rows if name in outflow_types and row.amount]
     if not debits or any(row.amount < 0 for row in debits):
         return rows
-    has_negative_amounts = any(row.amount < 0 for row in rows)
     example = debits[0]
     if ask_sign(answers, example.line_number, example.description, example.amount) == 1:
         return rows
     return [
         row._replace(amount=-row.amount)
-        if has_negative_amounts or name not in _INFLOW_TYPES
+        if has_negative_amounts or name not in inflow_types
         else row
         for row, name in typed_rows
     ]
 
 
-def _read_balance(response: Element, account_type: AccountType) -> DatedBalance | None:
+def _read_balance(response: Element, is_card: bool) -> DatedBalance | None:
     amount = _get_amount(response, "LEDGERBAL/BALAMT")
     balance_date = _get_date(response, "LEDGERBAL/DTASOF") or _get_date(
         response, "BANKTRANLIST/DTEND"
     )
     if amount is None or balance_date is None:
         return None
-    if account_type != AccountType.CREDIT:
+    if not is_card:
         return DatedBalance(amount, balance_date)
     # Debt is negative in OFX. A positive figure is an overpayment or a bank's own convention.
     return DatedBalance(-amount, balance_date) if amount <= 0 else None

@@ -24,7 +24,8 @@ _IRREGULAR_TAG = re.compile(
     r"<(?!/?[A-Z][A-Z0-9._]*>)(?:(/?[A-Za-z][A-Za-z0-9._]*)(?:\s+xmlns[^<>]*|\s*)(/?)>)?"
 )
 _END_TAG = re.compile(r"</([A-Z0-9._]+)>")
-_START_TAG_WITHOUT_TEXT = re.compile(r"<([A-Z0-9._]+)>(?=\s*<)")
+_START_TAG_WITH_TEXT = re.compile(r"<([A-Z0-9._]+)>\s*[^\s<]")
+_START_TAG_WITHOUT_TEXT = re.compile(r"<([A-Z0-9._]+)>(?:\s*</\1>|(?=\s*<))")
 
 
 def is_ofx(text: str) -> bool:
@@ -59,9 +60,9 @@ def _normalize_markup(text: str) -> str:
     text = _CDATA.sub(lambda match: html.escape(match[1]), text)
     text = _IRREGULAR_TAG.sub(_normalize_tag, _COMMENT.sub("", text))
     # The builder would take an empty SGML field for an aggregate that contains what follows it.
-    closed_tags = set(_END_TAG.findall(text))
+    aggregate_tags = set(_END_TAG.findall(text)) - set(_START_TAG_WITH_TEXT.findall(text))
     return _START_TAG_WITHOUT_TEXT.sub(
-        lambda match: match[0] if match[1] in closed_tags else "", text
+        lambda match: match[0] if match[1] in aggregate_tags else "", text
     )
 
 

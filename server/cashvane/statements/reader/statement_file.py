@@ -38,7 +38,8 @@ def read_statement_file(content: bytes, options: ReadOptions) -> StatementFile:
     check_file_size(len(content))
     reject_binary_formats(content)
     likely_encodings = list_likely_encodings(options.language, options.usual_encoding)
-    text = decode_text(content, [options.encoding] if options.encoding else likely_encodings)
+    candidates = [options.encoding] if options.encoding else likely_encodings
+    text = decode_text(content, list(candidates), options.language)
     text = text.replace("\r\n", "\n").replace("\r", "\n").replace("\x00", "").lstrip("\ufeff")
     if not text.strip():
         raise StatementRefusedError(RefusalCause.EMPTY, "The file is empty.")

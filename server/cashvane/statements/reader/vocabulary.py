@@ -10,6 +10,7 @@ from cashvane.classification.text import fold_text, split_tokens
 
 _MIN_SUBSTRING_LENGTH = 5
 _MAX_MATCHED_LENGTH = 120
+_MAX_SUMMARY_LENGTH = 50
 _ASCII_WORD = re.compile("[a-z]+")
 _CAMEL_CASE_BOUNDARY = re.compile(r"(?<=[a-z]{2})(?=[A-Z][a-z])")
 
@@ -41,6 +42,7 @@ class HeaderRole(StrEnum):
     TYPE = "type"
     STATUS = "status"
     ACCOUNT = "account"
+    CARDHOLDER = "cardholder"
     COUNTERPARTY = "counterparty"
     DESCRIPTION = "description"
     MEMO = "memo"
@@ -101,13 +103,21 @@ CANCELLED_STATUS = _VALUES["cancelled_status"]
 NEUTRAL_MARKER = _VALUES["neutral_marker"]
 OPENING_BALANCE = _VALUES["opening_balance"]
 CLOSING_BALANCE = _VALUES["closing_balance"]
-SUMMARY = re.compile(
+_SUMMARY = re.compile(
     "|".join(_VALUES[name].pattern for name in ("opening_balance", "closing_balance", "summary"))
 )
 TOTAL = _VALUES["total"]
 INFLOW_TYPE = _VALUES["inflow_type"]
 OUTFLOW_TYPE = _VALUES["outflow_type"]
 CARD_CREDIT = _VALUES["card_credit"]
+CARD_CHARGE = _VALUES["card_charge"]
+
+
+def is_summary(text: str) -> bool:
+    """Return whether `text` is the label of a balance or a total."""
+    if not text or len(text) > _MAX_SUMMARY_LENGTH:
+        return False
+    return _SUMMARY.match(normalize_phrase(text)) is not None
 
 
 @lru_cache(maxsize=1024)

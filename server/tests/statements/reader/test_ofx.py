@@ -7,6 +7,7 @@ from tests.statements.reading import (
     FILES_DIRECTORY,
     answer_question,
     create_ofx,
+    get_question,
     get_refusal_cause,
     read_amounts,
     read_dates,
@@ -108,3 +109,24 @@ def test_unclosed_transactions_are_refused():
     content = create_ofx([FIELDS, FIELDS]).replace("</STMTTRN>", "")
 
     assert get_refusal_cause(content) == "statement_damaged"
+
+
+@pytest.mark.parametrize(
+    ("fields", "reason"), [("<TRNTYPE>HOLD", "pending"), ("<NAME>Saldo Anterior", "summary")]
+)
+def test_hold_or_balance_row_is_skipped(fields, reason):
+    (line,) = read_file(create_ofx([FIELDS, FIELDS + fields])).skipped_lines
+
+    assert line.reason == reason
+
+
+def test_empty_field_that_is_closed_elsewhere_hides_nothing():
+    content = create_ofx([f"{FIELDS}<MEMO>Note</MEMO>", f"<MEMO>{FIELDS}"])
+
+    assert read_amounts(content) == [-1, -1]
+
+
+def test_positive_payment_from_a_bank_account_raises_a_question():
+    content = create_ofx(["<TRNTYPE>PAYMENT<DTPOSTED>20260302<TRNAMT>1.00"])
+
+    assert get_question(content).kind == "sign"

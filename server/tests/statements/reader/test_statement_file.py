@@ -29,7 +29,7 @@ def create_zip(member_name):
     return buffer.getvalue()
 
 
-@pytest.mark.parametrize("language", [Language.ENGLISH, Language.TRADITIONAL_CHINESE])
+@pytest.mark.parametrize("language", Language)
 def test_big5_file_keeps_its_text(language):
     assert read_rows(BIG5_FILE, language=language) == [("2026-03-02", "-1850.00", "大台北瓦斯")]
 

@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass, replace
 from decimal import Decimal
-from itertools import combinations, pairwise
+from itertools import combinations, pairwise, product
 
 from cashvane.statements.reader.amounts import parse_amount
 from cashvane.statements.reader.delimited.columns import Column, ContentKind
@@ -10,7 +10,12 @@ from cashvane.statements.reader.delimited.records import Record
 from cashvane.statements.reader.delimited.running_balance import measure_fit_in_either_order
 from cashvane.statements.reader.errors import RefusalCause, StatementRefusedError
 from cashvane.statements.reader.questions import Answers, Choice, Question, QuestionKind
-from cashvane.statements.reader.vocabulary import HeaderRole
+from cashvane.statements.reader.vocabulary import (
+    CARD_CREDIT,
+    HeaderRole,
+    find_currency,
+    normalize_phrase,
+)
 
 _SAMPLE_RECORD_COUNT = 200
 _MAX_CANDIDATE_COUNT = 8
@@ -28,6 +33,8 @@ class AmountColumns:
     fee: Column | None = None
     # False for two columns of which nothing says which one is the debit column.
     are_sides_known: bool = True
+    # True even if the column is empty. Banks have one; lists typed by hand rarely do.
+    has_balance_label: bool = False
 
     def list_value_columns(self) -> list[Column]:
         return [column for column in (self.amount, self.debit, self.credit) if column]
@@ -61,7 +68,10 @@ def choose_amount_columns(
         candidates = _list_unlabelled_candidates(money_columns, sample)
         choice = _choose_candidate(candidates, balances or money_columns, sample, answers)
     return replace(
-        choice, balance=choice.balance or next(iter(balances), None), fee=next(iter(fees), None)
+        choice,
+        balance=choice.balance or next(iter(balances), None),
+        fee=next(iter(fees), None),
+        has_balance_label=any(column.has_any_role(HeaderRole.BALANCE) for column in columns),
     )
 
 
@@ -86,6 +96,10 @@ def _list_labelled_candidates(columns: list[Column]) -> list[AmountColumns]:
     sides = {HeaderRole.DEBIT, HeaderRole.CREDIT}
     debits = [column for column in columns if column.roles & sides == {HeaderRole.DEBIT}]
     credits_ = [column for column in columns if column.roles & sides == {HeaderRole.CREDIT}]
+    payments = [column for column in debits if CARD_CREDIT.match(normalize_phrase(column.label))]
+    if len(debits) == 2 and len(payments) == 1 and not credits_:
+        # "Payments" are money out beside "Receipts", but a card's credits beside "Charges".
+        return [AmountColumns(debit=debits[0], credit=debits[1], are_sides_known=False)]
     pairs = list(zip(debits, credits_, strict=False))
     candidates = [AmountColumns(debit=debit, credit=credit) for debit, credit in pairs]
     for column in columns:
@@ -138,6 +152,7 @@ def _list_unlabelled_candidates(columns: list[Column], sample: list[Record]) -> 
         (first, second)
         for first, second in combinations(columns, 2)
         if _are_complementary(is_used[first.index], is_used[second.index])
+        and find_currency(first.label) == find_currency(second.label)
     ]
     candidates = [
         AmountColumns(debit=first, credit=second, are_sides_known=False) for first, second in pairs
@@ -158,10 +173,11 @@ def _choose_candidate(
 ) -> AmountColumns:
     if not candidates:
         raise StatementRefusedError(RefusalCause.NOT_RECOGNIZED, "No column holds amounts.")
-    for candidate in candidates:
-        for balance in balances:
-            if balance not in candidate.list_value_columns() and _explains(
-                candidate, balance, sample
+    # In this order, because a column of the balances before each row passes the later checks too.
+    for matches_balance in (_match_amounts, _match_reversed_amounts, _match_unsigned_amounts):
+        for candidate, balance in product(candidates, balances):
+            if balance not in candidate.list_value_columns() and matches_balance(
+                _list_net_values(candidate, sample), _list_balances(balance, sample)
             ):
                 return replace(candidate, balance=balance)
 
@@ -176,15 +192,15 @@ def _choose_candidate(
     return _ask_amount_column(likely or distinct, answers)
 
 
-def _explains(candidate: AmountColumns, balance: Column, sample: list[Record]) -> bool:
-    """Return whether the amounts, with or without their signs, account for `balance`."""
-    amounts = _list_net_values(candidate, sample)
-    balances = [_parse_value(record.get_cell(balance.index)) for record in sample]
-    if any(
-        measure_fit_in_either_order([amount * sign for amount in amounts], balances).is_confirmed
-        for sign in (1, -1)
-    ):
-        return True
+def _match_amounts(amounts: list[Decimal], balances: list[Decimal | None]) -> bool:
+    return measure_fit_in_either_order(amounts, balances).is_confirmed
+
+
+def _match_reversed_amounts(amounts: list[Decimal], balances: list[Decimal | None]) -> bool:
+    return _match_amounts([-amount for amount in amounts], balances)
+
+
+def _match_unsigned_amounts(amounts: list[Decimal], balances: list[Decimal | None]) -> bool:
     steps = [
         abs(after - before) if after is not None and before is not None else None
         for before, after in pairwise(balances)
@@ -220,6 +236,10 @@ def _list_net_values(candidate: AmountColumns, sample: list[Record]) -> list[Dec
 def _list_values(column: Column | None, sample: list[Record]) -> list[Decimal]:
     index = column.index if column else None
     return [_parse_value(record.get_cell(index)) or _ZERO for record in sample]
+
+
+def _list_balances(column: Column, sample: list[Record]) -> list[Decimal | None]:
+    return [_parse_value(record.get_cell(column.index)) for record in sample]
 
 
 def _parse_value(text: str) -> Decimal | None:

@@ -57,15 +57,15 @@ def select_dated_records(table: Table) -> list[Record]:
 
 def profile_columns(labels: list[str], records: Sequence[Record]) -> list[Column]:
     width = max([len(labels), *(len(record.cells) for record in records)])
-    rows = [record.cells for record in records]
     columns = []
     for index in range(width):
         label = labels[index] if index < len(labels) else ""
         roles = find_header_roles(label)
-        values = [row[index] for row in rows if index < len(row) and row[index] not in {"", "-"}]
+        values = [value for record in records if (value := record.get_value(index))]
         samples = values[:_SAMPLE_SIZE]
         kind = _classify_content(samples, roles)
-        columns.append(Column(index, label, roles, kind, samples, len(values) / max(len(rows), 1)))
+        fill_ratio = len(values) / max(len(records), 1)
+        columns.append(Column(index, label, roles, kind, samples, fill_ratio))
     return columns
 
 
@@ -83,6 +83,9 @@ def _classify_content(samples: list[str], roles: frozenset[HeaderRole]) -> Conte
 
 
 def _is_date_column(samples: list[str], roles: frozenset[HeaderRole]) -> bool:
+    # A sort code such as "11-22-26" is no date, and no evidence of the order of real dates.
+    if HeaderRole.IDENTIFIER in roles and HeaderRole.DATE not in roles:
+        return False
     cells = [cell for cell in map(parse_date, samples) if cell]
     if len(cells) < len(samples) / 2:
         return False

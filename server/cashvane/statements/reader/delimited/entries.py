@@ -13,13 +13,18 @@ from cashvane.statements.reader.delimited.amount_columns import AmountColumns
 from cashvane.statements.reader.delimited.columns import Column
 from cashvane.statements.reader.delimited.date_column import DateColumn
 from cashvane.statements.reader.delimited.records import Record
+from cashvane.statements.reader.delimited.table import find_pending_section
 from cashvane.statements.reader.delimited.text_columns import TextColumns
 from cashvane.statements.reader.descriptions import clean_text, join_description
 from cashvane.statements.reader.results import SkippedLine, SkipReason
-from cashvane.statements.reader.vocabulary import Direction, HeaderRole, normalize_phrase
+from cashvane.statements.reader.vocabulary import (
+    Direction,
+    HeaderRole,
+    is_summary,
+    normalize_phrase,
+)
 
 _ZERO = Decimal("0.00")
-_MAX_SUMMARY_LENGTH = 50
 _MAX_LABEL_LENGTH = 80
 # The rest of an unquoted number that was split at its comma: "50" of 12,50 or "850.00" of 1,850.00.
 _NUMBER_REMAINDER = re.compile(r"\d{1,3}(?:\.\d+)?")
@@ -64,8 +69,14 @@ class Entries:
 def read_entries(records: list[Record], layout: Layout) -> Entries:
     result = Entries()
     previous_entry = None
+    pending_line_numbers = find_pending_section(records)
+    last_line_number = max(layout.dates.dates_by_line_number, default=0)
     for record in records:
         outcome = _read_record(record, layout)
+        if isinstance(outcome, Entry) and record.line_number in pending_line_numbers:
+            outcome = SkipReason.PENDING
+        if isinstance(outcome, Entry) and record.line_number == last_line_number:
+            outcome = SkipReason.SUMMARY if _is_total(outcome, result.entries) else outcome
         if isinstance(outcome, Entry):
             result.entries.append(outcome)
             previous_entry = outcome
@@ -141,7 +152,8 @@ def _find_skip_reason(
             return SkipReason.CANCELLED
         if vocabulary.PENDING_STATUS.search(status):
             return SkipReason.PENDING
-    if marker_text and vocabulary.NEUTRAL_MARKER.search(normalize_phrase(marker_text)):
+    # WeChat Pay marks a move between the owner's own balances with "/".
+    if marker_text == "/" or vocabulary.NEUTRAL_MARKER.search(normalize_phrase(marker_text)):
         return SkipReason.NO_DIRECTION
     return None
 
@@ -167,10 +179,15 @@ def _explain_missing_date(record: Record, layout: Layout) -> SkipReason:
     return SkipReason.PENDING if is_awaiting_posting else SkipReason.NO_DATE
 
 
-def is_summary(text: str) -> bool:
-    if not text or len(text) > _MAX_SUMMARY_LENGTH:
-        return False
-    return vocabulary.SUMMARY.match(normalize_phrase(text)) is not None
+def _is_total(entry: Entry, previous_entries: list[Entry]) -> bool:
+    """Return whether a dated row named "Total", which is also a merchant, sums the rows above."""
+    is_named_total = vocabulary.TOTAL.fullmatch(normalize_phrase(entry.description)) is not None
+    is_sum = len(previous_entries) > 1 and _add_values([entry]) == _add_values(previous_entries)
+    return is_named_total and is_sum
+
+
+def _add_values(entries: list[Entry]) -> Decimal:
+    return sum((entry.amount + entry.debit + entry.credit for entry in entries), _ZERO)
 
 
 def _has_phrase(record: Record, pattern: re.Pattern[str]) -> bool:
@@ -217,8 +234,7 @@ def _parse_row_currency(text: str) -> str | None:
 
 
 def _get_text(record: Record, column: Column | None) -> str:
-    text = record.get_cell(column.index) if column else ""
-    return "" if text == "-" else text
+    return record.get_value(column.index) if column else ""
 
 
 def _get_value(cell: AmountCell | None, layout: Layout) -> Decimal:

@@ -25,7 +25,9 @@ _MONEY_ROLES = frozenset({HeaderRole.AMOUNT, HeaderRole.DEBIT, HeaderRole.CREDIT
 _TEXT_PREFIXES = ('="', "'", "`")
 # Marks a title such as "Total: 12.50" or "Date: 2026-03-31", which is not a label.
 _EMBEDDED_VALUE = re.compile(r"\d{4}|\d[.,]\d")
-_PLACEHOLDERS = frozenset({"--", "---", "/", "—", "–", "N/A", "n/a", "#N/A", "null", "NULL"})
+_PLACEHOLDERS = frozenset({"--", "---", "—", "–", "N/A", "n/a", "#N/A", "null", "NULL"})
+# These mean "nothing", except in a direction column.
+_BLANK_MARKS = frozenset({"-", "/"})
 
 
 class Record(NamedTuple):
@@ -35,6 +37,11 @@ class Record(NamedTuple):
     def get_cell(self, index: int | None) -> str:
         return self.cells[index] if index is not None and index < len(self.cells) else ""
 
+    def get_value(self, index: int | None) -> str:
+        """Return the cell's text, or "" for a mark that stands for an empty cell."""
+        text = self.get_cell(index)
+        return "" if text in _BLANK_MARKS else text
+
     def join_cells(self) -> str:
         return " · ".join(filter(None, self.cells))
 
@@ -42,8 +49,7 @@ class Record(NamedTuple):
 def split_records(text: str) -> list[Record]:
     """Return the non-empty records of `text`, split at the delimiter that reveals a statement."""
     check_row_count(text.count("\n"), _MAX_LINE_COUNT)
-    lines = text.split("\n")
-    sample = list(islice(filter(str.strip, lines), _SAMPLE_LINE_COUNT))
+    sample = list(islice(filter(str.strip, text.split("\n")), _SAMPLE_LINE_COUNT))
     scores = {delimiter: _score_delimiter(sample, delimiter) for delimiter in _DELIMITERS}
     delimiter = max(scores, key=scores.__getitem__)
     if scores[delimiter] == (0, 0):
@@ -51,6 +57,7 @@ def split_records(text: str) -> list[Record]:
             RefusalCause.NOT_RECOGNIZED,
             "The file is not a statement: it has no rows with a date and an amount.",
         )
+    lines = _escape_inner_quotes(text, delimiter).split("\n")
     try:
         return list(_iterate_records(lines, delimiter))
     except csv.Error as error:
@@ -85,6 +92,16 @@ def _score_delimiter(lines: list[str], delimiter: str) -> tuple[int, int]:
     rows = [_split_line(line, delimiter) for line in lines if delimiter in line]
     matches = [cells for cells in rows if has_date_and_amount(cells) or is_known_header(cells)]
     return len(matches), sum(map(len, matches))
+
+
+def _escape_inner_quotes(text: str, delimiter: str) -> str:
+    """Double the inner quotes that some banks leave single, as in "Zelle for "rent, May" 12"."""
+    separator = re.escape(delimiter)
+    field = (
+        rf'(?<![^\n{separator}])"([^"\n]*[^"\n{separator}])'
+        rf'"([^"\s{separator}][^"\n]*)"([^"\n]*)"(?![^\n{separator}])'
+    )
+    return re.sub(field, r'"\1""\2""\3"', text)
 
 
 def _iterate_records(lines: list[str], delimiter: str) -> Iterator[Record]:

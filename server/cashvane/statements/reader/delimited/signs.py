@@ -8,12 +8,16 @@ from cashvane.statements.reader.delimited.balances import RunningBalance
 from cashvane.statements.reader.delimited.entries import Entries, Entry
 from cashvane.statements.reader.delimited.sign_convention import (
     ask_sign_of_first_amount,
-    find_card_sign,
+    resolve_card_sign,
     resolve_sign_convention,
 )
 from cashvane.statements.reader.delimited.unsigned_amounts import resolve_directions
 from cashvane.statements.reader.questions import Answers
+from cashvane.statements.reader.sign_question import SIGN_KEY, learn_sign
 from cashvane.statements.reader.vocabulary import Direction
+
+# With this many more debits of one sign than of the other, that sign is not the reversals'.
+_MIN_DECISIVE_MARGIN = 3
 
 
 def resolve_amounts(
@@ -22,11 +26,12 @@ def resolve_amounts(
     entries = table.entries
     balance = RunningBalance(entries)
     if columns.amount is None:
-        amounts = _combine_sides(entries, balance)
-        if not columns.are_sides_known:
-            amounts = _orient_sides(entries, amounts, balance, is_card, answers)
+        if columns.are_sides_known:
+            amounts = _combine_labelled_sides(entries, balance, answers)
+        else:
+            amounts = _combine_unlabelled_sides(entries, balance, is_card, answers)
     elif all(entry.amount >= 0 for entry in entries):
-        directions = resolve_directions(table, balance, is_card, answers)
+        directions = resolve_directions(table, columns, balance, is_card, answers)
         amounts = [entry.amount * sign for entry, sign in zip(entries, directions, strict=True)]
     elif _are_negatives_reversals(entries):
         amounts = [entry.amount * (entry.marker or 1) for entry in entries]
@@ -36,38 +41,44 @@ def resolve_amounts(
     return _subtract_separate_fees(entries, amounts, balance) if columns.fee else amounts
 
 
-def _combine_sides(entries: list[Entry], balance: RunningBalance) -> list[Decimal]:
-    """Return credits minus debits.
-
-    Banks write a side's amounts all positive or all negative; the other sign marks a reversal.
-    """
-    debit_sign = _get_usual_sign(entry.debit for entry in entries)
-    credit_sign = _get_usual_sign(entry.credit for entry in entries)
-    usual = [entry.credit * credit_sign - entry.debit * debit_sign for entry in entries]
-    if debit_sign == credit_sign == 1:
-        return usual
-    # A side that holds only reversals looks negative too; the balance tells the two apart.
-    as_written = [entry.credit - entry.debit for entry in entries]
-    return max(usual, as_written, key=balance.measure_fit)
-
-
-def _orient_sides(
-    entries: list[Entry],
-    amounts: list[Decimal],
-    balance: RunningBalance,
-    is_card: bool,
-    answers: Answers,
+def _combine_labelled_sides(
+    entries: list[Entry], balance: RunningBalance, answers: Answers
 ) -> list[Decimal]:
-    """Reverse `amounts` if the column taken for debits holds the credits."""
+    """Banks write debits all positive or all negative; the other sign marks a reversal."""
+    as_written = [entry.credit - entry.debit for entry in entries]
+    if balance.measure_fit(as_written).is_exact:
+        return as_written
+    debits = [entry.debit for entry in entries]
+    margin, debit_sign = _count_sign_margin(debits), _get_usual_sign(debits)
+    if abs(margin) >= _MIN_DECISIVE_MARGIN:
+        learn_sign(answers, debit_sign)
+    elif (margin == 0 and debit_sign == -1) or answers.get_answer(SIGN_KEY):
+        debit_sign = ask_sign_of_first_amount(entries, [-debit for debit in debits], answers)
+    return _subtract_debits(entries, debit_sign)
+
+
+def _combine_unlabelled_sides(
+    entries: list[Entry], balance: RunningBalance, is_card: bool, answers: Answers
+) -> list[Decimal]:
+    """Combine two columns of which the one taken for debits may hold the credits."""
+    debit_sign = _get_usual_sign(entry.debit for entry in entries)
+    amounts = _subtract_debits(entries, debit_sign)
     if is_card:
-        sign = find_card_sign(entries, amounts)
+        sign = resolve_card_sign(entries, amounts, answers)
     else:
         # If exactly one side is written as negative, it is the debit side.
         credit_sign = _get_usual_sign(entry.credit for entry in entries)
-        has_negative_side = credit_sign != _get_usual_sign(entry.debit for entry in entries)
-        sign = balance.find_sign(amounts) or (credit_sign if has_negative_side else None)
-    sign = sign or ask_sign_of_first_amount(entries, amounts, answers)
+        sign = (
+            balance.find_sign(amounts)
+            or (credit_sign if credit_sign != debit_sign else None)
+            or ask_sign_of_first_amount(entries, amounts, answers)
+        )
     return [amount * sign for amount in amounts]
+
+
+def _subtract_debits(entries: list[Entry], debit_sign: int) -> list[Decimal]:
+    credit_sign = _get_usual_sign(entry.credit for entry in entries)
+    return [entry.credit * credit_sign - entry.debit * debit_sign for entry in entries]
 
 
 def _are_negatives_reversals(entries: list[Entry]) -> bool:
@@ -89,5 +100,9 @@ def _subtract_separate_fees(
 def _get_usual_sign(values: Iterable[Decimal]) -> int:
     """Return the sign that most of `values` have; a tie goes to the sign of their sum."""
     nonzero = [value for value in values if value]
-    margin = sum(1 if value > 0 else -1 for value in nonzero)
-    return -1 if (margin, sum(nonzero)) < (0, 0) else 1
+    return -1 if (_count_sign_margin(nonzero), sum(nonzero)) < (0, 0) else 1
+
+
+def _count_sign_margin(values: list[Decimal]) -> int:
+    """Return how many more of `values` are positive than negative."""
+    return sum(1 if value > 0 else -1 for value in values if value)

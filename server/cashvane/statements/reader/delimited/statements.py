@@ -10,7 +10,7 @@ from cashvane.statements.reader.delimited.balances import RunningBalance
 from cashvane.statements.reader.delimited.columns import profile_columns, select_dated_records
 from cashvane.statements.reader.delimited.date_column import read_date_column
 from cashvane.statements.reader.delimited.decimal_mark import resolve_decimal_mark
-from cashvane.statements.reader.delimited.entries import Entry, Layout, is_summary, read_entries
+from cashvane.statements.reader.delimited.entries import Entry, Layout, read_entries
 from cashvane.statements.reader.delimited.notes import Notes, read_notes
 from cashvane.statements.reader.delimited.records import (
     Record,
@@ -31,7 +31,7 @@ from cashvane.statements.reader.results import (
     StatementFile,
     StatementRow,
 )
-from cashvane.statements.reader.vocabulary import HeaderRole, find_currency
+from cashvane.statements.reader.vocabulary import HeaderRole, find_currency, is_summary
 
 
 def read_delimited_text(

@@ -12,7 +12,12 @@ from cashvane.statements.reader.delimited.records import (
     is_known_header,
 )
 from cashvane.statements.reader.errors import RefusalCause, StatementRefusedError
-from cashvane.statements.reader.vocabulary import HeaderRole, find_header_roles, normalize_phrase
+from cashvane.statements.reader.vocabulary import (
+    PENDING_STATUS,
+    HeaderRole,
+    find_header_roles,
+    normalize_phrase,
+)
 
 _SAMPLE_RECORD_COUNT = 300
 _TEXT_ROLES = frozenset({HeaderRole.DESCRIPTION, HeaderRole.COUNTERPARTY, HeaderRole.MEMO})
@@ -48,6 +53,20 @@ def find_table(records: list[Record]) -> Table:
             RefusalCause.NO_TRANSACTIONS, "The file has a header but no transactions."
         )
     return _find_table_by_shape(records)
+
+
+def find_pending_section(records: list[Record]) -> range:
+    """Return the line numbers between a "Pending" heading and the "Posted" heading below it."""
+    start_line_number = None
+    for record in records[:_SAMPLE_RECORD_COUNT]:
+        heading = record.cells[0]
+        if any(record.cells[1:]):
+            continue
+        if PENDING_STATUS.match(normalize_phrase(heading)):
+            start_line_number = start_line_number or record.line_number
+        elif start_line_number and HeaderRole.POSTED in find_header_roles(heading):
+            return range(start_line_number, record.line_number)
+    return range(0)
 
 
 def _split_at_known_headers(records: list[Record]) -> tuple[list[Record], list[Table]]:

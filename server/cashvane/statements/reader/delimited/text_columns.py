@@ -32,7 +32,7 @@ def choose_text_columns(columns: list[Column], amounts: AmountColumns) -> TextCo
     currency_columns = [column for column in texts if column.get_match_ratio(parse_currency) > 0.8]
     remaining = [column for column in texts if column not in [direction, *currency_columns]]
     status = _find_by_role(remaining, HeaderRole.STATUS)
-    account = next(filter(_is_account_column, columns), None)
+    account = _find_account_column(columns)
     remaining = [column for column in remaining if column not in [status, account]]
     return TextColumns(
         descriptions=_choose_description_columns(remaining),
@@ -74,6 +74,13 @@ def _find_sign_column(columns: list[Column]) -> Column | None:
     )
 
 
+def _find_account_column(columns: list[Column]) -> Column | None:
+    # Beside cardholders' names, the numbers are those of the cards of one account.
+    if _find_by_role(columns, HeaderRole.CARDHOLDER):
+        return None
+    return next(filter(_is_account_column, columns), None)
+
+
 def _is_account_column(column: Column) -> bool:
     is_labelled = column.has_any_role(HeaderRole.ACCOUNT)
     return is_labelled and column.fill_ratio == 1 and len(set(column.samples)) <= _MAX_ACCOUNT_COUNT
@@ -88,6 +95,8 @@ def _choose_description_columns(columns: list[Column]) -> list[Column]:
         if column.has_any_role(HeaderRole.COUNTERPARTY, HeaderRole.DESCRIPTION)
         and not column.has_any_role(HeaderRole.IDENTIFIER)
     ]
+    if len(named) > 1:
+        named = [column for column in named if not _holds_mostly_markers(column)] or named
     # The classifier and the rules expect the merchant at the start of a description.
     named.sort(
         key=lambda column: (
@@ -104,6 +113,11 @@ def _choose_description_columns(columns: list[Column]) -> list[Column]:
         return (named + memos)[:_MAX_DESCRIPTION_COLUMN_COUNT]
     ranked = sorted(filter(_count_letters, columns), key=_count_letters, reverse=True)
     return ranked[:_MAX_DESCRIPTION_COLUMN_COUNT]
+
+
+def _holds_mostly_markers(column: Column) -> bool:
+    """Return whether `column` is like Chase's "Details", which says "DEBIT" or "CREDIT"."""
+    return column.has_any_role(HeaderRole.TYPE) and column.get_match_ratio(parse_marker) > 0.5
 
 
 def _count_letters(column: Column) -> int:

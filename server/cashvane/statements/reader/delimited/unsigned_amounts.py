@@ -1,30 +1,29 @@
 """Finds the direction of each row in a file whose amounts are all positive."""
 
+import re
+
+from cashvane.statements.reader.delimited.amount_columns import AmountColumns
 from cashvane.statements.reader.delimited.balances import RunningBalance
 from cashvane.statements.reader.delimited.entries import Entries, Entry
 from cashvane.statements.reader.delimited.sign_convention import (
     ask_sign_of_first_amount,
     find_card_credit_phrase,
-    find_card_sign,
+    read_transaction_type,
+    resolve_card_sign,
 )
 from cashvane.statements.reader.errors import RefusalCause, StatementRefusedError
 from cashvane.statements.reader.questions import Answers, Choice, Question, QuestionKind
 from cashvane.statements.reader.sign_question import SIGN_KEY
-from cashvane.statements.reader.vocabulary import (
-    INFLOW_TYPE,
-    OUTFLOW_TYPE,
-    Direction,
-    normalize_phrase,
-    parse_marker,
-)
+from cashvane.statements.reader.vocabulary import Direction
 
 _MAX_QUESTION_COUNT = 12
-# A bank account with this many rows and no money out more likely has unsigned amounts.
-_MIN_SUSPICIOUS_DEPOSIT_COUNT = 3
+# A bank's export with more rows and no money out more likely has unsigned amounts.
+_MAX_DEPOSIT_ONLY_COUNT = 2
+_FLAG = re.compile(r"[A-Za-z+-]{0,2}")
 
 
 def resolve_directions(
-    table: Entries, balance: RunningBalance, is_card: bool, answers: Answers
+    table: Entries, columns: AmountColumns, balance: RunningBalance, is_card: bool, answers: Answers
 ) -> list[Direction]:
     """Use the first evidence that the file has: markers, balances, then transaction types."""
     entries = table.entries
@@ -38,11 +37,17 @@ def resolve_directions(
     if directions:
         return _complete_directions(entries, directions, answers)
 
-    typed_directions = [_read_transaction_type(entry) for entry in entries]
-    if all(typed_directions):
+    typed_directions = [read_transaction_type(entry) for entry in entries]
+    # Without an inflow, "POS" or "Card payment" may as well be a bank account's takings.
+    if all(typed_directions) and (is_card or Direction.IN in typed_directions):
         return list(filter(None, typed_directions))
     if is_card:
         return _resolve_card_directions(entries, answers)
+    # A bank states directions somewhere, so in its export without types they are the signs.
+    has_types = Direction.OUT in typed_directions or any(entry.type_text for entry in entries)
+    is_short_export = columns.has_balance_label and len(entries) <= _MAX_DEPOSIT_ONLY_COUNT
+    if is_short_export and not has_types and answers.get_answer(SIGN_KEY) is None:
+        return [Direction.IN] * len(entries)
     return _resolve_bank_directions(entries, typed_directions, answers)
 
 
@@ -55,10 +60,14 @@ def _read_markers(entries: list[Entry], answers: Answers) -> list[Direction]:
         if (direction := entry.marker or answered.get(entry.marker_text.casefold()))
     }
     stated = set(marked.values())
-    if len(stated) == 1:
+    if len(stated) == 1 and all(_FLAG.fullmatch(entry.marker_text) for entry in entries):
         # Only the exceptions are marked, such as "CR" on a card's payments.
         opposite = Direction(-stated.pop())
         return [marked.get(index, opposite) for index in range(len(entries))]
+    unmarked = [entry for index, entry in enumerate(entries) if index not in marked]
+    if len(stated) == 1 and unmarked:
+        direction = _ask_markers({"": unmarked[0]}, answers)[""]
+        return [marked.get(index, direction) for index in range(len(entries))]
     return _complete_directions(entries, marked, answers)
 
 
@@ -66,7 +75,7 @@ def _complete_directions(
     entries: list[Entry], known: dict[int, Direction], answers: Answers
 ) -> list[Direction]:
     """Ask about each row that is not in `known`, unless its transaction type tells."""
-    directions = [known.get(index) or _read_transaction_type(e) for index, e in enumerate(entries)]
+    directions = [known.get(index) or read_transaction_type(e) for index, e in enumerate(entries)]
     _check_question_count(directions.count(None))
     return [
         direction
@@ -81,7 +90,7 @@ def _resolve_card_directions(entries: list[Entry], answers: Answers) -> list[Dir
     examples = {phrase: entry for phrase, entry in zip(phrases, entries, strict=True) if phrase}
     charges = [entry for phrase, entry in zip(phrases, entries, strict=True) if not phrase]
     amounts = [entry.amount for entry in charges]
-    sign = find_card_sign(charges, amounts) or ask_sign_of_first_amount(charges, amounts, answers)
+    sign = resolve_card_sign(charges, amounts, answers)
     answered = _ask_markers(examples, answers)
     return [answered[phrase] if phrase else Direction(sign) for phrase in phrases]
 
@@ -89,35 +98,15 @@ def _resolve_card_directions(entries: list[Entry], answers: Answers) -> list[Dir
 def _resolve_bank_directions(
     entries: list[Entry], typed_directions: list[Direction | None], answers: Answers
 ) -> list[Direction]:
-    has_outflow_types = Direction.OUT in typed_directions
-    is_suspicious = has_outflow_types or len(entries) >= _MIN_SUSPICIOUS_DEPOSIT_COUNT
-    if not is_suspicious and answers.get_answer(SIGN_KEY) is None:
-        return [Direction.IN] * len(entries)
     pairs = list(zip(entries, typed_directions, strict=True))
-    if all(entry.type_text for entry in entries):
+    if all(entry.type_text for entry in entries) and not all(typed_directions):
         examples = {entry.type_text.casefold(): entry for entry, known in pairs if not known}
         answered = _ask_markers(examples, answers)
         return [known or answered[entry.type_text.casefold()] for entry, known in pairs]
-    if has_outflow_types and Direction.IN in typed_directions:
+    if set(Direction) <= set(typed_directions):
         return _complete_directions(entries, {}, answers)
     amounts = [entry.amount for entry in entries]
     return [Direction(ask_sign_of_first_amount(entries, amounts, answers))] * len(entries)
-
-
-def _read_transaction_type(entry: Entry) -> Direction | None:
-    """Return the direction that the type cell or the start of the description names."""
-    if not entry.amount:
-        return Direction.IN
-    for text in (entry.type_text, entry.description):
-        phrase = normalize_phrase(text)
-        # Words of both directions, as in "Purchase return" or "Returned item fee", settle nothing.
-        if INFLOW_TYPE.match(phrase):
-            return None if OUTFLOW_TYPE.search(phrase) else Direction.IN
-        if OUTFLOW_TYPE.match(phrase):
-            return None if INFLOW_TYPE.search(phrase) else Direction.OUT
-    # A type such as "ACH credit" or "ATM withdrawal" ends with its direction.
-    last_word = entry.type_text.rpartition(" ")[2]
-    return parse_marker(last_word) if len(last_word) > 1 else None
 
 
 def _ask_markers(examples: dict[str, Entry], answers: Answers) -> dict[str, Direction]:
