@@ -24,6 +24,9 @@ export async function emulateFontScale(
         ? [createRule('line-height', style.lineHeight, fontScale)]
         : []),
     ]);
+  // An input gets its font size from a generated class.
+  const inputSize = typography.input.fontSize * fontScale;
+  rules.push(`input, textarea { font-size: ${inputSize}px !important; }`);
   await page.addInitScript(css => {
     const styleSheet = new CSSStyleSheet();
     styleSheet.replaceSync(css);

@@ -17,6 +17,7 @@ export * from './layout/ScreenHeader';
 export * from './layout/TabBar';
 export * from './layout/useBackButton';
 export * from './layout/useBottomClearance';
+export * from './layout/useIsNarrow';
 export * from './layout/usePullToRefresh';
 export * from './lists/DetailRow';
 export * from './lists/GroupLabel';

@@ -35,16 +35,18 @@ export function Banner({
   return (
     <View style={[styles.banner, { backgroundColor: colors[background] }]}>
       <Icon name={icon} color={foreground} />
-      <AppText
-        variant="secondaryMedium"
-        color={foreground}
-        style={styles.message}
-      >
-        {message}
-      </AppText>
-      {action && (
-        <TextButton {...action} color={foreground} style={styles.action} />
-      )}
+      <View style={styles.body}>
+        <AppText
+          variant="secondaryMedium"
+          color={foreground}
+          style={styles.message}
+        >
+          {message}
+        </AppText>
+        {action && (
+          <TextButton {...action} color={foreground} style={styles.action} />
+        )}
+      </View>
     </View>
   );
 }
@@ -58,6 +60,19 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg - 2,
     borderRadius: radius.control,
   },
-  message: { flex: 1, paddingVertical: spacing.md },
-  action: { maxWidth: '40%', justifyContent: 'flex-end' },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+  },
+  // An action that leaves the message less than flexBasis wraps onto its own line.
+  message: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 130,
+    paddingVertical: spacing.md,
+  },
+  action: { marginLeft: 'auto', justifyContent: 'flex-end' },
 });

@@ -18,6 +18,8 @@ export interface ListRowProps extends Pick<
   subtitle?: string;
   /** Secondary text at the end of the row, such as a setting's current value. */
   value?: string;
+  /** An amount in the position of `value`. Unlike `trailing`, it never squeezes `title`. */
+  figure?: ReactNode;
   leading?: ReactNode;
   trailing?: ReactNode;
   titleColor?: ColorName;
@@ -35,6 +37,7 @@ export function ListRow({
   title,
   subtitle,
   value,
+  figure,
   leading,
   trailing,
   titleColor,
@@ -67,6 +70,7 @@ export function ListRow({
               {value}
             </AppText>
           ) : null}
+          {figure}
         </View>
         {subtitle ? (
           <AppText

@@ -58,11 +58,12 @@ const useStyles = createStyles(({ colors }) => ({
   },
   heading: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: spacing.md,
     marginBottom: spacing.md,
   },
-  title: { flex: 1 },
+  title: { flexGrow: 1, flexShrink: 1 },
   // The touch target extends into the padding instead of making the heading taller.
-  action: { marginVertical: -spacing.sm },
+  action: { maxWidth: '100%', marginVertical: -spacing.sm },
 }));

@@ -1,14 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Account } from '../../../api/accounts';
-import { AppText, FittedText, ListRow } from '../../../components';
+import { AppText, FittedText, ListRow, useIsNarrow } from '../../../components';
 import { AccountTypeIcon } from '../../../components/banking/AccountTypeIcon';
 import { useOpenTransactions } from '../../../components/reports';
 import { joinDetails, useFormat } from '../../../utils';
-
-/** On a narrower screen, or with larger text, the name needs the icon's space. */
-const MIN_WIDTH_WITH_ICON = 340;
 
 function Balance({ account }: { account: Account }) {
   const { t } = useTranslation();
@@ -42,7 +39,7 @@ export function AccountRow({ account }: { account: Account }) {
   const { t } = useTranslation();
   const { formatShortDate } = useFormat();
   const openTransactions = useOpenTransactions();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
 
   function getStatusText(): string | null {
     if (account.is_closed) {
@@ -65,7 +62,7 @@ export function AccountRow({ account }: { account: Account }) {
       subtitle={joinDetails([typeText, account.mask, getStatusText()])}
       numberOfLines={3}
       leading={
-        width / fontScale >= MIN_WIDTH_WITH_ICON && (
+        !isNarrow && (
           <AccountTypeIcon type={account.type} isClosed={account.is_closed} />
         )
       }

@@ -104,6 +104,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
   },
-  label: { flex: 1 },
+  label: { flex: 1, paddingVertical: spacing.sm },
   chevron: { marginHorizontal: -spacing.xs },
 });

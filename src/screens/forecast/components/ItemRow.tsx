@@ -6,6 +6,7 @@ import {
   AppText,
   IconCircle,
   TapTarget,
+  useIsNarrow,
 } from '../../../components';
 import { palette, spacing, type ColorName } from '../../../theme';
 
@@ -44,9 +45,10 @@ export function ItemRow({
   badge,
   onPress,
 }: Props) {
+  const isNarrow = useIsNarrow();
   const content = (
     <>
-      <IconCircle {...ITEM_ICONS[icon]} size={36} />
+      {!isNarrow && <IconCircle {...ITEM_ICONS[icon]} size={36} />}
       <View style={styles.lines}>
         <View style={styles.line}>
           <AppText variant="bodyMedium" numberOfLines={2} style={styles.name}>

@@ -61,7 +61,7 @@ export function Freshness({ report }: { report: HomeReport }) {
 
 const styles = StyleSheet.create({
   freshness: {
-    maxWidth: '55%',
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,

@@ -103,11 +103,13 @@ export function HomeHeader({ report, isLoading }: Props) {
 const styles = StyleSheet.create({
   titleRow: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.md,
+    columnGap: spacing.md,
     paddingVertical: spacing.xs,
   },
-  title: { flex: 1 },
+  // A sync status that leaves the name less than flexBasis wraps onto its own line.
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
   accountLink: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   skeleton: { gap: spacing.sm },
 });

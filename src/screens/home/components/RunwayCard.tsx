@@ -3,7 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { CashChart, HomeReport } from '../../../api/reports';
-import { AppText, FittedText, Icon, Panel } from '../../../components';
+import {
+  AppText,
+  FittedText,
+  Icon,
+  Panel,
+  useIsNarrow,
+} from '../../../components';
 import { Sparkline } from '../../../components/charts';
 import {
   getEndMarkers,
@@ -13,7 +19,7 @@ import {
 import { spacing } from '../../../theme';
 
 const MAX_SPARKLINE_WIDTH = 96;
-/** The gutters, the chevron and a one-line caption, which take precedence on a narrow phone. */
+/** The gutters, the chevron and a one-line caption, which take precedence. */
 const RESERVED_WIDTH = 264;
 const SPARKLINE_HEIGHT = 60;
 
@@ -34,6 +40,7 @@ function CashSparkline({ chart }: { chart: CashChart }) {
 export function RunwayCard({ report }: { report: HomeReport }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
   const { getRunwayHeadline, getRunwayCaption } = useRunwayText();
 
   return (
@@ -55,7 +62,7 @@ export function RunwayCard({ report }: { report: HomeReport }) {
           {getRunwayCaption(report.runway)}
         </AppText>
       </View>
-      {report.chart && <CashSparkline chart={report.chart} />}
+      {report.chart && !isNarrow && <CashSparkline chart={report.chart} />}
       <Icon name="chevron-forward" size={18} />
     </Panel>
   );

@@ -79,7 +79,7 @@ export function TopCategories({ report }: { report: HomeReport }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   details: { flex: 1, gap: spacing.xs },
-  labels: { flexDirection: 'row', gap: spacing.sm },
-  name: { flex: 1 },
+  labels: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: 80 },
   compare: { justifyContent: 'flex-end' },
 });

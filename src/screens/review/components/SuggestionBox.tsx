@@ -96,9 +96,10 @@ const styles = StyleSheet.create({
   },
   heading: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: 6,
+    columnGap: 6,
     marginBottom: spacing.xs,
   },
-  label: { flex: 1 },
+  label: { flexGrow: 1 },
 });

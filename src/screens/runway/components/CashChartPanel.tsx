@@ -125,7 +125,7 @@ const styles = StyleSheet.create({
   figures: { flexDirection: 'row', gap: spacing.md },
   // The last label is centered on the chart's edge.
   wideLabels: { paddingRight: spacing.sm },
-  legend: { alignItems: 'center' },
+  legend: { alignItems: 'center', marginTop: spacing.xs },
   divider: { marginTop: spacing.sm, marginBottom: spacing.md },
-  figure: { flex: 1 },
+  figure: { flex: 1, justifyContent: 'space-between' },
 });

@@ -73,7 +73,7 @@ export function UnusualTransactionPrompt({ transactions }: Props) {
         title={transaction.merchant_name}
         subtitle={formatShortDate(transaction.posted_date)}
         numberOfLines={2}
-        trailing={
+        figure={
           <AmountText
             isSigned
             amount={transaction.amount}
@@ -81,7 +81,6 @@ export function UnusualTransactionPrompt({ transactions }: Props) {
             precision="whole"
           />
         }
-        hasChevron
         onPress={() =>
           navigation.navigate('TransactionDetail', { transactionId })
         }
@@ -116,6 +115,11 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radius.md,
     backgroundColor: colors.warningTint,
   },
-  actions: { flexDirection: 'row', gap: spacing.sm, marginTop: spacing.md },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.sm,
+    marginTop: spacing.md,
+  },
   action: { flexGrow: 1, flexShrink: 1 },
 }));

@@ -41,7 +41,7 @@ export function WhatIfPanel({ report }: { report: RunwayReport }) {
         title={item.label}
         subtitle={isPast ? t('runway.whatIf.pastMonth', { month }) : month}
         numberOfLines={2}
-        trailing={
+        figure={
           <AmountText
             isSigned
             amount={item.amount}
@@ -49,6 +49,7 @@ export function WhatIfPanel({ report }: { report: RunwayReport }) {
             precision="whole"
           />
         }
+        hasChevron={false}
         onPress={() => setEditor({ item })}
       />
     );

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
 import type { Category } from '../../../api/categories';
@@ -11,6 +11,7 @@ import {
   Badge,
   CategoryIcon,
   TapTarget,
+  useIsNarrow,
 } from '../../../components';
 import { CardCell } from '../../../components/lists/CardCell';
 import { spacing } from '../../../theme';
@@ -20,8 +21,6 @@ import {
   getTransactionTitle,
   getTransferSide,
 } from '../../../utils/transactions';
-
-const MIN_WIDE_WINDOW_WIDTH = 360;
 
 interface Props {
   transaction: Transaction;
@@ -68,7 +67,7 @@ function useSubtitle(
 
 function Row({ transaction, category, isFirst, isLast, onPress }: Props) {
   const { t } = useTranslation();
-  const isNarrow = useWindowDimensions().width < MIN_WIDE_WINDOW_WIDTH;
+  const isNarrow = useIsNarrow();
   const subtitle = useSubtitle(transaction, category);
   const isTransfer = transaction.is_transfer;
   const status = getStatus(transaction);
