@@ -49,9 +49,9 @@ class Account(TableModel, table=True):
     is_relinked: bool = False
     # The end of an imported account's statements, or the last read of an unavailable account.
     data_end_date: date | None = None
-    # The first date after a period that the bank no longer served when the account was next read.
+    # The first date after a period that no statement covers, or that the bank no longer served.
     gap_end_date: date | None = None
     # Imported accounts only: the date of the last balance that a file or the owner stated.
     balance_date: date | None = None
-    # Imported accounts only: the owner's answers about the statement's format.
+    # Imported accounts only: the answers about the statements' format, and their periods.
     import_options: dict[str, object] = Field(default_factory=dict, sa_type=JSONB)

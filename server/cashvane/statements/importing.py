@@ -17,6 +17,7 @@ from cashvane.profiles.models import Profile
 from cashvane.runtime import Runtime
 from cashvane.statements import queries
 from cashvane.statements.balances import BalanceSource, calculate_balance, calculate_data_end
+from cashvane.statements.coverage import add_statement_period, find_gap_end
 from cashvane.statements.duplicates import partition_rows
 from cashvane.statements.reader.amounts import AMOUNT_LIMIT
 from cashvane.statements.reader.questions import UnansweredQuestionError
@@ -27,6 +28,7 @@ from cashvane.statements.uploads import (
     UploadedStatement,
     check_statement_fits,
     get_account_mask,
+    get_import_options,
     read_upload,
 )
 from cashvane.unit_of_work import record_change
@@ -57,13 +59,19 @@ def import_statement(
         raise ApiError(422, ErrorCode.STATEMENT_INCOMPLETE, "balance is required for this file.")
 
     data_end_date = calculate_data_end(statement, stored_account, today)
+    periods = add_statement_period(get_import_options(stored_account).periods, statement, today)
+    posted_dates = queries.load_posted_dates(session, stored_account) if stored_account else set()
+    posted_dates.update(row.posted_date for row in new_rows)
+    import_options = uploaded.import_options.model_copy(update={"periods": periods})
+
     account = stored_account or _create_account(profile, request, uploaded, balance_amount)
     account.mask = account.mask or get_account_mask(statement)
     account.current_balance = balance_amount
     if request.balance is not None or balance.source == BalanceSource.FILE:
         account.balance_date = balance.balance_date
     account.data_end_date = data_end_date
-    account.import_options = uploaded.import_options.model_dump(mode="json")
+    account.gap_end_date = find_gap_end(periods, posted_dates)
+    account.import_options = import_options.model_dump(mode="json")
     session.add(account)
 
     batch = TransactionBatch(account.id, _create_transactions(new_rows))

@@ -7,10 +7,10 @@ from decimal import Decimal
 from sqlmodel import Session
 
 from cashvane.accounts.models import Account
-from cashvane.months import add_months, get_month
 from cashvane.profiles.models import Profile
 from cashvane.statements import queries
 from cashvane.statements.balances import calculate_balance
+from cashvane.statements.coverage import add_statement_period, list_gaps
 from cashvane.statements.duplicates import partition_rows
 from cashvane.statements.reader.questions import UnansweredQuestionError
 from cashvane.statements.reader.results import SkippedLine, SkipReason, Statement, StatementRow
@@ -30,6 +30,7 @@ from cashvane.statements.uploads import (
     StatementChoiceRequiredError,
     UploadedStatement,
     get_account_mask,
+    get_import_options,
     read_upload,
 )
 
@@ -156,16 +157,14 @@ def _list_warnings(
         conditions |= {
             PreviewWarning.OTHER_ACCOUNT_NUMBER: len(masks) == 2,
             PreviewWarning.OTHER_CURRENCY: file_currency not in {None, account.currency},
-            PreviewWarning.MISSING_MONTH: (
-                _skips_month(account.data_end_date, min(dates, default=None))
-                or _skips_month(max(dates, default=None), queries.find_first_date(session, account))
-            ),
+            PreviewWarning.MISSING_MONTH: _leaves_new_gap(session, statement, account, today),
         }
     return [warning for warning in PreviewWarning if conditions.get(warning)]
 
 
-def _skips_month(end_date: date | None, start_date: date | None) -> bool:
-    """Return whether a whole month lies between the dates; burn would count it as 0."""
-    if end_date is None or start_date is None:
-        return False
-    return get_month(start_date) > add_months(get_month(end_date), 1)
+def _leaves_new_gap(session: Session, statement: Statement, account: Account, today: date) -> bool:
+    periods = get_import_options(account).periods
+    posted_dates = queries.load_posted_dates(session, account)
+    posted_dates.update(row.posted_date for row in statement.rows)
+    gaps = list_gaps(add_statement_period(periods, statement, today), posted_dates)
+    return not set(gaps) <= set(list_gaps(periods, posted_dates))

@@ -51,11 +51,11 @@ def load_stored_rows(
     return [StoredRow(*row) for row in session.connection().execute(query).all()]
 
 
-def find_first_date(session: Session, account: Account) -> date | None:
-    query = select(func.min(Transaction.posted_date)).where(
+def load_posted_dates(session: Session, account: Account) -> set[date]:
+    query = select(col(Transaction.posted_date)).where(
         Transaction.user_id == account.user_id, Transaction.account_id == account.id
     )
-    return session.exec(query).one()
+    return set(session.exec(query.distinct()))
 
 
 def find_overlapping_account_name(

@@ -8,6 +8,7 @@ from pydantic import BaseModel
 from cashvane.accounts.models import Account, AccountType
 from cashvane.errors import ApiError, ErrorCode
 from cashvane.profiles.models import Language
+from cashvane.statements.coverage import Period
 from cashvane.statements.reader.decoding import StatementEncoding
 from cashvane.statements.reader.errors import MAX_FILE_BYTES, RefusalCause, StatementRefusedError
 from cashvane.statements.reader.questions import Answers
@@ -23,6 +24,12 @@ class ImportOptions(BaseModel):
 
     answers: dict[str, str] = {}
     encoding: StatementEncoding | None = None
+    # What the imported statements cover, sorted.
+    periods: list[Period] = []
+
+
+def get_import_options(account: Account | None) -> ImportOptions:
+    return ImportOptions.model_validate(account.import_options if account else {})
 
 
 class StatementChoiceRequiredError(Exception):
@@ -39,7 +46,7 @@ class UploadedStatement:
     skipped_lines: list[SkippedLine]
     account_type: AccountType
     uses_answers: bool
-    # What the account remembers once this statement is imported.
+    # The answers and the encoding that the account remembers once this statement is imported.
     import_options: ImportOptions
 
 
@@ -50,7 +57,7 @@ def read_upload(
 
     Raises ApiError, UnansweredQuestionError or StatementChoiceRequiredError.
     """
-    remembered = ImportOptions.model_validate(account.import_options if account else {})
+    remembered = get_import_options(account)
     given_answers = {key: value for key, _, value in (a.rpartition("=") for a in upload.answers)}
     remembered_answers = {} if upload.ignore_remembered_answers else remembered.answers
     answers = Answers(remembered_answers | given_answers)

@@ -153,7 +153,9 @@ def _find_skip_reason(
         if vocabulary.PENDING_STATUS.search(status):
             return SkipReason.PENDING
     # WeChat Pay marks a move between the owner's own balances with "/".
-    if marker_text == "/" or vocabulary.NEUTRAL_MARKER.search(normalize_phrase(marker_text)):
+    if marker_text == "/":
+        return SkipReason.NO_DIRECTION
+    if marker_text and vocabulary.NEUTRAL_MARKER.search(normalize_phrase(marker_text)):
         return SkipReason.NO_DIRECTION
     return None
 
