@@ -37,7 +37,7 @@ const getOfflineNotice = (page: Page) =>
 const expectStoredRow = (expected: object) =>
   expect.poll(() => listTransactions(owner)).toMatchObject([expected]);
 
-test('a category changed offline reaches the server after reconnecting', async ({
+test('acceptance 11: a category changed offline reaches the server after reconnecting', async ({
   context,
   page,
 }) => {

@@ -21,7 +21,7 @@ async function changeCategory(page: Page, name: string) {
   await expect(page.getByRole('dialog')).toBeHidden();
 }
 
-test('a restaurant’s Sysco charge is in Review as Food cost', async ({
+test('acceptance 7: a restaurant’s Sysco charge is in Review as Food cost', async ({
   app,
   createOwner,
   page,
@@ -66,7 +66,7 @@ test('the card follows the finger and a swipe accepts it', async ({
     ]);
 });
 
-test('two corrections of a merchant categorize its next import', async ({
+test('acceptance 8: two corrections of a merchant categorize its next import', async ({
   app,
   createOwner,
   page,
