@@ -99,7 +99,7 @@ export function TabBar({ state, navigation, insets, reviewCount }: Props) {
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ colors, isDark }) => ({
   container: {
     position: 'absolute',
     left: 0,
@@ -120,7 +120,8 @@ const useStyles = createStyles(({ colors }) => ({
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.surface,
-    boxShadow: shadows.tabBar,
+    // A shadow is invisible in the dark theme, where cards would merge with the bar.
+    boxShadow: isDark ? `0 -1px 0 ${colors.border}` : shadows.tabBar,
   },
   tab: {
     flex: 1,
