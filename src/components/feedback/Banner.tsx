@@ -34,8 +34,8 @@ export function Banner({
   const { foreground, background } = TONES[tone];
   return (
     <View style={[styles.banner, { backgroundColor: colors[background] }]}>
-      <Icon name={icon} color={foreground} />
       <View style={styles.body}>
+        <Icon name={icon} color={foreground} />
         <AppText
           variant="secondaryMedium"
           color={foreground}
@@ -43,36 +43,33 @@ export function Banner({
         >
           {message}
         </AppText>
-        {action && (
-          <TextButton {...action} color={foreground} style={styles.action} />
-        )}
       </View>
+      {action && (
+        <TextButton {...action} color={foreground} style={styles.action} />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   banner: {
-    minHeight: sizes.touchTarget,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg - 2,
-    borderRadius: radius.control,
-  },
-  body: {
-    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.md,
+    paddingHorizontal: spacing.lg - 2,
+    borderRadius: radius.control,
   },
-  // An action that leaves the message less than flexBasis wraps onto its own line.
-  message: {
+  // An action that leaves the body less than flexBasis wraps onto its own line.
+  body: {
+    minHeight: sizes.touchTarget,
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 130,
-    paddingVertical: spacing.md,
+    flexBasis: 160,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
   },
+  message: { flex: 1, paddingVertical: spacing.md },
   action: { marginLeft: 'auto', justifyContent: 'flex-end' },
 });

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { applyOpacity, radius, spacing, useTheme } from '../../theme';
+import { useIsNarrow } from '../layout/useIsNarrow';
 import { ActionButton, type ActionButtonProps } from '../ui/ActionButton';
 import { AppText } from '../ui/AppText';
 import { Icon, type IconName } from '../ui/Icon';
@@ -26,16 +27,24 @@ export function EmptyView({
 }: Props) {
   const { colors } = useTheme();
   const { foreground, background } = TONES[tone];
+  const isNarrow = useIsNarrow();
   return (
     <View style={styles.container}>
       <View
         style={[
           styles.halo,
+          isNarrow && styles.smallHalo,
           { backgroundColor: applyOpacity(colors[foreground], 0.08) },
         ]}
       >
-        <View style={[styles.circle, { backgroundColor: colors[background] }]}>
-          <Icon name={icon} size={46} color={foreground} />
+        <View
+          style={[
+            styles.circle,
+            isNarrow && styles.smallCircle,
+            { backgroundColor: colors[background] },
+          ]}
+        >
+          <Icon name={icon} size={isNarrow ? 32 : 46} color={foreground} />
         </View>
       </View>
       <AppText role="heading" variant="metric" align="center">
@@ -73,6 +82,9 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radius.pill,
   },
+  // A smaller illustration keeps the action above the tab bar on a small phone.
+  smallHalo: { marginBottom: spacing.xs, padding: spacing.md },
+  smallCircle: { width: 64, height: 64 },
   action: { marginTop: spacing.lg },
   // Takes part of the free space, so that the content sits above the center.
   bottomSpace: { flexGrow: 0.35 },

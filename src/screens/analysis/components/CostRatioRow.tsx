@@ -47,7 +47,7 @@ export function CostRatioRow({
             <AppText
               isTabular
               variant="secondaryStrong"
-              color={getChangeColor(ratio.change, 'spend')}
+              color={getChangeColor(Number(ratio.change).toFixed(1), 'spend')}
             >
               {t('analysis.costs.points', {
                 points: formatNumber(ratio.change, {

@@ -86,7 +86,7 @@ export function ReviewCard({ transaction, category, onOpenDetail }: Props) {
       </View>
       <SuggestionBox transaction={transaction} category={category} />
       <IconButton
-        icon="ellipsis-horizontal"
+        icon="information-circle-outline"
         size={20}
         label={t('review.openDetail')}
         onPress={onOpenDetail}
