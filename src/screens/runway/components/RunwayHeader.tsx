@@ -57,7 +57,6 @@ function RunwayFigure({ report }: { report: RunwayReport }) {
 
 export function RunwayHeader({ report, isLoading }: Props) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const navigation = useNavigation();
   const [isExplanationOpen, setIsExplanationOpen] = useState(false);
 
