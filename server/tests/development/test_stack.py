@@ -12,8 +12,9 @@ import httpx2
 import pytest
 
 from dev.api_client import get_accounts, sign_in
-from dev.databases import SERVER_DIRECTORY, connect_to_server
+from dev.databases import connect_to_server
 from dev.demo import DEMO_EMAIL, UNREVIEWED_COUNT
+from dev.processes import SERVER_DIRECTORY
 from dev.stack import READY_PREFIX
 
 STACK_COMMAND = [sys.executable, "-m", "dev.stack"]
