@@ -1,10 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconCircle, ListRow, OptionSheet } from '../../../components';
-import { LANGUAGE_NAMES, LANGUAGES, useLanguage } from '../../../i18n';
+import { i18n, LANGUAGE_NAMES, LANGUAGES, useLanguage } from '../../../i18n';
 import { useAppDispatch } from '../../../state/hooks';
 import { languageChosen } from '../../../state/preferencesSlice';
 import { palette } from '../../../theme';
+
+// In every language, because a closing sheet keeps its title while the language changes.
+const SHEET_TITLE = LANGUAGES.map(language =>
+  i18n.t('profile.language', { lng: language }),
+).join(' · ');
 
 const OPTIONS = LANGUAGES.map(value => ({
   value,
@@ -27,7 +32,7 @@ export function LanguageRow() {
       <OptionSheet
         isOpen={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}
-        title={t('profile.language')}
+        title={SHEET_TITLE}
         options={OPTIONS}
         selectedValue={language}
         onSelect={value => dispatch(languageChosen(value))}
