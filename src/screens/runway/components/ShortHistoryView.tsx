@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useAccounts } from '../../../api/accounts';
 import type { RunwayReport } from '../../../api/reports';
 import {
   ActionButton,
@@ -20,6 +21,8 @@ export function ShortHistoryView({ report }: { report: RunwayReport }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const monthCount = report.burn_months.length;
+  // Statements of a connected account would become a second account and count twice.
+  const canImportHistory = useAccounts().data?.connections.length === 0;
 
   return (
     <>
@@ -38,12 +41,19 @@ export function ShortHistoryView({ report }: { report: RunwayReport }) {
         <AppText color="textSecondary">
           {t('runway.shortHistory.message')}
         </AppText>
-        <ActionButton
-          variant="secondary"
-          icon="document-text-outline"
-          label={t('runway.shortHistory.action')}
-          onPress={() => navigation.navigate('StatementImport')}
-        />
+        {canImportHistory && (
+          <>
+            <AppText color="textSecondary">
+              {t('runway.shortHistory.importHint')}
+            </AppText>
+            <ActionButton
+              variant="secondary"
+              icon="document-text-outline"
+              label={t('runway.shortHistory.action')}
+              onPress={() => navigation.navigate('StatementImport')}
+            />
+          </>
+        )}
       </Panel>
       <Panel>
         <FigureLine label={t('home.cashOnHand')}>
