@@ -6,7 +6,7 @@ from sqlalchemy import ColumnElement, select, text
 from sqlmodel import Session, col
 
 from cashvane.categories.categorizer import load_categorizer
-from cashvane.classification.interface import Classifier
+from cashvane.classification.interface import CONFIDENCE_THRESHOLD, Classifier
 from cashvane.events.schemas import Resource
 from cashvane.profiles.models import Profile
 from cashvane.transactions.models import ReviewState, Transaction
@@ -43,8 +43,13 @@ def refresh_suggestions(
     profile: Profile,
     *conditions: ColumnElement[bool],
     merchant_keys: Collection[str] | None = None,
+    fall_back_to_classifier: bool = False,
 ) -> None:
-    """Categorize again the unreviewed rows that match. A category that the owner set stays."""
+    """Categorize again the unreviewed rows that match. A category that the owner set stays.
+
+    With `fall_back_to_classifier`, a row that would lose its automatic category to an inconclusive
+    history takes the classifier's category, if the classifier is confident.
+    """
     statement = select(
         col(Transaction.id),
         col(Transaction.description),
@@ -68,10 +73,17 @@ def refresh_suggestions(
     if not rows:
         return
     categorizer = load_categorizer(session, classifier, profile, merchant_keys)
+    fallback = (
+        load_categorizer(session, classifier, profile, ()) if fall_back_to_classifier else None
+    )
     changed_rows = []
     for row_id, description, amount, merchant_code, category_edited_at, *stored_values in rows:
         result = categorizer.categorize_transaction(description, amount, merchant_code)
-        stored_category_id = stored_values[0]
+        stored_category_id, _, stored_confidence, *_ = stored_values
+        was_confident = (stored_confidence or 0) >= CONFIDENCE_THRESHOLD
+        if fallback and was_confident and result.category_id is None:
+            fallback_result = fallback.categorize_transaction(description, amount, merchant_code)
+            result = fallback_result if fallback_result.category_id else result
         values = [
             stored_category_id if category_edited_at else result.category_id,
             result.suggested_category_id,

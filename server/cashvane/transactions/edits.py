@@ -137,6 +137,7 @@ def restore_automatic_categories(
     # Undo can have changed only a suggestion that came from the merchant's rule or history.
     is_same_merchant = col(Transaction.merchant_key).in_(merchant_keys)
     is_learned = col(Transaction.suggestion_reason).in_(LEARNED_REASONS)
+    is_affected = is_restored | (is_same_merchant & is_learned)
     refresh_suggestions(
-        session, runtime.classifier, profile, is_restored | (is_same_merchant & is_learned)
+        session, runtime.classifier, profile, is_affected, fall_back_to_classifier=True
     )

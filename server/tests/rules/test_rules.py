@@ -159,3 +159,32 @@ def test_undo_does_not_uncategorize_the_merchants_other_rows(owner):
     review_transaction(owner, accepted, "food_cost")
     undo_review(owner, accepted)
     assert get_stored_category_id(owner, unreviewed) == owner.get_category_id("food_cost")
+
+
+def test_undo_of_a_rule_restores_the_automatic_category_of_the_merchants_rows(owner):
+    unreviewed = owner.add_transaction("SYSCO FOOD SUPPLY")
+    expected = owner.get_transaction(unreviewed.id)
+    undo_review(owner, correct_twice(owner, "SYSCO FOOD SUPPLY", "marketing")[-1])
+    assert owner.get_transaction(unreviewed.id) == expected
+
+
+def test_undo_of_a_rule_restores_the_automatic_category_of_the_undone_row(owner):
+    undone = correct_twice(owner, "SYSCO FOOD SUPPLY", "marketing")[-1]
+    undo_review(owner, undone)
+    assert get_stored_category_id(owner, undone) == owner.get_category_id("food_cost")
+
+
+def test_undo_of_a_rule_restores_the_history_suggestion_of_an_unknown_merchant(owner):
+    unreviewed = owner.add_transaction("BLUE OAK")
+    undo_review(owner, correct_twice(owner, "BLUE OAK", "marketing")[-1])
+    row = owner.get_transaction(unreviewed.id)
+    expected = (None, owner.get_category_id("marketing"))
+    assert (row["category_id"], row["suggested_category_id"]) == expected
+
+
+def test_undo_does_not_categorize_a_row_that_had_no_category(owner):
+    review_transaction(owner, owner.add_transaction("SYSCO FOOD SUPPLY"), "marketing")
+    uncategorized = owner.add_transaction("SYSCO FOOD SUPPLY")
+    review_transaction(owner, uncategorized, "marketing")
+    undo_review(owner, uncategorized)
+    assert get_stored_category_id(owner, uncategorized) is None
