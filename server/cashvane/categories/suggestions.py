@@ -77,15 +77,15 @@ def refresh_suggestions(
         load_categorizer(session, classifier, profile, ()) if fall_back_to_classifier else None
     )
     changed_rows = []
-    for row_id, description, amount, merchant_code, category_edited_at, *stored_values in rows:
+    for row in rows:
+        row_id, description, amount, merchant_code, category_edited_at, *stored_values = row
         result = categorizer.categorize_transaction(description, amount, merchant_code)
-        stored_category_id, _, stored_confidence, *_ = stored_values
-        was_confident = (stored_confidence or 0) >= CONFIDENCE_THRESHOLD
+        was_confident = (row.suggestion_confidence or 0) >= CONFIDENCE_THRESHOLD
         if fallback and was_confident and result.category_id is None:
             fallback_result = fallback.categorize_transaction(description, amount, merchant_code)
             result = fallback_result if fallback_result.category_id else result
         values = [
-            stored_category_id if category_edited_at else result.category_id,
+            row.category_id if category_edited_at else result.category_id,
             result.suggested_category_id,
             result.suggestion_confidence,
             result.suggestion_reason,
