@@ -4,7 +4,12 @@ from fastapi import APIRouter
 
 from cashvane.dependencies import CurrentProfile, CurrentUser, DatabaseSession
 from cashvane.planning import service
-from cashvane.planning.schemas import PlannedItemInput, PlannedItemList, PlannedItemResponse
+from cashvane.planning.schemas import (
+    PlannedItemCreation,
+    PlannedItemInput,
+    PlannedItemList,
+    PlannedItemResponse,
+)
 
 router = APIRouter(tags=["planning"])
 
@@ -17,7 +22,7 @@ def list_planned_items(user: CurrentUser, session: DatabaseSession) -> PlannedIt
 
 @router.post("/planned-items", status_code=201)
 def create_planned_item(
-    body: PlannedItemInput, profile: CurrentProfile, session: DatabaseSession
+    body: PlannedItemCreation, profile: CurrentProfile, session: DatabaseSession
 ) -> PlannedItemResponse:
     """Add an item to the what-if. A user can have at most 50."""
     return PlannedItemResponse.model_validate(service.create_planned_item(session, profile, body))

@@ -23,6 +23,12 @@ class PlannedItemInput(RequestModel):
     amount: Annotated[InputAmount, AfterValidator(validate_nonzero)]
 
 
+class PlannedItemCreation(PlannedItemInput):
+    client_id: UUID | None = Field(
+        default=None, description="Repeating it updates the item that it created."
+    )
+
+
 class PlannedItemResponse(ResponseModel):
     id: UUID
     label: str

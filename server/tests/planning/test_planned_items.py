@@ -3,6 +3,7 @@ import pytest
 from cashvane.planning.service import MAX_PLANNED_ITEMS
 
 OVEN = {"label": "New oven", "month": "2026-09", "amount": "-15000.50"}
+OVEN_WITH_CLIENT_ID = OVEN | {"client_id": "1b4e28ba-2fa1-41d2-883f-0016d3cca427"}
 
 
 @pytest.fixture
@@ -74,3 +75,39 @@ def test_refuses_an_item_past_the_limit(owner):
         owner.post("/planned-items", json=OVEN).raise_for_status()
 
     assert owner.post("/planned-items", json=OVEN).json()["code"] == "planned_item_limit_reached"
+
+
+def test_retry_creates_no_second_item(owner):
+    first, retry = (owner.post("/planned-items", json=OVEN_WITH_CLIENT_ID) for _ in range(2))
+
+    assert list_items(owner) == [first.json()] == [retry.json()]
+
+
+def test_retry_with_changed_fields_updates_the_item(owner):
+    owner.post("/planned-items", json=OVEN_WITH_CLIENT_ID).raise_for_status()
+
+    owner.post("/planned-items", json=OVEN_WITH_CLIENT_ID | {"amount": "-9.00"}).raise_for_status()
+
+    assert [item["amount"] for item in list_items(owner)] == ["-9.00"]
+
+
+def test_retry_succeeds_at_the_limit(owner, monkeypatch):
+    monkeypatch.setattr("cashvane.planning.service.MAX_PLANNED_ITEMS", 1)
+    owner.post("/planned-items", json=OVEN_WITH_CLIENT_ID).raise_for_status()
+
+    assert owner.post("/planned-items", json=OVEN_WITH_CLIENT_ID).status_code == 201
+
+
+def test_equal_items_without_a_client_id_stay_separate(owner):
+    for _ in range(2):
+        owner.post("/planned-items", json=OVEN).raise_for_status()
+
+    assert len(list_items(owner)) == 2
+
+
+def test_two_users_can_send_the_same_client_id(owner, other_owner):
+    first = owner.post("/planned-items", json=OVEN_WITH_CLIENT_ID)
+
+    second = other_owner.post("/planned-items", json=OVEN_WITH_CLIENT_ID | {"label": "Van"})
+
+    assert (list_items(owner), list_items(other_owner)) == ([first.json()], [second.json()])

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { FakeServer } from '../../../../dev/jest/FakeServer';
 import { renderElement } from '../../../../dev/jest/renderScreen';
@@ -34,6 +34,12 @@ async function fillNewItem(amount: string) {
   pressButton('Add a planned item');
   fireEvent.changeText(await screen.findByLabelText('Name'), ' Van ');
   fireEvent.changeText(screen.getByLabelText('Amount'), amount);
+}
+
+function getClientIds(server: FakeServer): string[] {
+  return server
+    .getRequests('POST', '/planned-items')
+    .map(({ body }) => (body as { client_id: string }).client_id);
 }
 
 test('shows the runway with the plan', async () => {
@@ -78,6 +84,7 @@ test.each(['1,200.50', '１２００．５'])(
 
     await screen.findByText('Planned item saved.');
     expect(server.getRequests('POST', '/planned-items')[0]?.body).toEqual({
+      client_id: expect.any(String),
       label: 'Van',
       month: '2027-02',
       amount: '-1200.50',
@@ -113,6 +120,35 @@ test('keeps the input when saving fails', async () => {
     await screen.findByText(/reached the limit on planned items/),
   ).toBeOnTheScreen();
   expect(screen.getByDisplayValue('800')).toBeOnTheScreen();
+});
+
+test('repeats the client id when the owner retries', async () => {
+  const { server } = await renderPanel();
+  server.reply('POST', '/planned-items', () => new Promise(() => {}));
+  await fillNewItem('800');
+  pressButton('Save');
+  await waitFor(() => expect(getClientIds(server)).toHaveLength(1));
+  await act(async () => server.dropConnections());
+  server.reply('POST', '/planned-items', OVEN);
+
+  pressButton('Save');
+
+  await screen.findByText('Planned item saved.');
+  const [firstId, retryId] = getClientIds(server);
+  expect(retryId).toEqual(expect.any(String));
+  expect(retryId).toBe(firstId);
+});
+
+test('gives the next item another client id', async () => {
+  const { server } = await renderPanel();
+  await fillNewItem('800');
+  pressButton('Save');
+  await screen.findByText('Planned item saved.');
+  await fillNewItem('900');
+
+  pressButton('Save');
+
+  await waitFor(() => expect(new Set(getClientIds(server)).size).toBe(2));
 });
 
 test('asks before discarding typed input', async () => {
