@@ -12,6 +12,7 @@ from cashvane.categories.taxonomy import GENERAL_KEYS, RESTAURANT_KEYS
 from cashvane.profiles.models import Language
 from cashvane.rates.table import RateTable
 from cashvane.statements import export
+from tests.statements.reading import read_file
 from tests.statements.uploading import import_new_account
 
 LOCALES_DIRECTORY = Path(__file__).parents[3] / "src" / "i18n" / "locales"
@@ -143,3 +144,17 @@ def test_export_has_no_rows_of_another_user(owner, other_owner):
 
 def test_export_requires_a_session(client):
     assert client.get("/transactions/export").status_code == 401
+
+
+@pytest.mark.parametrize("language", Language)
+def test_reading_an_export_skips_only_its_pending_rows(create_owner, language):
+    owner = create_owner(language=language)
+    account = owner.add_account()
+    owner.add_transaction("Posted", "-1.00", account=account, is_one_time=True)
+    owner.add_transaction("Moved", "-2.00", account=account, is_transfer=True)
+    owner.add_transaction("Held", "-3.00", account=account, pending=True)
+
+    result = read_file(owner.get("/transactions/export").content)
+
+    assert {row.description for row in result.statements[0].rows} == {"Posted", "Moved"}
+    assert [line.reason for line in result.skipped_lines] == ["pending"]

@@ -13,6 +13,7 @@ from cashvane.statements.reader.amounts import parse_amount
 from cashvane.statements.reader.dates import DateOrder, parse_date
 from cashvane.statements.reader.descriptions import clean_text, join_description
 from cashvane.statements.reader.errors import RefusalCause, StatementRefusedError, check_row_count
+from cashvane.statements.reader.ofx_decimal_mark import resolve_decimal_mark
 from cashvane.statements.reader.ofx_markup import get_text, parse_markup
 from cashvane.statements.reader.questions import Answers
 from cashvane.statements.reader.results import (
@@ -24,7 +25,7 @@ from cashvane.statements.reader.results import (
     StatementRow,
 )
 from cashvane.statements.reader.sign_question import ask_sign
-from cashvane.statements.reader.vocabulary import is_summary
+from cashvane.statements.reader.vocabulary import is_summary_label
 
 _TRANSACTION_START = re.compile(r"<STMTTRNP?\s*>", re.IGNORECASE)
 _DATE = re.compile(r"(\d{4})-?(\d{2})-?(\d{2})")
@@ -72,9 +73,14 @@ class _ResponseReader:
 
     def read(self, response: Element) -> list[Statement]:
         """Return one statement for the account's currency, and one for each other currency."""
+        default_currency = _get_currency(response, "CURDEF")
+        amount_texts = [get_text(item, "TRNAMT") for item in _iterate_transactions(response)]
+        amount_texts.append(get_text(response, "LEDGERBAL/BALAMT"))
+        decimal_mark = resolve_decimal_mark(amount_texts, default_currency, self._answers)
+
         elements, rows = [], []
         for element in _iterate_transactions(response):
-            row = _read_transaction(element, self._line_numbers[element])
+            row = _read_transaction(element, self._line_numbers[element], decimal_mark)
             if isinstance(row, SkippedLine):
                 self.skipped_lines.append(row)
             else:
@@ -85,7 +91,6 @@ class _ResponseReader:
         is_card = (account_type or self._default_account_type) == AccountType.CREDIT
         rows = _correct_signs(rows, types, is_card, self._answers)
 
-        default_currency = _get_currency(response, "CURDEF")
         rows_by_currency: dict[str | None, list[StatementRow]] = defaultdict(list)
         for element, row in zip(elements, rows, strict=True):
             currency_element = element.find("CURRENCY")
@@ -100,7 +105,7 @@ class _ResponseReader:
             account_label=clean_text(get_text(response, "*/ACCTID")) or None,
             account_type=account_type,
             currency=main_currency,
-            balance=_read_balance(response, is_card),
+            balance=_read_balance(response, is_card, decimal_mark),
             period_end_date=_get_date(response, "BANKTRANLIST/DTEND"),
         )
         return [main_statement] + [
@@ -130,18 +135,21 @@ def _find_transaction_line_numbers(text: str) -> list[int]:
     return line_numbers
 
 
-def _read_transaction(element: Element, line_number: int) -> StatementRow | SkippedLine:
+def _read_transaction(
+    element: Element, line_number: int, decimal_mark: str | None
+) -> StatementRow | SkippedLine:
     name = get_text(element, "NAME") or get_text(element, "PAYEE/NAME")
     description = join_description([name, get_text(element, "MEMO")])
     check_number = get_text(element, "CHECKNUM").lstrip("0")
     if not description and check_number:
         description = join_description([get_text(element, "TRNTYPE"), check_number])
     date_tag = "DTPOSTED" if get_text(element, "DTPOSTED") else "DTUSER"
-    posted_date, amount = _get_date(element, date_tag), _get_amount(element, "TRNAMT")
+    posted_date = _get_date(element, date_tag)
+    amount = _get_amount(element, "TRNAMT", decimal_mark)
 
     if element.tag == "STMTTRNP" or get_text(element, "TRNTYPE").upper() == "HOLD":
         reason = SkipReason.PENDING
-    elif is_summary(description):
+    elif is_summary_label(description):
         reason = SkipReason.SUMMARY
     elif posted_date is None:
         reason = SkipReason.INVALID_DATE if get_text(element, date_tag) else SkipReason.NO_DATE
@@ -177,8 +185,10 @@ def _correct_signs(
     ]
 
 
-def _read_balance(response: Element, is_card: bool) -> DatedBalance | None:
-    amount = _get_amount(response, "LEDGERBAL/BALAMT")
+def _read_balance(
+    response: Element, is_card: bool, decimal_mark: str | None
+) -> DatedBalance | None:
+    amount = _get_amount(response, "LEDGERBAL/BALAMT", decimal_mark)
     balance_date = _get_date(response, "LEDGERBAL/DTASOF") or _get_date(
         response, "BANKTRANLIST/DTEND"
     )
@@ -208,7 +218,6 @@ def _get_date(element: Element, path: str) -> date | None:
     return cell.readings[DateOrder.YEAR_FIRST] if cell else None
 
 
-def _get_amount(element: Element, path: str) -> Decimal | None:
+def _get_amount(element: Element, path: str, decimal_mark: str | None) -> Decimal | None:
     cell = parse_amount(get_text(element, path))
-    # OFX has no thousands separator, so the point of "12.500" is a decimal mark.
-    return cell.get_value(".") if cell else None
+    return cell.get_value(decimal_mark) if cell else None

@@ -12,6 +12,7 @@ _MIN_SUBSTRING_LENGTH = 5
 _MAX_MATCHED_LENGTH = 120
 _MAX_SUMMARY_LENGTH = 50
 _ASCII_WORD = re.compile("[a-z]+")
+_NAME_WITH_STORE_NUMBER = re.compile(r"[A-Za-z]+ #?\d{1,5}")
 _CAMEL_CASE_BOUNDARY = re.compile(r"(?<=[a-z]{2})(?=[A-Z][a-z])")
 
 
@@ -41,6 +42,7 @@ class HeaderRole(StrEnum):
     DIRECTION = "direction"
     TYPE = "type"
     STATUS = "status"
+    FLAGS = "flags"
     ACCOUNT = "account"
     CARDHOLDER = "cardholder"
     COUNTERPARTY = "counterparty"
@@ -97,6 +99,14 @@ _CURRENCY_CODES = {
 MONTH_NUMBERS = {name: int(number) for name, number in _invert_table(_DATA["months"]).items()}
 DATE_FILLER_WORDS = frozenset(map(fold_text, _split_entries(_DATA["dates"]["fillers"])))
 SHARED_CURRENCY_SIGNS = frozenset(map(fold_text, _split_entries(_DATA["currencies"]["shared"])))
+_SUMMARY_QUALIFIERS = frozenset(
+    {
+        *_split_entries(_DATA["values"]["summary_qualifiers"]),
+        *MONTH_NUMBERS,
+        *DATE_FILLER_WORDS,
+        *_CURRENCY_CODES,
+    }
+)
 
 PENDING_STATUS = _VALUES["pending_status"]
 CANCELLED_STATUS = _VALUES["cancelled_status"]
@@ -113,11 +123,19 @@ CARD_CREDIT = _VALUES["card_credit"]
 CARD_CHARGE = _VALUES["card_charge"]
 
 
-def is_summary(text: str) -> bool:
-    """Return whether `text` is the label of a balance or a total."""
+def has_summary_prefix(text: str) -> bool:
+    """Return whether `text` starts with the label of a balance or a total."""
     if not text or len(text) > _MAX_SUMMARY_LENGTH:
         return False
     return _SUMMARY.match(normalize_phrase(text)) is not None
+
+
+def is_summary_label(text: str) -> bool:
+    """Return whether `text` is such a label and names no party, unlike "Balance Forward Gym"."""
+    if not has_summary_prefix(text) or _NAME_WITH_STORE_NUMBER.fullmatch(text):
+        return False
+    remainder = _SUMMARY.sub("", normalize_phrase(text), count=1)
+    return _SUMMARY_QUALIFIERS.issuperset(_ASCII_WORD.findall(remainder))
 
 
 @lru_cache(maxsize=1024)

@@ -20,10 +20,19 @@ def test_card_payment_shows_the_sign_of_charges(charge, payment):
     assert read_amounts(content, "credit") == parse_decimals("-5 90")
 
 
-def test_many_merchants_of_one_sign_are_charges():
-    content = create_march_file("Description,Amount", *MERCHANT_ROWS)
+@pytest.mark.parametrize("sign", ["", "-"])
+def test_many_merchants_of_one_sign_raise_a_question(sign):
+    rows = [row.replace(",", f",{sign}") for row in MERCHANT_ROWS]
 
-    assert read_amounts(content, "credit") == [-5] * 5
+    assert get_question(create_march_file("Description,Amount", *rows), "credit").kind == "sign"
+
+
+@pytest.mark.parametrize(("answer", "expected"), [("as_written", 5), ("reversed", -5)])
+def test_answer_makes_rows_of_one_sign_refunds_or_charges(answer, expected):
+    content = create_march_file("Description,Amount", *MERCHANT_ROWS)
+    answers = answer_question(content, answer, "credit")
+
+    assert read_amounts(content, "credit", answers=answers) == [expected] * 5
 
 
 def test_card_without_evidence_raises_a_question():
@@ -44,8 +53,9 @@ def test_card_bill_that_reads_like_a_payment_does_not_reverse_the_file():
 
 def test_unsigned_card_payment_raises_a_question():
     content = create_march_file("Description,Amount", *MERCHANT_ROWS, "Payment received,25.00")
+    answers = answer_question(content, "reversed", "credit")
 
-    assert get_question(content, "credit").kind == "marker_direction"
+    assert get_question(content, "credit", answers=answers).kind == "marker_direction"
 
 
 def test_description_prefixes_sign_an_unsigned_card_file():
@@ -62,7 +72,7 @@ def test_repeated_rows_of_one_party_raise_a_question():
     assert get_question(content, "credit").kind == "sign"
 
 
-def test_remembered_sign_outranks_many_merchants():
+def test_remembered_sign_applies_to_a_file_of_refunds():
     first = create_march_file("Description,Amount", "Shop,-5.00")
     answers = answer_question(first, "as_written", "credit")
     refunds = create_march_file("Description,Amount", *MERCHANT_ROWS)

@@ -130,3 +130,7 @@ def test_positive_payment_from_a_bank_account_raises_a_question():
     content = create_ofx(["<TRNTYPE>PAYMENT<DTPOSTED>20260302<TRNAMT>1.00"])
 
     assert get_question(content).kind == "sign"
+
+
+def test_merchant_named_like_a_balance_is_kept():
+    assert read_amounts(create_ofx([f"{FIELDS}<NAME>Balance Forward Pilates"])) == [-1]

@@ -3,7 +3,13 @@ from decimal import Decimal
 
 import pytest
 
-from tests.statements.reading import FILES_DIRECTORY, read_rows, read_skip_reasons, read_statement
+from tests.statements.reading import (
+    FILES_DIRECTORY,
+    create_march_file,
+    read_rows,
+    read_skip_reasons,
+    read_statement,
+)
 
 HEADER = "Date,Description,Amount\n"
 ROW = "2026-03-02,Shop,-1.00\n"
@@ -35,10 +41,49 @@ def test_row_that_did_not_post_is_skipped(status, reason):
 
 
 @pytest.mark.parametrize(
-    "name", ["TOTAL", "NEW BALANCE ATHLETICS", "Balance transfer", "NEW BALANCE 0412"]
+    "name",
+    [
+        "TOTAL",
+        "NEW BALANCE ATHLETICS",
+        "Balance transfer",
+        "NEW BALANCE 0412",
+        "Balance Yoga Studio",
+        "Balance Forward Pilates",
+        "BALANCE #1234",
+        "Balance 360",
+        "Current Balance Electric",
+        "Final balance invoice 1043",
+    ],
 )
 def test_merchant_named_like_a_summary_is_kept(name):
     assert read_rows(f"{HEADER}2026-03-02,{name},-40.00") == [("2026-03-02", "-40.00", name)]
+
+
+@pytest.mark.parametrize(
+    "label",
+    [
+        "Balance",
+        "Balance 31/03/2026",
+        "Balance as at 31 March 2026",
+        "Balance brought forward",
+        "Closing balance (GBP)",
+        "Opening balance for account 00441234",
+        "Previous balance from last statement",
+        "Alter Kontostand vom 28.02.2026",
+        "上期應繳總金額",
+    ],
+)
+def test_balance_label_with_a_date_or_a_qualifier_is_skipped(label):
+    assert read_skip_reasons(f"{HEADER}{ROW}2026-03-31,{label},99.00") == [(3, "summary")]
+
+
+@pytest.mark.parametrize("amount", ["", "0.00", "100.00"])
+def test_balance_label_with_a_name_is_skipped_when_it_moves_no_money(amount):
+    content = create_march_file(
+        "Payee,Amount,Balance", f"Opening balance Juniper,{amount},100.00", "Shop,-1.00,99.00"
+    )
+
+    assert read_skip_reasons(content) == [(2, "summary")]
 
 
 def test_row_of_a_second_table_is_skipped():

@@ -1,10 +1,9 @@
 """Settles whether "1.234" is a thousand and more, or one and a fraction."""
 
 from cashvane.statements.reader.amounts import parse_amount
+from cashvane.statements.reader.decimal_mark_question import DECIMAL_MARK_KEY, ask_decimal_mark
 from cashvane.statements.reader.delimited.columns import Column
-from cashvane.statements.reader.questions import Answers, Choice, Question, QuestionKind
-
-_KEY = "decimal_mark"
+from cashvane.statements.reader.questions import Answers
 
 
 def resolve_decimal_mark(money_columns: list[Column], answers: Answers) -> str | None:
@@ -14,7 +13,7 @@ def resolve_decimal_mark(money_columns: list[Column], answers: Answers) -> str |
     marks = [cell.decimal_mark for cell in cells.values() if cell.decimal_mark]
     if marks:
         mark = max(".,", key=marks.count)
-        answers.learn_answer(_KEY, mark)
+        answers.learn_answer(DECIMAL_MARK_KEY, mark)
         return mark
 
     # A comma before three digits groups thousands in practically every bank's export. So does a
@@ -23,5 +22,4 @@ def resolve_decimal_mark(money_columns: list[Column], answers: Answers) -> str |
     if not nonzero_cells or any(cell.ambiguous_mark != "." for cell in nonzero_cells.values()):
         return None
     text, cell = next(iter(nonzero_cells.items()))
-    choices = tuple(Choice(mark, example_amount=abs(cell.get_value(mark))) for mark in ",.")
-    return answers.require_answer(Question(_KEY, QuestionKind.DECIMAL_MARK, choices, subject=text))
+    return ask_decimal_mark(answers, text, cell)

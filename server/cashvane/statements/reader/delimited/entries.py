@@ -20,7 +20,8 @@ from cashvane.statements.reader.results import SkippedLine, SkipReason
 from cashvane.statements.reader.vocabulary import (
     Direction,
     HeaderRole,
-    is_summary,
+    has_summary_prefix,
+    is_summary_label,
     normalize_phrase,
 )
 
@@ -114,10 +115,14 @@ def _read_record(record: Record, layout: Layout) -> Entry | SkipReason:
             return SkipReason.INVALID_AMOUNT
         first_cell = first_cell or cell
         values.append(_get_value(cell, layout))
+    amount, debit, credit = values
+    balance = _read_balance(record, layout)
+    only_states_balance = abs(amount + debit + credit) in (0, abs(balance or 0))
+    if only_states_balance and has_summary_prefix(description):
+        return SkipReason.SUMMARY
     if first_cell is None:
         return SkipReason.NO_AMOUNT
 
-    amount, debit, credit = values
     currency_text = _get_text(record, texts.currency)
     return Entry(
         line_number=record.line_number,
@@ -129,7 +134,7 @@ def _read_record(record: Record, layout: Layout) -> Entry | SkipReason:
         fee=_get_value(parse_amount(_get_text(record, amounts.fee)), layout)
         if amounts.fee
         else _ZERO,
-        balance=_read_balance(record, layout),
+        balance=balance,
         has_plus_sign=first_cell.has_plus_sign,
         marker=first_cell.marker or vocabulary.parse_marker(marker_text),
         marker_text=_clean_label(marker_text),
@@ -142,7 +147,7 @@ def _read_record(record: Record, layout: Layout) -> Entry | SkipReason:
 def _find_skip_reason(
     record: Record, layout: Layout, description: str, marker_text: str
 ) -> SkipReason | None:
-    if is_summary(description):
+    if is_summary_label(description):
         return SkipReason.SUMMARY
     if _is_misaligned(record, layout):
         return SkipReason.MISALIGNED
@@ -165,7 +170,7 @@ def _explain_missing_date(record: Record, layout: Layout) -> SkipReason:
     has_amount = any(
         parse_amount(_get_text(record, column)) for column in layout.amounts.list_value_columns()
     )
-    if any(map(is_summary, record.cells)):
+    if any(map(has_summary_prefix, record.cells)):
         return SkipReason.SUMMARY
     if not has_amount:
         return SkipReason.NOT_A_TRANSACTION

@@ -18,8 +18,6 @@ from cashvane.statements.reader.vocabulary import (
 )
 
 _MIN_AGREEMENT = 0.8
-# A card is paid from one or two places, so this many parties of one sign are merchants.
-_MIN_MERCHANT_COUNT = 5
 _SAMPLE_SIZE = 2000
 
 
@@ -47,8 +45,6 @@ def resolve_card_sign(
     sign = _find_agreed_sign(
         -amount for entry, amount in others if CARD_CHARGE.match(normalize_phrase(entry.type_text))
     ) or _find_sign_from_credits(credits_, [amount for _, amount in others])
-    if sign is None and not credits_ and answers.get_answer(SIGN_KEY) is None:
-        sign = _find_sign_from_merchants(others)
     return sign or ask_sign_of_first_amount(entries, amounts, answers)
 
 
@@ -58,14 +54,6 @@ def _find_sign_from_credits(credits_: list[Decimal], others: list[Decimal]) -> i
     if sign and sum(amount * sign < 0 for amount in others) * 2 > len(others):
         return sign
     return None
-
-
-def _find_sign_from_merchants(rows: list[tuple[Entry, Decimal]]) -> int | None:
-    sign = _find_agreed_sign(-amount for _, amount in rows)
-    if sign is None:
-        return None
-    merchants = {normalize_phrase(entry.description) for entry, amount in rows if amount * sign < 0}
-    return sign if len(merchants) >= _MIN_MERCHANT_COUNT else None
 
 
 def _resolve_bank_sign(entries: list[Entry], amounts: list[Decimal], answers: Answers) -> int:

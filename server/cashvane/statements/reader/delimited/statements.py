@@ -31,7 +31,7 @@ from cashvane.statements.reader.results import (
     StatementFile,
     StatementRow,
 )
-from cashvane.statements.reader.vocabulary import HeaderRole, find_currency, is_summary
+from cashvane.statements.reader.vocabulary import HeaderRole, find_currency, has_summary_prefix
 
 
 def read_delimited_text(
@@ -88,7 +88,7 @@ def _list_lines_outside_table(table: Table) -> list[SkippedLine]:
 
 def _explain_outside_record(record: Record) -> SkipReason:
     texts = [cell for cell in record.cells if cell and not has_values([cell])]
-    if texts and has_date_and_amount(record.cells) and not any(map(is_summary, texts)):
+    if texts and has_date_and_amount(record.cells) and not any(map(has_summary_prefix, texts)):
         return SkipReason.OTHER_TABLE
     return SkipReason.SUMMARY
 

@@ -31,7 +31,9 @@ def choose_text_columns(columns: list[Column], amounts: AmountColumns) -> TextCo
     direction = next(filter(_is_direction_column, texts), None) or _find_sign_column(columns)
     currency_columns = [column for column in texts if column.get_match_ratio(parse_currency) > 0.8]
     remaining = [column for column in texts if column not in [direction, *currency_columns]]
-    status = _find_by_role(remaining, HeaderRole.STATUS)
+    status = _find_by_role(remaining, HeaderRole.STATUS) or _find_by_role(
+        remaining, HeaderRole.FLAGS
+    )
     account = _find_account_column(columns)
     remaining = [column for column in remaining if column not in [status, account]]
     return TextColumns(
