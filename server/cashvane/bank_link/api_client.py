@@ -1,11 +1,14 @@
 """Authorized FDX requests for one consent: token refresh, error codes and paging."""
 
+import asyncio
 import re
 import time
-from collections.abc import Callable, Iterator, Mapping
+from collections.abc import AsyncIterator, Callable, Mapping
 from datetime import UTC, datetime, timedelta
 from typing import TypeVar
 from uuid import uuid4
+
+import anyio
 
 from cashvane.bank_link.configuration import InstitutionConfiguration
 from cashvane.bank_link.interface import (
@@ -57,11 +60,12 @@ class FdxApiClient:
         self._oauth = oauth
         self._tokens = tokens
         self._save_tokens = save_tokens
+        self._token_lock = asyncio.Lock()
         self._deadline = time.monotonic() + MAX_SYNC_SECONDS
 
-    def get(self, path: str, query: Mapping[str, str]) -> Reply | None:
+    async def get(self, path: str, query: Mapping[str, str]) -> Reply | None:
         """Return a successful reply, or None if the institution has no data for the request."""
-        reply = self._send_authorized(path, query)
+        reply = await self._send_authorized(path, query)
         error_code = None if reply.is_success else _get_error_code(reply)
         if reply.status_code == 204 or error_code == NO_DATA_CODE:
             return None
@@ -75,15 +79,15 @@ class FdxApiClient:
             raise RangeRefusedError(f"date range was refused, error code {error_code}")
         raise reply.create_error("FDX request", error_code)
 
-    def iterate_pages(
+    async def iterate_pages(
         self, path: str, query: Mapping[str, str], model: type[PageT]
-    ) -> Iterator[tuple[PageT, bool]]:
+    ) -> AsyncIterator[tuple[PageT, bool]]:
         """Yield each page, and whether the institution marked it as partial."""
         base_query = {**query, "limit": str(self._institution.page_size)}
         paging_query: dict[str, str] = {}
         seen_keys: set[str] = set()
         for _ in range(MAX_PAGE_COUNT):
-            reply = self.get(path, base_query | paging_query)
+            reply = await self.get(path, base_query | paging_query)
             if reply is None:
                 return
             page = parse_payload(model, reply.body)
@@ -97,30 +101,49 @@ class FdxApiClient:
             paging_query = {"pageKey" if page.next_page_key else "offset": key}
         raise PermanentBankError(f"list exceeds {MAX_PAGE_COUNT} pages")
 
-    def _send_authorized(self, path: str, query: Mapping[str, str]) -> Reply:
-        """Send the request, refreshing the tokens at most once."""
+    async def _send_authorized(self, path: str, query: Mapping[str, str]) -> Reply:
+        """Send the request, refreshing the tokens at most once.
+
+        A refresh by a parallel request can invalidate the tokens that this one sent. It is then
+        repeated with the new ones.
+        """
         if time.monotonic() > self._deadline:
             raise TransientBankError(f"sync exceeds {MAX_SYNC_SECONDS} seconds")
-        if not self._is_refresh_due():
-            reply = self._send_request(path, query)
+        async with self._token_lock:
+            has_refreshed = self._is_refresh_due()
+            if has_refreshed:
+                await self._refresh_tokens()
+        while True:
+            sent_tokens = self._tokens
+            reply = await self._send_request(path, query, sent_tokens)
             if not _is_token_refused(reply):
                 return reply
-        self._tokens = self._oauth.refresh_tokens(self._transport, self._tokens)
-        self._save_tokens(self._tokens)
-        return self._send_request(path, query)
+            async with self._token_lock:
+                if self._tokens is sent_tokens:
+                    if has_refreshed:
+                        return reply
+                    await self._refresh_tokens()
+                    has_refreshed = True
+
+    async def _refresh_tokens(self) -> None:
+        # A parallel request's failure must not cancel this: the rotated tokens would be lost.
+        with anyio.CancelScope(shield=True):
+            tokens = await self._oauth.refresh_tokens(self._tokens)
+            await asyncio.to_thread(self._save_tokens, tokens)
+            self._tokens = tokens
 
     def _is_refresh_due(self) -> bool:
         if self._tokens.refresh_token is None or self._tokens.expires_at is None:
             return False
         return self._tokens.expires_at - TOKEN_EXPIRY_MARGIN <= datetime.now(UTC)
 
-    def _send_request(self, path: str, query: Mapping[str, str]) -> Reply:
+    async def _send_request(self, path: str, query: Mapping[str, str], tokens: BankTokens) -> Reply:
         headers = {
-            "Authorization": f"Bearer {self._tokens.access_token}",
+            "Authorization": f"Bearer {tokens.access_token}",
             "x-fapi-interaction-id": str(uuid4()),
         }
         url = str(self._institution.api_url).rstrip("/") + path
-        return self._transport.get(url, query, headers)
+        return await self._transport.get(url, query, headers)
 
 
 def _get_error_code(reply: Reply) -> str | None:

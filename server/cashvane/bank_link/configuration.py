@@ -40,4 +40,5 @@ class InstitutionConfiguration(BaseModel):
     card_debt_sign: Literal["positive", "negative"] = "positive"
     default_currency: str = Field(default="USD", pattern=r"^[A-Z]{3}$")
     page_size: int = Field(default=1000, ge=1, le=10_000)
+    parallel_account_count: int = Field(default=4, ge=1, le=16)
     timeout_seconds: float = Field(default=15, gt=0, le=60)

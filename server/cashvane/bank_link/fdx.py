@@ -2,17 +2,17 @@
 
 import ssl
 from collections.abc import Callable, Mapping
-from contextlib import AbstractContextManager
 from datetime import date
 
 import httpx2
 
 from cashvane.bank_link.api_client import FdxApiClient
 from cashvane.bank_link.configuration import InstitutionConfiguration
+from cashvane.bank_link.event_loop import run_coroutine
 from cashvane.bank_link.interface import BankTokens, LinkSession, SyncResult
 from cashvane.bank_link.oauth import OAuthClient
 from cashvane.bank_link.reader import ConsentReader
-from cashvane.bank_link.transport import Transport, open_transport
+from cashvane.bank_link.transport import Transport
 
 
 class FdxBankLink:
@@ -20,15 +20,14 @@ class FdxBankLink:
         self.institution_id = institution.id
         self.institution_name = institution.name
         self._institution = institution
-        self._oauth = OAuthClient(institution, redirect_uri)
-        self._ssl_context = _create_ssl_context(institution)
+        self._transport = Transport(_create_ssl_context(institution), institution.timeout_seconds)
+        self._oauth = OAuthClient(institution, self._transport, redirect_uri)
 
     def create_link_session(self) -> LinkSession:
         return self._oauth.create_link_session()
 
     def exchange_code(self, code: str, code_verifier: str) -> BankTokens:
-        with self._open_transport() as transport:
-            return self._oauth.exchange_code(transport, code, code_verifier)
+        return run_coroutine(self._oauth.exchange_code(code, code_verifier))
 
     def sync_transactions(
         self,
@@ -39,17 +38,12 @@ class FdxBankLink:
         today: date,
         oldest_pending_dates: Mapping[str, date],
     ) -> SyncResult:
-        with self._open_transport() as transport:
-            client = FdxApiClient(self._institution, transport, self._oauth, tokens, save_tokens)
-            reader = ConsentReader(client, self._institution, today)
-            return reader.read_accounts(cursor, oldest_pending_dates)
+        client = FdxApiClient(self._institution, self._transport, self._oauth, tokens, save_tokens)
+        reader = ConsentReader(client, self._institution, today)
+        return run_coroutine(reader.read_accounts(cursor, oldest_pending_dates))
 
     def remove_link(self, tokens: BankTokens) -> None:
-        with self._open_transport() as transport:
-            self._oauth.revoke_tokens(transport, tokens)
-
-    def _open_transport(self) -> AbstractContextManager[Transport]:
-        return open_transport(self._ssl_context, self._institution.timeout_seconds)
+        run_coroutine(self._oauth.revoke_tokens(tokens))
 
 
 def _create_ssl_context(institution: InstitutionConfiguration) -> ssl.SSLContext:

@@ -4,7 +4,7 @@ from collections.abc import Callable, Mapping
 from dataclasses import dataclass, field
 from datetime import date, datetime
 from decimal import Decimal
-from typing import Literal, Protocol
+from typing import Literal, NamedTuple, Protocol
 
 BankAccountType = Literal["checking", "savings", "credit"]
 
@@ -47,8 +47,8 @@ class BankTokens:
     expires_at: datetime | None
 
 
-@dataclass(frozen=True, slots=True)
-class BankTransaction:
+# A NamedTuple is several times faster to create than a frozen dataclass.
+class BankTransaction(NamedTuple):
     """A transaction in its account's currency. A negative `amount` is money out.
 
     `linked_reference` names an earlier transaction: the pending one that this one replaces, or a
@@ -146,7 +146,7 @@ class BankLink(Protocol):
         An account that is absent from `cursor` is read for 36 months. Any other is read from 30
         days before its last complete read, or from its entry in `oldest_pending_dates` (keyed by
         account reference) if that is earlier. `save_tokens` is called after each token refresh,
-        before the next request, and must commit independently of the sync.
+        on another thread and before the tokens are used, and must commit independently of the sync.
         """
 
     def remove_link(self, tokens: BankTokens) -> None:

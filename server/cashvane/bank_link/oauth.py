@@ -34,8 +34,11 @@ def compute_code_challenge(code_verifier: str) -> str:
 
 
 class OAuthClient:
-    def __init__(self, institution: InstitutionConfiguration, redirect_uri: str) -> None:
+    def __init__(
+        self, institution: InstitutionConfiguration, transport: Transport, redirect_uri: str
+    ) -> None:
         self._institution = institution
+        self._transport = transport
         self._redirect_uri = redirect_uri
         # RFC 6749, section 2.3.1: both values are form-encoded before Basic encoding.
         self._auth = httpx2.BasicAuth(
@@ -59,32 +62,32 @@ class OAuthClient:
         )
         return LinkSession(str(url), state, code_verifier)
 
-    def exchange_code(self, transport: Transport, code: str, code_verifier: str) -> BankTokens:
+    async def exchange_code(self, code: str, code_verifier: str) -> BankTokens:
         form = {
             "grant_type": "authorization_code",
             "code": code,
             "code_verifier": code_verifier,
             "redirect_uri": self._redirect_uri,
         }
-        return self._request_tokens(transport, form)
+        return await self._request_tokens(form)
 
-    def refresh_tokens(self, transport: Transport, tokens: BankTokens) -> BankTokens:
+    async def refresh_tokens(self, tokens: BankTokens) -> BankTokens:
         if tokens.refresh_token is None:
             raise ReauthenticationRequiredError("access token expired and no refresh token exists")
         form = {"grant_type": "refresh_token", "refresh_token": tokens.refresh_token}
-        return self._request_tokens(transport, form)
+        return await self._request_tokens(form)
 
-    def revoke_tokens(self, transport: Transport, tokens: BankTokens) -> None:
+    async def revoke_tokens(self, tokens: BankTokens) -> None:
         form = {
             "token": tokens.refresh_token or tokens.access_token,
             "token_type_hint": "refresh_token" if tokens.refresh_token else "access_token",
         }
-        reply = transport.post(str(self._institution.revocation_url), form, self._auth)
+        reply = await self._transport.post(str(self._institution.revocation_url), form, self._auth)
         if not reply.is_success and not _is_dead_grant(reply):
             raise reply.create_error("token revocation", _get_error_code(reply))
 
-    def _request_tokens(self, transport: Transport, form: dict[str, str]) -> BankTokens:
-        reply = transport.post(str(self._institution.token_url), form, self._auth)
+    async def _request_tokens(self, form: dict[str, str]) -> BankTokens:
+        reply = await self._transport.post(str(self._institution.token_url), form, self._auth)
         if _is_dead_grant(reply):
             raise ReauthenticationRequiredError(f"{form['grant_type']} grant was refused")
         if not reply.is_success:

@@ -5,6 +5,8 @@ from contextlib import suppress
 from datetime import date
 from urllib.parse import quote
 
+import anyio
+
 from cashvane.bank_link.api_client import AccountUnavailableError, FdxApiClient, RangeRefusedError
 from cashvane.bank_link.configuration import InstitutionConfiguration
 from cashvane.bank_link.date_ranges import decode_cursor, encode_cursor, list_start_dates
@@ -27,6 +29,9 @@ from cashvane.bank_link.payloads import (
 MAX_ACCOUNT_COUNT = 200
 MAX_TRANSACTION_COUNT = 250_000
 
+# None is an account of an unsupported type.
+AccountOutcome = AccountSnapshot | SkippedAccount | None
+
 
 class ConsentReader:
     def __init__(
@@ -37,18 +42,23 @@ class ConsentReader:
         self._today = today
         self._transaction_count = 0
 
-    def read_accounts(
+    async def read_accounts(
         self, cursor: str | None, oldest_pending_dates: Mapping[str, date]
     ) -> SyncResult:
         synced_dates = decode_cursor(cursor)
-        references, account_list_complete = self._list_account_references()
+        references, account_list_complete = await self._list_account_references()
+        outcomes = await self._read_in_parallel(
+            {
+                reference: list_start_dates(
+                    self._today, synced_dates.get(reference), oldest_pending_dates.get(reference)
+                )
+                for reference in references
+            }
+        )
         snapshots: list[AccountSnapshot] = []
         skipped_accounts: list[SkippedAccount] = []
         for reference in references:
-            start_dates = list_start_dates(
-                self._today, synced_dates.get(reference), oldest_pending_dates.get(reference)
-            )
-            outcome = self._read_account(reference, start_dates)
+            outcome = outcomes[reference]
             if isinstance(outcome, SkippedAccount):
                 skipped_accounts.append(outcome)
             elif outcome is not None:
@@ -59,11 +69,11 @@ class ConsentReader:
             snapshots, skipped_accounts, account_list_complete, encode_cursor(synced_dates)
         )
 
-    def _list_account_references(self) -> tuple[list[str], bool]:
+    async def _list_account_references(self) -> tuple[list[str], bool]:
         """Return the accounts that can be of a supported type, and whether the list is complete."""
         references: list[str] = []
         partial_flags: set[bool] = set()
-        for page, partial in self._client.iterate_pages("/accounts", {}, AccountPagePayload):
+        async for page, partial in self._client.iterate_pages("/accounts", {}, AccountPagePayload):
             partial_flags.add(partial)
             references += (
                 summary.account_id
@@ -75,12 +85,28 @@ class ConsentReader:
         # A reply of "no data" has no page, and is no evidence that the accounts are gone.
         return list(dict.fromkeys(references)), partial_flags == {False}
 
-    def _read_account(
-        self, reference: str, start_dates: list[date]
-    ) -> AccountSnapshot | SkippedAccount | None:
-        """Return None for an account of an unsupported type."""
+    async def _read_in_parallel(
+        self, start_dates_by_reference: Mapping[str, list[date]]
+    ) -> dict[str, AccountOutcome]:
+        """Read the accounts. The first failure cancels the other reads and is raised."""
+        outcomes: dict[str, AccountOutcome] = {}
+        queued_accounts = iter(start_dates_by_reference.items())
+
+        async def read_queued_accounts() -> None:
+            for reference, start_dates in queued_accounts:
+                outcomes[reference] = await self._read_account(reference, start_dates)
+
         try:
-            reply = self._client.get(_get_account_path(reference), {})
+            async with anyio.create_task_group() as tasks:
+                for _ in range(self._institution.parallel_account_count):
+                    tasks.start_soon(read_queued_accounts)
+        except ExceptionGroup as errors:
+            raise errors.exceptions[0] from None
+        return outcomes
+
+    async def _read_account(self, reference: str, start_dates: list[date]) -> AccountOutcome:
+        try:
+            reply = await self._client.get(_get_account_path(reference), {})
         except AccountUnavailableError as error:
             return SkippedAccount(reference, error.closed)
         if reply is None:
@@ -98,34 +124,35 @@ class ConsentReader:
 
         complete = reply.status_code != 206 and not payload.error
         try:
-            return self._read_longest_range(account, start_dates, complete)
+            return await self._read_longest_range(account, start_dates, complete)
         except AccountUnavailableError as error:
             return SkippedAccount(reference, error.closed or account.closed)
 
-    def _read_longest_range(
+    async def _read_longest_range(
         self, account: BankAccount, start_dates: list[date], complete: bool
     ) -> AccountSnapshot:
         for start_date in start_dates[:-1]:
             with suppress(RangeRefusedError):
-                return self._read_range(account, start_date, complete)
-        return self._read_range(account, start_dates[-1], complete)
+                return await self._read_range(account, start_date, complete)
+        return await self._read_range(account, start_dates[-1], complete)
 
-    def _read_range(
+    async def _read_range(
         self, account: BankAccount, start_date: date, complete: bool
     ) -> AccountSnapshot:
         path = f"{_get_account_path(account.reference)}/transactions"
         query = {"startTime": start_date.isoformat(), "endTime": self._today.isoformat()}
         transactions: dict[str, BankTransaction] = {}
-        for page, partial in self._client.iterate_pages(path, query, TransactionPagePayload):
+        async for page, partial in self._client.iterate_pages(path, query, TransactionPagePayload):
             complete = complete and not partial
+            previous_count = len(transactions)
             for transaction in map(convert_transaction, page.transactions):
                 # A row repeats when it moves between pages, or posts, during the read.
                 previous = transactions.get(transaction.reference)
                 if previous is None or previous.pending:
                     transactions[transaction.reference] = transaction
-            if self._transaction_count + len(transactions) > MAX_TRANSACTION_COUNT:
+            self._transaction_count += len(transactions) - previous_count
+            if self._transaction_count > MAX_TRANSACTION_COUNT:
                 raise PermanentBankError(f"sync exceeds {MAX_TRANSACTION_COUNT} transactions")
-        self._transaction_count += len(transactions)
         return AccountSnapshot(
             account, list(transactions.values()), start_date, self._today, complete
         )

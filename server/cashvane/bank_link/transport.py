@@ -1,15 +1,15 @@
 """HTTP requests to an institution, bounded in time and size."""
 
-import asyncio
 import json
 import ssl
-from collections.abc import Iterator, Mapping
-from contextlib import contextmanager
+from collections.abc import Mapping
 from dataclasses import dataclass, field
 from datetime import UTC, datetime
 from decimal import Decimal
 from email.utils import parsedate_to_datetime
+from http.cookiejar import CookieJar, DefaultCookiePolicy
 
+import anyio
 import httpx2
 
 from cashvane.bank_link.interface import BankLinkError, PermanentBankError, TransientBankError
@@ -42,30 +42,37 @@ class Reply:
 
 
 class Transport:
-    """A blocking HTTP client whose timeout covers the whole exchange.
+    """The connection pool of one institution, shared by all users of the process.
 
     The timeouts of httpx2 apply to each socket read, so a reply that arrives one byte at a time
-    never trips them. Running its asynchronous client under `asyncio.timeout` bounds the total.
+    never trips them. `timeout_seconds` covers the whole exchange instead.
     """
 
-    def __init__(
-        self, runner: asyncio.Runner, client: httpx2.AsyncClient, timeout_seconds: float
-    ) -> None:
-        self._runner = runner
-        self._client = client
+    def __init__(self, ssl_context: ssl.SSLContext, timeout_seconds: float) -> None:
+        self._client = httpx2.AsyncClient(
+            verify=ssl_context,
+            timeout=None,
+            headers={"Accept": "application/json"},
+            # Refuse every cookie, so that none is sent with another user's request.
+            cookies=CookieJar(DefaultCookiePolicy(allowed_domains=())),
+        )
         self._timeout_seconds = timeout_seconds
 
-    def get(self, url: str, query: Mapping[str, str], headers: Mapping[str, str]) -> Reply:
-        return self._send_request(
-            self._client.build_request("GET", url, params=query, headers=headers)
+    async def get(self, url: str, query: Mapping[str, str], headers: Mapping[str, str]) -> Reply:
+        return await self._send_request(
+            self._client.build_request("GET", url, params=query or None, headers=headers)
         )
 
-    def post(self, url: str, form: Mapping[str, str], auth: httpx2.Auth) -> Reply:
-        return self._send_request(self._client.build_request("POST", url, data=form), auth)
+    async def post(self, url: str, form: Mapping[str, str], auth: httpx2.Auth) -> Reply:
+        return await self._send_request(self._client.build_request("POST", url, data=form), auth)
 
-    def _send_request(self, request: httpx2.Request, auth: httpx2.Auth | None = None) -> Reply:
+    async def _send_request(
+        self, request: httpx2.Request, auth: httpx2.Auth | None = None
+    ) -> Reply:
         try:
-            return self._runner.run(self._read_reply(request, auth))
+            with anyio.fail_after(self._timeout_seconds):
+                response = await self._client.send(request, auth=auth, stream=True)
+                content = await _read_content(response)
         except TimeoutError:
             raise TransientBankError(
                 f"no complete reply within {self._timeout_seconds} seconds"
@@ -73,33 +80,20 @@ class Transport:
         except httpx2.RequestError as error:
             # The message of a protocol error can quote bytes of the reply.
             raise TransientBankError(f"request failed with {type(error).__name__}") from None
-
-    async def _read_reply(self, request: httpx2.Request, auth: httpx2.Auth | None) -> Reply:
-        content = bytearray()
-        async with asyncio.timeout(self._timeout_seconds):
-            response = await self._client.send(request, auth=auth, stream=True)
-            try:
-                async for chunk in response.aiter_bytes():
-                    content += chunk
-                    if len(content) > MAX_REPLY_BYTES:
-                        raise PermanentBankError(f"reply exceeds {MAX_REPLY_BYTES} bytes")
-            finally:
-                await response.aclose()
         retry_after_seconds = _parse_retry_after(response.headers.get("Retry-After"))
         return Reply(response.status_code, _parse_json_object(content), retry_after_seconds)
 
 
-@contextmanager
-def open_transport(ssl_context: ssl.SSLContext, timeout_seconds: float) -> Iterator[Transport]:
-    """Open a connection pool for one operation, so that no cookie is shared between users."""
-    client = httpx2.AsyncClient(
-        verify=ssl_context, timeout=None, headers={"Accept": "application/json"}
-    )
-    with asyncio.Runner() as runner:
-        try:
-            yield Transport(runner, client, timeout_seconds)
-        finally:
-            runner.run(client.aclose())
+async def _read_content(response: httpx2.Response) -> bytearray:
+    content = bytearray()
+    try:
+        async for chunk in response.aiter_bytes():
+            content += chunk
+            if len(content) > MAX_REPLY_BYTES:
+                raise PermanentBankError(f"reply exceeds {MAX_REPLY_BYTES} bytes")
+    finally:
+        await response.aclose()
+    return content
 
 
 def _parse_json_object(content: bytearray) -> dict[str, object] | None:

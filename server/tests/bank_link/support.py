@@ -3,6 +3,7 @@
 from dataclasses import dataclass, field
 from datetime import date, timedelta
 from decimal import Decimal
+from inspect import iscoroutinefunction
 
 from fastapi import FastAPI, Request, Response
 from fastapi.responses import JSONResponse
@@ -100,7 +101,10 @@ class ScriptedBank:
         }
 
     def set_replies(self, path, *replies):
-        """Serve each JSON body or Response in turn, then repeat the last one."""
+        """Serve each reply in turn, then repeat the last one.
+
+        A reply is a JSON body, a Response, or a coroutine function of the request that returns one.
+        """
         self._replies[path] = list(replies)
 
     def link(self, tokens=TOKENS, **overrides):
@@ -110,4 +114,6 @@ class ScriptedBank:
         self.requests.append(request)
         replies = self._replies[request.scope["raw_path"].decode()]
         reply = replies.pop(0) if len(replies) > 1 else replies[0]
+        if iscoroutinefunction(reply):
+            reply = await reply(request)
         return reply if isinstance(reply, Response) else JSONResponse(reply)

@@ -1,4 +1,3 @@
-from dataclasses import replace
 from datetime import date
 from decimal import Decimal
 
@@ -15,7 +14,7 @@ from tests.fixtures.sync import load_table
 
 def build_incoming(description, reference="t1", **changes):
     transaction = BankTransaction(reference, date(2026, 6, 10), Decimal(-10), description, False)
-    return replace(transaction, **changes)
+    return transaction._replace(**changes)
 
 
 @pytest.fixture
