@@ -29,8 +29,11 @@ class ConvertedAmount:
         return self + -other
 
 
+ZERO_AMOUNT = ConvertedAmount()
+
+
 def sum_amounts(amounts: Iterable[ConvertedAmount]) -> ConvertedAmount:
-    return sum(amounts, ConvertedAmount())
+    return sum(amounts, ZERO_AMOUNT)
 
 
 def get_currency_digits(currency: str) -> int:

@@ -10,6 +10,14 @@ from cashvane.accounts.models import Account, AccountType
 from cashvane.connections.models import Connection
 from cashvane.rates.amounts import ConvertedAmount, sum_amounts
 from cashvane.reports.context import ReportContext
+from cashvane.reports.expressions import IS_OWN_ACCOUNT
+
+ACCOUNTS_QUERY = (
+    select(Account, Connection)
+    .outerjoin(Connection)
+    .where(IS_OWN_ACCOUNT)
+    .order_by(col(Account.name), col(Account.id))
+)
 
 
 class AccountWithConnection(NamedTuple):
@@ -27,13 +35,8 @@ class Balances:
 
 def load_accounts(context: ReportContext) -> list[AccountWithConnection]:
     """Return all of the owner's accounts by name, closed ones included."""
-    statement = (
-        select(Account, Connection)
-        .outerjoin(Connection)
-        .where(Account.user_id == context.profile.user_id)
-        .order_by(col(Account.name), col(Account.id))
-    )
-    return [AccountWithConnection(*row) for row in context.session.exec(statement)]
+    rows = context.session.exec(ACCOUNTS_QUERY, params={"user_id": context.profile.user_id})
+    return [AccountWithConnection(*row) for row in rows]
 
 
 def list_open_cash_accounts(accounts: Sequence[AccountWithConnection]) -> list[Account]:

@@ -11,7 +11,7 @@ from sqlalchemy import func, not_, select
 from sqlmodel import col
 
 from cashvane.accounts.models import Account, AccountType
-from cashvane.months import add_months, get_month
+from cashvane.months import get_month
 from cashvane.rates.amounts import sum_amounts
 from cashvane.reports.balances import Balances
 from cashvane.reports.calculations.complete_months import list_months
@@ -30,33 +30,25 @@ from cashvane.reports.calculations.runway import (
 )
 from cashvane.reports.context import ReportContext
 from cashvane.reports.expressions import (
-    ACCOUNT_JOIN,
-    IS_IN_DATE_RANGE,
-    IS_OWN_TRANSACTION,
-    POSTED_MONTH,
+    MONTH,
     RATE_DATE,
+    create_account_month_subquery,
+    select_from_account_months,
 )
 from cashvane.reports.month_totals import MonthTotals
 from cashvane.reports.schemas.runway import CashChart, ChartPoint
 from cashvane.transactions.models import Transaction
 
 # Transfers and one-time items count here: a card payment changes cash, a card purchase does not.
+POSTED_SUMS = create_account_month_subquery(
+    select(RATE_DATE, func.sum(Transaction.amount).label("amount"))
+    .where(not_(col(Transaction.pending)))
+    .group_by(RATE_DATE)
+)
 CASH_CHANGES_QUERY = (
-    select(
-        POSTED_MONTH,
-        col(Account.currency),
-        RATE_DATE,
-        func.sum(Transaction.amount).label("amount"),
-    )
-    .select_from(Transaction)
-    .join(Account, ACCOUNT_JOIN)
-    .where(
-        IS_OWN_TRANSACTION,
-        IS_IN_DATE_RANGE,
-        not_(col(Transaction.pending)),
-        col(Account.type) != AccountType.CREDIT,
-    )
-    .group_by(POSTED_MONTH, col(Account.currency), RATE_DATE)
+    select_from_account_months(POSTED_SUMS)
+    .add_columns(MONTH, col(Account.currency), POSTED_SUMS.c.rate_date, POSTED_SUMS.c.amount)
+    .where(col(Account.type) != AccountType.CREDIT)
 )
 
 
@@ -88,7 +80,7 @@ def create_cash_chart(
     """Chart cash from `first_month` to today, then at `burn` with and without the plan."""
     today = context.today
     history_months = list_months(first_month, get_month(today))
-    cash_changes = _load_cash_changes(context, first_month)
+    cash_changes = _load_cash_changes(context, history_months)
     history = reconstruct_cash_history(cash, today, history_months, cash_changes)
     month_count = get_projection_months(burn, planned_changes)
     projection = project_cash(cash, burn, today, {}, month_count)
@@ -102,12 +94,9 @@ def create_cash_chart(
     )
 
 
-def _load_cash_changes(context: ReportContext, first_month: date) -> Mapping[date, Decimal]:
-    next_month = add_months(get_month(context.today), 1)
+def _load_cash_changes(context: ReportContext, months: Sequence[date]) -> Mapping[date, Decimal]:
     changes: dict[date, Decimal] = defaultdict(Decimal)
-    for row in context.fetch_rows(
-        CASH_CHANGES_QUERY, start_date=first_month, end_date_exclusive=next_month
-    ):
+    for row in context.fetch_rows(CASH_CHANGES_QUERY, months=months):
         changes[row.month] += context.convert_amount(row.amount, row.currency, row.rate_date).amount
     return changes
 

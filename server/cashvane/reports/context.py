@@ -38,7 +38,9 @@ class ReportContext:
         amount = self.round_amount(converted.amount)
         return Total(amount=amount, is_approximate=converted.is_approximate)
 
-    def fetch_rows(self, statement: Executable, **parameters: object) -> Sequence[Row[Any]]:
+    def fetch_rows(
+        self, statement: Executable, **parameters: object
+    ) -> Sequence[Row[*tuple[Any, ...]]]:
         """Run `statement` with the bind parameters `user_id`, `base_currency` and `parameters`."""
         parameters |= {"user_id": self.profile.user_id, "base_currency": self.profile.base_currency}
         return self.session.connection().execute(statement, parameters).all()

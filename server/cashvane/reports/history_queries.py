@@ -18,7 +18,7 @@ from cashvane.reports.calculations.complete_months import (
     list_months,
 )
 from cashvane.reports.context import ReportContext
-from cashvane.reports.expressions import ACCOUNT_JOIN, IS_OWN_TRANSACTION, RATE_DATE
+from cashvane.reports.expressions import IS_OWN_ACCOUNT, IS_OWN_TRANSACTION, RATE_DATE
 from cashvane.reports.sources import Source
 from cashvane.transactions.flows import CATEGORY_JOIN, IS_COUNTED, IS_INCOME
 from cashvane.transactions.models import Transaction
@@ -32,7 +32,7 @@ ACCOUNT_SPEND_QUERY = (
         RATE_DATE,
         (-func.sum(Transaction.amount)).label("spend"),
     )
-    .join(Account, ACCOUNT_JOIN)
+    .join(Account, and_(col(Account.id) == Transaction.account_id, IS_OWN_ACCOUNT))
     .outerjoin(Category, CATEGORY_JOIN)
     .where(IS_OWN_TRANSACTION, IS_COUNTED, not_(IS_INCOME))
     .group_by(col(Transaction.account_id), col(Account.currency), RATE_DATE)

@@ -7,7 +7,7 @@ from cashvane.reports.month_totals import FlowTotals, list_omitted_currencies, l
 from cashvane.reports.schemas.home import CategorySpend, HomeReport
 from cashvane.reports.schemas.runway import RunwayEstimate
 from cashvane.reports.sources import list_outdated_sources, list_sources
-from cashvane.transactions.queries import count_unreviewed_transactions
+from cashvane.transactions.review_queue import count_unreviewed_transactions
 
 TOP_CATEGORY_COUNT = 3
 

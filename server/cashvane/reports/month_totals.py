@@ -1,60 +1,56 @@
 """Spend and income by month and category. Home, Runway and Analysis all read these totals."""
 
-from collections import defaultdict
 from collections.abc import Collection, Iterable
 from dataclasses import dataclass, field
 from datetime import date
-from typing import Any
+from functools import cache, cached_property
+from uuid import UUID
 
-from sqlalchemy import (
-    ColumnElement,
-    Row,
-    Select,
-    SQLColumnExpression,
-    and_,
-    func,
-    not_,
-    or_,
-    select,
-)
+from sqlalchemy import func, not_, select
 from sqlmodel import col
 
 from cashvane.accounts.models import Account
 from cashvane.categories.models import Category
-from cashvane.months import add_months
-from cashvane.rates.amounts import ConvertedAmount, sum_amounts
+from cashvane.rates.amounts import ZERO_AMOUNT, ConvertedAmount, sum_amounts
 from cashvane.reports.context import ReportContext
 from cashvane.reports.expressions import (
-    ACCOUNT_JOIN,
-    IS_OWN_TRANSACTION,
-    POSTED_MONTH,
+    MONTH,
     RATE_DATE,
+    create_account_month_subquery,
+    select_from_account_months,
 )
 from cashvane.reports.schemas.common import ReportCategory
-from cashvane.transactions.flows import CATEGORY_JOIN, IS_INCOME
+from cashvane.transactions.flows import build_income_condition
 from cashvane.transactions.models import Transaction
 
-GROUP_COLUMNS: tuple[SQLColumnExpression[Any], ...] = (
-    POSTED_MONTH,
-    col(Category.id).label("category_id"),
-    IS_INCOME.label("is_income"),
+SUM_KEYS = (
+    col(Transaction.category_id),
     col(Transaction.pending),
     col(Transaction.is_one_time),
-    col(Account.currency),
     RATE_DATE,
 )
-MONTH_TOTALS_QUERY: Select[*tuple[Any, ...]] = (
-    select(
-        *GROUP_COLUMNS,
-        col(Category.key).label("category_key"),
-        col(Category.name).label("category_name"),
-        func.sum(Transaction.amount).label("amount"),
+SUMS_BY_SIGN = create_account_month_subquery(
+    select(*SUM_KEYS, func.sum(Transaction.amount).label("amount"))
+    .where(not_(col(Transaction.is_transfer)))
+    .group_by(col(Transaction.amount) > 0, *SUM_KEYS)
+)
+TOTAL_KEYS = (
+    MONTH,
+    col(Category.id),
+    build_income_condition(SUMS_BY_SIGN.c.amount).label("is_income"),
+    SUMS_BY_SIGN.c.pending,
+    SUMS_BY_SIGN.c.is_one_time,
+    col(Account.currency),
+    SUMS_BY_SIGN.c.rate_date,
+)
+MONTH_TOTALS_QUERY = (
+    select_from_account_months(SUMS_BY_SIGN)
+    .outerjoin(Category, col(Category.id) == SUMS_BY_SIGN.c.category_id)
+    .add_columns(
+        *TOTAL_KEYS, func.sum(SUMS_BY_SIGN.c.amount), col(Category.key), col(Category.name)
     )
-    .select_from(Transaction)
-    .join(Account, ACCOUNT_JOIN)
-    .outerjoin(Category, CATEGORY_JOIN)
-    .where(IS_OWN_TRANSACTION, not_(col(Transaction.is_transfer)))
-    .group_by(*GROUP_COLUMNS)
+    .group_by(*TOTAL_KEYS)
+    .order_by(*TOTAL_KEYS)
 )
 
 
@@ -63,14 +59,14 @@ class FlowTotals:
     """Spend or income, as positive amounts. The category None holds uncategorized rows."""
 
     by_category: dict[ReportCategory | None, ConvertedAmount] = field(default_factory=dict)
-    pending: ConvertedAmount = field(default_factory=ConvertedAmount)
+    pending: ConvertedAmount = ZERO_AMOUNT
 
-    @property
+    @cached_property
     def total(self) -> ConvertedAmount:
         return sum_amounts(self.by_category.values())
 
     def get_amount(self, category: ReportCategory | None) -> ConvertedAmount:
-        return self.by_category.get(category, ConvertedAmount())
+        return self.by_category.get(category, ZERO_AMOUNT)
 
 
 @dataclass
@@ -78,9 +74,9 @@ class MonthTotals:
     spend: FlowTotals = field(default_factory=FlowTotals)
     income: FlowTotals = field(default_factory=FlowTotals)
     # The part of spend minus income that the owner marked as one-time.
-    one_time_outflow: ConvertedAmount = field(default_factory=ConvertedAmount)
+    one_time_outflow: ConvertedAmount = ZERO_AMOUNT
 
-    @property
+    @cached_property
     def net_burn(self) -> ConvertedAmount:
         return self.spend.total - self.income.total - self.one_time_outflow
 
@@ -96,31 +92,26 @@ def list_omitted_currencies(
 
 def load_month_totals(context: ReportContext, months: Collection[date]) -> dict[date, MonthTotals]:
     """Return the totals of each of `months` from one query. A month without rows is all zero."""
-    totals: dict[date, MonthTotals] = defaultdict(MonthTotals)
-    if months:
-        for row in context.fetch_rows(MONTH_TOTALS_QUERY.where(_create_month_condition(months))):
-            amount = context.convert_amount(row.amount, row.currency, row.rate_date)
-            _add_row(totals[row.month], row, amount)
-    return {month: totals[month] for month in months}
+    totals_by_month = {month: MonthTotals() for month in months}
+    get_category = cache(_create_category)
+    for row in context.fetch_rows(MONTH_TOTALS_QUERY, months=list(totals_by_month)):
+        month, category_id, is_income, pending, is_one_time, currency, rate_date, total, *label = (
+            row
+        )
+        amount = context.convert_amount(total, currency, rate_date)
+        totals = totals_by_month[month]
+        flow, flow_amount = (totals.income, amount) if is_income else (totals.spend, -amount)
+        if pending:
+            flow.pending += flow_amount
+            continue
+        category = get_category(category_id, *label)
+        flow.by_category[category] = flow.get_amount(category) + flow_amount
+        if is_one_time:
+            totals.one_time_outflow -= amount
+    return totals_by_month
 
 
-def _add_row(totals: MonthTotals, row: Row[Any], amount: ConvertedAmount) -> None:
-    flow, flow_amount = (totals.income, amount) if row.is_income else (totals.spend, -amount)
-    if row.pending:
-        flow.pending += flow_amount
-        return
-    category = None
-    if row.category_id:
-        category = ReportCategory(id=row.category_id, key=row.category_key, name=row.category_name)
-    flow.by_category[category] = flow.get_amount(category) + flow_amount
-    if row.is_one_time:
-        totals.one_time_outflow -= amount
-
-
-def _create_month_condition(months: Collection[date]) -> ColumnElement[bool]:
-    """Match `months` with one index range per run of consecutive months."""
-    month_starts = set(months)
-    month_ends = {add_months(month, 1) for month in months}
-    ranges = zip(sorted(month_starts - month_ends), sorted(month_ends - month_starts), strict=True)
-    posted_date = col(Transaction.posted_date)
-    return or_(*(and_(posted_date >= start, posted_date < end) for start, end in ranges))
+def _create_category(
+    category_id: UUID | None, key: str | None, name: str | None
+) -> ReportCategory | None:
+    return ReportCategory(id=category_id, key=key, name=name) if category_id else None

@@ -6,20 +6,18 @@ from datetime import date
 from decimal import Decimal
 from fractions import Fraction
 
-from sqlalchemy import ColumnElement, and_, false, func, not_, or_, select
+from sqlalchemy import ARRAY, Numeric, String, and_, bindparam, func, not_, or_, select
 from sqlmodel import col
 
 from cashvane.accounts.models import Account
-from cashvane.months import add_months
 from cashvane.reports.calculations.outliers import calculate_outlier_threshold
 from cashvane.reports.calculations.runway import calculate_runway
 from cashvane.reports.context import ReportContext
 from cashvane.reports.expressions import (
-    ACCOUNT_JOIN,
-    IS_IN_DATE_RANGE,
-    IS_OWN_TRANSACTION,
-    POSTED_MONTH,
+    MONTH,
     RATE_DATE,
+    create_account_month_subquery,
+    select_from_account_months,
 )
 from cashvane.reports.schemas.runway import RunwayEstimate, UnusualTransaction
 from cashvane.transactions.flows import IS_COUNTED
@@ -27,36 +25,49 @@ from cashvane.transactions.models import Transaction
 
 MAX_UNUSUAL_TRANSACTIONS = 3
 
-IS_IN_BURN = and_(
-    IS_OWN_TRANSACTION, IS_IN_DATE_RANGE, IS_COUNTED, not_(col(Transaction.is_one_time))
-)
+IS_IN_BURN = and_(IS_COUNTED, not_(col(Transaction.is_one_time)))
 
-EXTREMES_QUERY = (
+EXTREMES = create_account_month_subquery(
     select(
-        POSTED_MONTH,
-        col(Account.currency),
         RATE_DATE,
         func.max(col(Transaction.amount)).label("max_amount"),
         func.min(col(Transaction.amount)).label("min_amount"),
         func.sum(func.least(col(Transaction.amount), 0)).label("negative_sum"),
     )
-    .select_from(Transaction)
-    .join(Account, ACCOUNT_JOIN)
     .where(IS_IN_BURN)
-    .group_by(POSTED_MONTH, col(Account.currency), RATE_DATE)
+    .group_by(RATE_DATE)
+)
+EXTREMES_QUERY = select_from_account_months(EXTREMES).add_columns(
+    MONTH, col(Account.currency), *EXTREMES.c
 )
 
+THRESHOLDS = (
+    func.unnest(
+        bindparam("currencies", type_=ARRAY(String)),
+        bindparam("inflows", type_=ARRAY(Numeric)),
+        bindparam("outflows", type_=ARRAY(Numeric)),
+    )
+    .table_valued("currency", "inflow", "outflow")
+    .render_derived()
+)
 # A row whose one-time flag the owner has set, to either value, is not pointed out again.
-CANDIDATES_QUERY = (
+CANDIDATES = create_account_month_subquery(
     select(
         col(Transaction.id),
         col(Transaction.posted_date),
         col(Transaction.merchant_name),
         col(Transaction.amount),
-        col(Account.currency),
+    ).where(IS_IN_BURN, col(Transaction.one_time_edited_at).is_(None), col(Transaction.amount) != 0)
+)
+CANDIDATES_QUERY = (
+    select_from_account_months(CANDIDATES)
+    .join(THRESHOLDS, THRESHOLDS.c.currency == Account.currency)
+    .add_columns(*CANDIDATES.c, col(Account.currency))
+    .where(
+        or_(
+            CANDIDATES.c.amount >= THRESHOLDS.c.inflow, CANDIDATES.c.amount <= -THRESHOLDS.c.outflow
+        )
     )
-    .join(Account, ACCOUNT_JOIN)
-    .where(IS_IN_BURN, col(Transaction.one_time_edited_at).is_(None), col(Transaction.amount) != 0)
 )
 
 
@@ -75,7 +86,7 @@ class Thresholds:
 
     inflow: Decimal
     outflow: Decimal
-    currencies: set[str]
+    currencies: list[str]
 
 
 def find_unusual_transactions(
@@ -87,12 +98,13 @@ def find_unusual_transactions(
 ) -> list[UnusualTransaction]:
     """Return the largest unusual rows of `window_months`, each with the runway without it."""
     thresholds = _load_thresholds(context, reference_months)
-    conditions = [
-        _create_threshold_condition(context, thresholds, currency, window_months[-1])
-        for currency in sorted(thresholds.currencies)
-    ]
+    rate_date = window_months[-1]
     rows = context.fetch_rows(
-        CANDIDATES_QUERY.where(or_(false(), *conditions)), **_get_date_range(window_months)
+        CANDIDATES_QUERY,
+        months=window_months,
+        currencies=thresholds.currencies,
+        inflows=_convert_threshold(context, thresholds.inflow, thresholds.currencies, rate_date),
+        outflows=_convert_threshold(context, thresholds.outflow, thresholds.currencies, rate_date),
     )
     base_amounts = {
         row.id: context.convert_amount(row.amount, row.currency, row.posted_date).amount
@@ -113,7 +125,7 @@ def find_unusual_transactions(
 
 
 def _load_thresholds(context: ReportContext, months: Sequence[date]) -> Thresholds:
-    rows = context.fetch_rows(EXTREMES_QUERY, **_get_date_range(months))
+    rows = context.fetch_rows(EXTREMES_QUERY, months=months)
     extremes_by_month = {month: MonthExtremes() for month in months}
     for row in rows:
         max_amount, min_amount, negative_sum = (
@@ -131,24 +143,16 @@ def _load_thresholds(context: ReportContext, months: Sequence[date]) -> Threshol
     return Thresholds(
         inflow=calculate_outlier_threshold(largest_inflows, total_outflows),
         outflow=calculate_outlier_threshold(largest_outflows, total_outflows),
-        currencies={row.currency for row in rows}.intersection(context.rates.currencies),
+        currencies=sorted({row.currency for row in rows}.intersection(context.rates.currencies)),
     )
 
 
-def _create_threshold_condition(
-    context: ReportContext, thresholds: Thresholds, currency: str, rate_date: date
-) -> ColumnElement[bool]:
-    inflow, outflow = (
-        context.rates.convert_amount(
-            amount, context.profile.base_currency, currency, rate_date
-        ).amount
-        for amount in (thresholds.inflow, thresholds.outflow)
-    )
-    return and_(
-        col(Account.currency) == currency,
-        or_(col(Transaction.amount) >= inflow, col(Transaction.amount) <= -outflow),
-    )
-
-
-def _get_date_range(months: Sequence[date]) -> dict[str, date]:
-    return {"start_date": months[0], "end_date_exclusive": add_months(months[-1], 1)}
+def _convert_threshold(
+    context: ReportContext, threshold: Decimal, currencies: Sequence[str], rate_date: date
+) -> list[Decimal]:
+    """Convert `threshold` from the base currency to each of `currencies`."""
+    base_currency = context.profile.base_currency
+    return [
+        context.rates.convert_amount(threshold, base_currency, currency, rate_date).amount
+        for currency in currencies
+    ]

@@ -3,7 +3,9 @@
 A query that uses `IS_INCOME` must outer-join Category on `CATEGORY_JOIN`.
 """
 
-from sqlalchemy import and_, case, not_, or_
+from decimal import Decimal
+
+from sqlalchemy import ColumnElement, SQLColumnExpression, and_, case, not_, or_
 from sqlmodel import col
 
 from cashvane.categories.models import Category, CategoryKind
@@ -15,15 +17,18 @@ CATEGORY_JOIN = col(Category.id) == col(Transaction.category_id)
 # Transfers and pending rows are neither spend nor income.
 IS_COUNTED = and_(not_(col(Transaction.is_transfer)), not_(col(Transaction.pending)))
 
-# A row counts by its category's kind, so a refund reduces spend. Without a category, or in
-# `other`, it counts by its sign.
-IS_INCOME = case(
-    (
-        and_(col(Category.id).is_not(None), col(Category.key).is_distinct_from(OTHER_KEY)),
-        col(Category.kind) == CategoryKind.INCOME,
-    ),
-    else_=col(Transaction.amount) > 0,
-)
+
+def build_income_condition(amount: SQLColumnExpression[Decimal]) -> ColumnElement[bool]:
+    """Return whether `amount`, of one row or of rows with one category and sign, is income.
+
+    It counts by its category's kind, so a refund reduces spend. Without a category, or in `other`,
+    it counts by its sign.
+    """
+    has_kind = and_(col(Category.id).is_not(None), col(Category.key).is_distinct_from(OTHER_KEY))
+    return case((has_kind, col(Category.kind) == CategoryKind.INCOME), else_=amount > 0)
+
+
+IS_INCOME = build_income_condition(col(Transaction.amount))
 
 # The owner set or accepted the category, so nothing automatic changes it.
 HAS_OWNER_CATEGORY = or_(

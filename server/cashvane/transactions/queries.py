@@ -1,26 +1,23 @@
 from datetime import date
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select, tuple_
+from sqlalchemy import ColumnElement, Select, select, tuple_
 from sqlalchemy.orm import aliased
-from sqlmodel import Session, col, func
+from sqlmodel import Session, col
 
 from cashvane.accounts.models import Account
 from cashvane.categories.models import Category
-from cashvane.classification.interface import CONFIDENCE_THRESHOLD
 from cashvane.errors import ApiError, ErrorCode, NotFoundError
 from cashvane.transactions.filters import build_conditions
-from cashvane.transactions.flows import CATEGORY_JOIN, NEEDS_REVIEW
+from cashvane.transactions.flows import CATEGORY_JOIN
 from cashvane.transactions.models import Transaction
 from cashvane.transactions.schemas import (
-    MAX_EDIT_ROW_COUNT,
-    ReviewQueue,
     TransactionPage,
     TransactionQuery,
     TransactionResponse,
 )
 
-REVIEW_PAGE_SIZE = 100
 NEWEST_FIRST = (col(Transaction.posted_date).desc(), col(Transaction.id).desc())
 
 paired_transaction = aliased(Transaction)
@@ -47,9 +44,9 @@ SELECT_RESPONSE_ROWS = (
 )
 
 
-def load_responses(
-    session: Session, conditions: list[ColumnElement[bool]], limit: int
-) -> list[TransactionResponse]:
+def build_response_query(
+    conditions: list[ColumnElement[bool]], limit: int
+) -> Select[*tuple[Any, ...]]:
     # The subquery applies the limit before the joins that only supply display names.
     matching_ids = (
         select(col(Transaction.id))
@@ -59,9 +56,18 @@ def load_responses(
         .limit(limit)
         .correlate(None)
     )
-    statement = SELECT_RESPONSE_ROWS.where(col(Transaction.id).in_(matching_ids))
-    rows = session.connection().execute(statement)
-    return [TransactionResponse.model_validate(row._asdict()) for row in rows]
+    return SELECT_RESPONSE_ROWS.where(col(Transaction.id).in_(matching_ids))
+
+
+def load_responses(
+    session: Session, statement: Select[*tuple[Any, ...]], **parameters: object
+) -> list[TransactionResponse]:
+    result = session.connection().execute(statement, parameters)
+    names = tuple(result.keys())
+    return [
+        TransactionResponse.model_validate(dict(zip(names, row, strict=True)))
+        for row in result.all()
+    ]
 
 
 def format_cursor(transaction: TransactionResponse) -> str:
@@ -82,7 +88,7 @@ def list_transactions(session: Session, user_id: UUID, query: TransactionQuery) 
     if query.cursor:
         sort_key = tuple_(col(Transaction.posted_date), col(Transaction.id))
         conditions.append(sort_key < parse_cursor(query.cursor))
-    rows = load_responses(session, conditions, query.limit + 1)
+    rows = load_responses(session, build_response_query(conditions, query.limit + 1))
     items = rows[: query.limit]
     has_next_page = len(rows) > query.limit
     return TransactionPage(
@@ -92,33 +98,7 @@ def list_transactions(session: Session, user_id: UUID, query: TransactionQuery) 
 
 def get_transaction(session: Session, user_id: UUID, transaction_id: UUID) -> TransactionResponse:
     conditions = [col(Transaction.user_id) == user_id, col(Transaction.id) == transaction_id]
-    rows = load_responses(session, conditions, limit=1)
+    rows = load_responses(session, build_response_query(conditions, limit=1))
     if not rows:
         raise NotFoundError("transaction_id", transaction_id)
     return rows[0]
-
-
-def count_unreviewed_transactions(session: Session, user_id: UUID) -> int:
-    statement = select(func.count()).where(col(Transaction.user_id) == user_id, NEEDS_REVIEW)
-    return session.connection().execute(statement).scalar_one()
-
-
-def get_review_queue(session: Session, user_id: UUID) -> ReviewQueue:
-    conditions = [col(Transaction.user_id) == user_id, NEEDS_REVIEW]
-    confident_ids = session.scalars(
-        select(col(Transaction.id))
-        .where(
-            *conditions,
-            # The planner expects 0.5% of rows to pass a bare comparison of two columns, and then
-            # reads the whole queue instead of stopping at the limit.
-            func.coalesce(col(Transaction.category_id) == Transaction.suggested_category_id, False),
-            col(Transaction.suggestion_confidence) >= CONFIDENCE_THRESHOLD,
-        )
-        .order_by(*NEWEST_FIRST)
-        .limit(MAX_EDIT_ROW_COUNT)
-    )
-    return ReviewQueue(
-        confident_ids=list(confident_ids),
-        unreviewed_count=count_unreviewed_transactions(session, user_id),
-        items=load_responses(session, conditions, REVIEW_PAGE_SIZE),
-    )

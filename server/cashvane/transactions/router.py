@@ -5,7 +5,7 @@ from fastapi import APIRouter, Query
 
 from cashvane.dependencies import AppRuntime, CurrentProfile, DatabaseSession
 from cashvane.rules.schemas import RuleResponse
-from cashvane.transactions import queries
+from cashvane.transactions import queries, review_queue
 from cashvane.transactions.edits import apply_edit
 from cashvane.transactions.schemas import (
     BulkEditResult,
@@ -31,7 +31,7 @@ def list_transactions(
 
 @router.get("/review")
 def get_review_queue(profile: CurrentProfile, session: DatabaseSession) -> ReviewQueue:
-    return queries.get_review_queue(session, profile.user_id)
+    return review_queue.get_review_queue(session, profile.user_id)
 
 
 @router.post("/transactions/edits")
