@@ -4,12 +4,13 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { AppContent } from '../../src/app/AppContent';
 import { AppProviders } from '../../src/app/AppProviders';
 import type { PromptResult } from '../../src/services/biometrics';
+import { TRANSITION_DURATION_MS } from '../../src/theme';
 import { createFakeServices } from '../services/createFakeServices';
 import {
   createFakeBiometrics,
   createFakePhone,
 } from '../services/fakeBiometrics';
-import type { TestRuntime } from './testRuntime';
+import { waitForReplies, type TestRuntime } from './testRuntime';
 
 /** Returns services on a phone whose prompts give `results` in order, then are cancelled. */
 export function createPromptScript(...results: PromptResult[]) {
@@ -22,7 +23,7 @@ export function createPromptScript(...results: PromptResult[]) {
   return { phone, services };
 }
 
-/** Renders the real navigator behind the lock gate. */
+/** Renders the real navigator behind the lock gate, and waits until its launch has ended. */
 export async function renderAppContent(runtime: TestRuntime): Promise<void> {
   render(
     <GestureHandlerRootView>
@@ -31,5 +32,9 @@ export async function renderAppContent(runtime: TestRuntime): Promise<void> {
       </AppProviders>
     </GestureHandlerRootView>,
   );
-  await act(async () => {});
+  await waitForReplies(runtime);
+  // The tab navigator ends its first transition from a timer, with no visible change to wait for.
+  await act(
+    () => new Promise(resolve => setTimeout(resolve, TRANSITION_DURATION_MS)),
+  );
 }

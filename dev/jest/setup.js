@@ -1,4 +1,9 @@
-const { configure } = require('@testing-library/react-native');
+// Testing Library registers its own cleanup when it is imported. That one yields to the event loop
+// first, which lets a finished test's timers and replies update its tree outside act().
+afterEach(() => cleanup());
+
+const { cleanup, configure } = require('@testing-library/react-native');
+const { ScrollView } = require('react-native');
 const {
   configureReanimatedLogger,
   ReanimatedLogLevel,
@@ -32,6 +37,9 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+// The preset's mock has no native view, so findNodeHandle() would return null to a bottom sheet.
+ScrollView.prototype._nativeTag = 1;
 
 configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 configure({ asyncUtilTimeout: 10_000 });

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { notifyManager } from '@tanstack/react-query';
-import { act } from '@testing-library/react-native';
+import { act, waitFor } from '@testing-library/react-native';
 
 import type { Profile } from '../../src/api/profile';
 import {
@@ -85,6 +85,15 @@ export async function relaunchRuntime(
 ): Promise<TestRuntime> {
   await runtime.stop();
   return launchRuntime(runtime);
+}
+
+/** Resolves once no query or mutation is waiting for the server. */
+export async function waitForReplies({
+  queryClient,
+}: TestRuntime): Promise<void> {
+  await waitFor(() =>
+    expect(queryClient.isFetching() + queryClient.isMutating()).toBe(0),
+  );
 }
 
 /** Makes `server` accept any code for `userId`, and keep their profile unless the test replies itself. */

@@ -11,6 +11,7 @@ import {
   relaunchRuntime,
   signInUser,
   TEST_PROFILE,
+  waitForReplies,
 } from '../../../dev/jest/testRuntime';
 import { showToast } from '../../components';
 import type { PromptResult } from '../../services/biometrics';
@@ -126,6 +127,7 @@ describe('without usable credentials', () => {
 
     await pressButton('Sign in by email');
     await act(() => signInUser(runtime));
+    await waitForReplies(runtime);
 
     expect(selectUnsentEditCount(runtime.store.getState())).toBe(1);
   });
@@ -154,6 +156,7 @@ describe('without usable credentials', () => {
     await pressButton('Sign in by email');
 
     await act(() => signInUser(runtime, 'user-2'));
+    await waitForReplies(runtime);
 
     expect(queryHomeTab()).toBeOnTheScreen();
   });
