@@ -50,6 +50,8 @@ def create_account_month_subquery(statement: Select[*tuple[Any, ...]]) -> FromCl
             col(Transaction.posted_date) >= MONTH,
             col(Transaction.posted_date) < cast(MONTH + literal_column("interval '1 month'"), Date),
         )
+        # OFFSET 0 stops the planner from merging a subquery without aggregates into the join.
+        .offset(0)
         .correlate(Account, MONTHS)
         .lateral()
     )
