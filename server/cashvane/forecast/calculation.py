@@ -39,7 +39,7 @@ class Forecast:
 
 def compute_forecast(ledger: Ledger, dismissed_keys: Iterable[str], today: date) -> Forecast:
     status = _get_status(ledger, today)
-    current_ledger = attribute_card_payments(_drop_outdated_accounts(ledger, today))
+    current_ledger = _get_current_ledger(ledger, today)
     detection = detect_recurring_items(current_ledger)
     keyed_items = apply_dismissals(detection.items, dismissed_keys)
     if status is not ForecastStatus.READY:
@@ -55,11 +55,21 @@ def compute_forecast(ledger: Ledger, dismissed_keys: Iterable[str], today: date)
     return Forecast(status, keyed_items, projection)
 
 
+def list_keyed_items(ledger: Ledger, dismissed_keys: Iterable[str], today: date) -> list[KeyedItem]:
+    """Return the items of compute_forecast without the cost of its projection."""
+    detection = detect_recurring_items(_get_current_ledger(ledger, today))
+    return apply_dismissals(detection.items, dismissed_keys)
+
+
+def _get_current_ledger(ledger: Ledger, today: date) -> Ledger:
+    return attribute_card_payments(_drop_outdated_accounts(ledger, today))
+
+
 def _list_cash_accounts(ledger: Ledger) -> list[LedgerAccount]:
     return [account for account in ledger.accounts if not account.is_card]
 
 
-def _is_outdated(account: LedgerAccount, today: date) -> bool:
+def is_outdated(account: LedgerAccount, today: date) -> bool:
     return (today - account.data_end).days > MAX_DATA_AGE_DAYS
 
 
@@ -78,7 +88,7 @@ def _get_status(ledger: Ledger, today: date) -> ForecastStatus:
         cash_accounts,
         key=lambda account: (outflows[account.id], account.data_end - account.data_start),
     )
-    if _is_outdated(main_account, today):
+    if is_outdated(main_account, today):
         return ForecastStatus.OUT_OF_DATE
     if (main_account.data_end - main_account.data_start).days < MIN_HISTORY_DAYS:
         return ForecastStatus.NOT_ENOUGH_HISTORY
@@ -86,7 +96,7 @@ def _get_status(ledger: Ledger, today: date) -> ForecastStatus:
 
 
 def _drop_outdated_accounts(ledger: Ledger, today: date) -> Ledger:
-    accounts = [account for account in ledger.accounts if not _is_outdated(account, today)]
+    accounts = [account for account in ledger.accounts if not is_outdated(account, today)]
     account_ids = {account.id for account in accounts}
     entries = [entry for entry in ledger.entries if entry.account_id in account_ids]
     return Ledger(accounts, entries)

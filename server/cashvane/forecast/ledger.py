@@ -18,7 +18,8 @@ class EntryKind(Enum):
     CARD_PAYMENT = auto()
 
 
-@dataclass(frozen=True, slots=True)
+# Never mutated, but not frozen: that would quadruple the time to build each of about 1,000.
+@dataclass(slots=True)
 class Entry:
     """One transaction, or the sum of one day's transactions that cannot recur."""
 

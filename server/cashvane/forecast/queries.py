@@ -1,92 +1,83 @@
-"""SQL that reads the forecast's window, with most rows summed by day."""
+"""SQL that reads the forecast's window in one scan.
 
-from sqlalchemy import String, and_, any_, bindparam, case, func, not_, or_, select
-from sqlalchemy.dialects.postgresql import ARRAY
-from sqlalchemy.orm import aliased
+The transactions arrive as one result row of arrays per account. That avoids the sort of a GROUP BY,
+and an array element costs a fraction of a result row in both PostgreSQL and Python.
+"""
+
+from datetime import date
+
+from sqlalchemy import BigInteger, bindparam, case, cast, func, not_, or_, select, true
 from sqlmodel import col
 
 from cashvane.accounts.models import Account
-from cashvane.forecast.schedule_fitting import MIN_OCCURRENCE_COUNT
-from cashvane.reports.expressions import IS_OWN_TRANSACTION
+from cashvane.forecast.models import RecurringDismissal
+from cashvane.reports.expressions import IS_OWN_ACCOUNT
 from cashvane.transactions.models import Transaction
 
-# A counterparty with more rows than this, about two a day, is an everyday flow.
-MAX_COUNTERPARTY_ROW_COUNT = 600
-# A check number, date or reference: a run of ASCII characters that contains a digit.
-REFERENCE_PATTERN = r" ?[A-Za-z#-]*[0-9][A-Za-z0-9/-]*"
+# The key and the name of a merchant are words joined by spaces, so neither contains it.
+SEPARATOR = "\n"
 
-# A row with no merchant is grouped by its name without references: "Check 1043" is "Check".
-COUNTERPARTY_KEY = func.coalesce(
+NEEDS_DETAILS = or_(
+    col(Transaction.merchant_key).is_(None),
+    col(Transaction.pending),
+    col(Transaction.is_transfer),
+    col(Transaction.is_one_time),
+)
+IS_PLAIN = not_(NEEDS_DETAILS)
+
+# Equal to date.toordinal().
+DAY = col(Transaction.posted_date) - date.min + 1
+HUNDREDTHS = cast(col(Transaction.amount) * 100, BigInteger)
+# Equal on both sides of a transfer pair, and NULL for an unpaired row.
+PAIR_KEY = case(
+    (
+        col(Transaction.transfer_pair_id).is_not(None),
+        func.least(Transaction.id, Transaction.transfer_pair_id),
+    )
+)
+# The fields of account_rows.DetailedRow.
+DETAILS = func.json_build_array(
+    DAY,
+    HUNDREDTHS,
     Transaction.merchant_key,
-    func.regexp_replace(Transaction.merchant_name, REFERENCE_PATTERN, "", "g"),
-).label("counterparty_key")
-
-HAS_NO_MERCHANT = col(Transaction.merchant_key).is_(None)
-IS_IN_WINDOW = and_(
-    IS_OWN_TRANSACTION,
-    col(Transaction.account_id) == any_(bindparam("account_ids")),
-    col(Transaction.posted_date) >= bindparam("start_date"),
-)
-IS_ORDINARY = not_(
-    or_(col(Transaction.pending), col(Transaction.is_transfer), col(Transaction.is_one_time))
-)
-IS_CANDIDATE = COUNTERPARTY_KEY.in_(
-    select(func.unnest(bindparam("counterparty_keys", type_=ARRAY(String))))
+    Transaction.merchant_name,
+    Transaction.description,
+    Transaction.pending,
+    Transaction.is_transfer,
+    Transaction.is_one_time,
+    PAIR_KEY,
 )
 
-# One index lookup per account. The date is NULL for an account without transactions.
-FIRST_DATES_QUERY = select(
-    col(Account.id),
+_window = (
+    select(
+        func.string_agg(Transaction.merchant_key, SEPARATOR)
+        .filter(IS_PLAIN)
+        .label("merchant_keys"),
+        func.string_agg(Transaction.merchant_name, SEPARATOR).filter(IS_PLAIN).label("names"),
+        func.array_agg(DAY).filter(IS_PLAIN).label("days"),
+        func.array_agg(HUNDREDTHS).filter(IS_PLAIN).label("hundredths"),
+        func.json_agg(DETAILS).filter(NEEDS_DETAILS).label("detailed_rows"),
+    )
+    .where(
+        col(Transaction.account_id) == Account.id,
+        col(Transaction.posted_date) >= bindparam("start_date"),
+    )
+    .correlate(Account)
+    .lateral()
+)
+_first_date = (
     select(func.min(Transaction.posted_date))
     .where(col(Transaction.account_id) == Account.id)
     .scalar_subquery()
-    .label("first_date"),
-).where(col(Account.user_id) == bindparam("user_id"))
-
-# The counterparties that can recur, largest mean amount first.
-COUNTERPARTIES_QUERY = (
-    select(COUNTERPARTY_KEY, func.count().label("row_count"))
-    .where(IS_IN_WINDOW, col(Transaction.transfer_pair_id).is_(None))
-    .group_by(COUNTERPARTY_KEY)
-    .having(
-        func.count() <= MAX_COUNTERPARTY_ROW_COUNT,
-        # A row with no merchant can be a card payment, which matters even if it is the only one.
-        or_(func.count() >= MIN_OCCURRENCE_COUNT, func.bool_and(HAS_NO_MERCHANT)),
-    )
-    .order_by(func.avg(func.abs(Transaction.amount)).desc(), COUNTERPARTY_KEY)
 )
 
-_pair = aliased(Transaction)
-
-INDIVIDUAL_ROWS_QUERY = (
-    select(
-        col(Transaction.account_id),
-        col(Transaction.posted_date),
-        col(Transaction.amount),
-        col(Transaction.description),
-        HAS_NO_MERCHANT.label("has_no_merchant"),
-        case((HAS_NO_MERCHANT, COUNTERPARTY_KEY), else_=Transaction.merchant_name).label("name"),
-        col(Transaction.pending),
-        col(Transaction.is_transfer),
-        col(Transaction.is_one_time),
-        COUNTERPARTY_KEY,
-        select(col(_pair.account_id))
-        .where(col(_pair.id) == Transaction.transfer_pair_id)
-        .scalar_subquery()
-        .label("pair_account_id"),
-    )
-    .where(IS_IN_WINDOW, or_(not_(IS_ORDINARY), IS_CANDIDATE))
-    .order_by(col(Transaction.posted_date), col(Transaction.id))
+# An aggregate over no transactions is NULL.
+ACCOUNT_ROWS_QUERY = (
+    select(col(Account.id), col(Account.type), _first_date.label("first_date"), _window)
+    .join(_window, true())
+    .where(IS_OWN_ACCOUNT)
 )
 
-DAILY_TOTALS_QUERY = (
-    select(
-        col(Transaction.account_id),
-        col(Transaction.posted_date),
-        func.sum(Transaction.amount).label("amount"),
-    )
-    .where(IS_IN_WINDOW, IS_ORDINARY, not_(IS_CANDIDATE))
-    .group_by(
-        col(Transaction.account_id), col(Transaction.posted_date), func.sign(Transaction.amount)
-    )
+DISMISSED_KEYS_QUERY = select(col(RecurringDismissal.item_key)).where(
+    col(RecurringDismissal.user_id) == bindparam("user_id")
 )

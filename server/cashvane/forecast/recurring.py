@@ -16,7 +16,7 @@ OVERDUE_INCOME_DELAY_DAYS = 7
 # Longer than the gap to the next due date of any frequency, even after an early payment.
 NEXT_DATE_SEARCH_DAYS = 120
 
-RECURRING_KINDS = {EntryKind.ORDINARY, EntryKind.EXTERNAL_TRANSFER}
+RECURRING_KINDS = (EntryKind.ORDINARY, EntryKind.EXTERNAL_TRANSFER, EntryKind.ONE_TIME)
 
 
 @dataclass(frozen=True, slots=True)
@@ -68,7 +68,7 @@ def detect_recurring_items(ledger: Ledger) -> Detection:
     items: list[RecurringItem] = []
     # Two equal entries are distinct transactions, so membership is by identity.
     series_entry_ids: set[int] = set()
-    for (counterparty_key, _), entries in _group_by_counterparty(ledger.entries).items():
+    for counterparty_key, entries in _group_by_counterparty(ledger.entries).items():
         for series in find_series(entries):
             series_entry_ids.update(id(entry) for entry in series.entries)
             account = accounts_by_id[series.entries[-1].account_id]
@@ -94,11 +94,11 @@ def list_open_occurrences(fit: ScheduleFit, data_end: date, end: date) -> list[O
     ]
 
 
-def _group_by_counterparty(entries: list[Entry]) -> dict[tuple[str, bool], list[Entry]]:
-    groups: dict[tuple[str, bool], list[Entry]] = defaultdict(list)
-    for entry in sorted(entries, key=lambda entry: entry.posted_date):
-        if entry.counterparty_key is not None and entry.amount and entry.kind in RECURRING_KINDS:
-            groups[entry.counterparty_key, entry.amount > 0].append(entry)
+def _group_by_counterparty(entries: list[Entry]) -> dict[str, list[Entry]]:
+    groups: dict[str, list[Entry]] = defaultdict(list)
+    for entry in entries:
+        if entry.counterparty_key is not None and entry.kind in RECURRING_KINDS:
+            groups[entry.counterparty_key].append(entry)
     return groups
 
 

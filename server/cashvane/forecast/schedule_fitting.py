@@ -5,6 +5,7 @@ from calendar import SATURDAY
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 from datetime import date, timedelta
+from functools import lru_cache
 from itertools import pairwise, product
 from statistics import median, median_low
 
@@ -44,12 +45,9 @@ class FrequencyLimits:
     stopped: int
 
     def allows_gaps(self, gaps: list[int]) -> bool:
-        """A quick check that spares most irregular dates the search for a schedule."""
         min_gap, max_gap = self.min_gap - self.tolerance, self.max_gap + self.tolerance
         regular_count = sum(min_gap <= gap <= max_gap for gap in gaps)
-        if regular_count < MIN_REGULAR_GAP_SHARE * len(gaps):
-            return False
-        return self.min_gap <= median(gaps) <= self.max_gap
+        return regular_count >= MIN_REGULAR_GAP_SHARE * len(gaps)
 
 
 FREQUENCY_LIMITS = {
@@ -73,22 +71,57 @@ class ScheduleFit:
     total_error: int
 
 
+def list_possible_frequencies(days: Sequence[int]) -> list[Frequency]:
+    """Return the frequencies that the gaps between days (distinct ascending ordinals) allow."""
+    if len(days) < MIN_OCCURRENCE_COUNT:
+        return []
+    gaps = [later - earlier for earlier, later in pairwise(days[-MAX_FITTED_DATE_COUNT:])]
+    median_gap = median(gaps)
+    return [
+        frequency
+        for frequency, limits in FREQUENCY_LIMITS.items()
+        if limits.min_gap <= median_gap <= limits.max_gap and limits.allows_gaps(gaps)
+    ]
+
+
 def fit_schedule(dates: Sequence[date], is_amount_fixed: bool = False) -> ScheduleFit | None:
     """Return the closest schedule for distinct ascending dates, or None if they are irregular."""
-    if len(dates) < MIN_OCCURRENCE_COUNT:
-        return None
-    recent_dates = dates[-MAX_FITTED_DATE_COUNT:]
-    gaps = [(later - earlier).days for earlier, later in pairwise(recent_dates)]
     min_on_time_share = MIN_ON_TIME_SHARE_OF_FIXED_AMOUNT if is_amount_fixed else MIN_ON_TIME_SHARE
-    fits = [
-        fit
-        for frequency, limits in FREQUENCY_LIMITS.items()
-        if limits.allows_gaps(gaps)
-        for schedule in _generate_schedules(frequency, recent_dates)
-        if (fit := _match_dates(frequency, schedule, recent_dates, min_on_time_share))
-    ]
-    # min keeps the first of equal fits, so the order of the candidates is the tie-break.
-    return min(fits, key=lambda fit: fit.total_error, default=None)
+    return _search_schedules(tuple(dates[-MAX_FITTED_DATE_COUNT:]), min_on_time_share)
+
+
+@lru_cache(maxsize=4096)
+def _search_schedules(dates: tuple[date, ...], min_on_time_share: float) -> ScheduleFit | None:
+    """Of equal fits the first is kept, so the order of the candidates is the tie-break."""
+    best_fit: ScheduleFit | None = None
+    for frequency in list_possible_frequencies([day.toordinal() for day in dates]):
+        tolerance = FREQUENCY_LIMITS[frequency].tolerance
+        if len(dates) < ESTABLISHED_DATE_COUNT:
+            tolerance = min(tolerance, NEW_ITEM_TOLERANCE_DAYS)
+        # Random dates that all fall within the tolerance are on average half of it away.
+        max_error = len(dates) * tolerance // 2
+        for schedule in _generate_schedules(frequency, dates):
+            if best_fit:
+                max_error = min(max_error, best_fit.total_error - 1)
+                if max_error < 0:
+                    return best_fit
+            if not _exceeds_error(schedule, dates, tolerance, max_error):
+                fit = _match_dates(frequency, schedule, dates, tolerance, min_on_time_share)
+                if fit and fit.total_error <= max_error:
+                    best_fit = fit
+    return best_fit
+
+
+def _exceeds_error(
+    schedule: Schedule, dates: Sequence[date], tolerance: int, max_error: int
+) -> bool:
+    """Compare max_error with a lower bound of total_error that is cheaper than _match_dates."""
+    min_error = 0
+    for distance in schedule.generate_distances(dates):
+        min_error += distance if distance <= tolerance else tolerance + 1
+        if min_error > max_error:
+            return True
+    return False
 
 
 def _generate_schedules(frequency: Frequency, dates: Sequence[date]) -> Iterator[Schedule]:
@@ -121,11 +154,12 @@ def _list_days_of_month(dates: Sequence[date]) -> list[int]:
 
 
 def _match_dates(
-    frequency: Frequency, schedule: Schedule, dates: Sequence[date], min_on_time_share: float
+    frequency: Frequency,
+    schedule: Schedule,
+    dates: Sequence[date],
+    tolerance: int,
+    min_on_time_share: float,
 ) -> ScheduleFit | None:
-    tolerance = FREQUENCY_LIMITS[frequency].tolerance
-    if len(dates) < ESTABLISHED_DATE_COUNT:
-        tolerance = min(tolerance, NEW_ITEM_TOLERANCE_DAYS)
     max_late_days = FREQUENCY_LIMITS[frequency].max_gap
     due_dates = schedule.list_dates(
         dates[0] - timedelta(max_late_days), dates[-1] + timedelta(tolerance)
@@ -141,9 +175,6 @@ def _match_dates(
         return None
     total_error = sum(abs((posted - due).days) for due, posted in on_time.items())
     total_error += (len(dates) - len(on_time)) * (tolerance + 1)
-    # Random dates that all fall within the tolerance are on average half of it away.
-    if total_error > len(dates) * tolerance / 2:
-        return None
     return ScheduleFit(
         frequency=frequency,
         schedule=schedule,

@@ -1,6 +1,8 @@
 """Calendar rules that generate the due dates of a recurring item."""
 
+from bisect import bisect_left
 from calendar import SATURDAY, monthrange
+from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 from datetime import date, timedelta
 from enum import IntEnum, StrEnum
@@ -47,6 +49,12 @@ class IntervalSchedule:
         offsets = range(first_offset, (end - start).days + 1, self.interval_days)
         return [start + timedelta(offset) for offset in offsets]
 
+    def generate_distances(self, dates: Sequence[date]) -> Iterator[int]:
+        """Yield the number of days between each of dates and its nearest due date."""
+        for day in dates:
+            offset = (day - self.anchor_date).days % self.interval_days
+            yield min(offset, self.interval_days - offset)
+
 
 @dataclass(frozen=True, slots=True)
 class MonthlySchedule:
@@ -69,6 +77,13 @@ class MonthlySchedule:
         )
         return [due_date for due_date in due_dates if start <= due_date <= end]
 
+    def generate_distances(self, dates: Sequence[date]) -> Iterator[int]:
+        """Yield the number of days between each of dates (ascending) and its nearest due date."""
+        due_days = _list_due_ordinals(self, dates[0].year, dates[-1].year)
+        for day in map(date.toordinal, dates):
+            index = bisect_left(due_days, day)
+            yield min(day - due_days[index - 1], due_days[index] - day)
+
 
 Schedule = IntervalSchedule | MonthlySchedule
 
@@ -80,6 +95,14 @@ def list_days(start: date, end: date) -> list[date]:
 
 def _get_month_index(day: date) -> int:
     return day.year * 12 + day.month - 1
+
+
+@lru_cache(maxsize=2048)
+def _list_due_ordinals(schedule: MonthlySchedule, first_year: int, last_year: int) -> list[int]:
+    """Return the due dates of these years, with at least one before and one after them."""
+    margin = timedelta(LAST_DAY_OF_MONTH * (schedule.interval_months + 1))
+    start, end = date(first_year, 1, 1) - margin, date(last_year, 12, 31) + margin
+    return [due_date.toordinal() for due_date in schedule.list_dates(start, end)]
 
 
 @lru_cache(maxsize=8192)

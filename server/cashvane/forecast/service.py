@@ -2,16 +2,17 @@ from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import Session, col, delete, select
+from sqlmodel import Session, col, delete
 
 from cashvane.database import lock_user_data
 from cashvane.errors import NotFoundError
 from cashvane.events.schemas import Resource
-from cashvane.forecast.calculation import MIN_HISTORY_DAYS, Forecast, compute_forecast
-from cashvane.forecast.dismissals import find_item_index
-from cashvane.forecast.ledger import ZERO
+from cashvane.forecast.calculation import MIN_HISTORY_DAYS, compute_forecast, list_keyed_items
+from cashvane.forecast.dismissals import KeyedItem, find_item_index
+from cashvane.forecast.ledger import ZERO, Ledger
 from cashvane.forecast.ledger_loading import load_ledger
 from cashvane.forecast.models import RecurringDismissal
+from cashvane.forecast.queries import DISMISSED_KEYS_QUERY
 from cashvane.forecast.responses import create_cash_projection, create_recurring_item
 from cashvane.forecast.schemas import ForecastReport, RecurringItemsReport
 from cashvane.reports.balances import AccountWithConnection, calculate_balances, load_accounts
@@ -22,7 +23,8 @@ from cashvane.unit_of_work import record_change
 
 def create_forecast_report(context: ReportContext) -> ForecastReport:
     accounts = load_accounts(context)
-    forecast = _load_forecast(context, accounts)
+    ledger = _load_ledger(context, accounts)
+    forecast = compute_forecast(ledger, _load_dismissed_keys(context), context.today)
     balances = calculate_balances(context, accounts)
     all_balances = balances.cash + balances.cards_owed
     projection = forecast.projection
@@ -43,7 +45,7 @@ def create_forecast_report(context: ReportContext) -> ForecastReport:
 
 def create_recurring_items_report(context: ReportContext) -> RecurringItemsReport:
     accounts = load_accounts(context)
-    keyed_items = _load_forecast(context, accounts).items
+    keyed_items = _load_keyed_items(context, accounts)
     balances = calculate_balances(context, accounts)
     all_balances = balances.cash + balances.cards_owed
     items = [create_recurring_item(context, keyed) for keyed in keyed_items]
@@ -61,7 +63,7 @@ def create_recurring_items_report(context: ReportContext) -> RecurringItemsRepor
 
 
 def dismiss_item(context: ReportContext, item_key: str) -> None:
-    keyed_items = _load_forecast(context, load_accounts(context)).items
+    keyed_items = _load_keyed_items(context, load_accounts(context))
     index = find_item_index(keyed_items, item_key)
     if index is None:
         raise NotFoundError("item_key", item_key)
@@ -82,12 +84,17 @@ def restore_item(session: Session, user_id: UUID, item_key: str) -> None:
     record_change(session, user_id, Resource.PLANNING)
 
 
-def _load_forecast(context: ReportContext, accounts: Sequence[AccountWithConnection]) -> Forecast:
+def _load_keyed_items(
+    context: ReportContext, accounts: Sequence[AccountWithConnection]
+) -> list[KeyedItem]:
+    ledger = _load_ledger(context, accounts)
+    return list_keyed_items(ledger, _load_dismissed_keys(context), context.today)
+
+
+def _load_ledger(context: ReportContext, accounts: Sequence[AccountWithConnection]) -> Ledger:
     sources = list_sources(context, accounts)
-    ledger = load_ledger(context, [account for account, _ in accounts], sources)
-    dismissed_keys = context.session.exec(
-        select(RecurringDismissal.item_key).where(
-            RecurringDismissal.user_id == context.profile.user_id
-        )
-    )
-    return compute_forecast(ledger, dismissed_keys, context.today)
+    return load_ledger(context, [account for account, _ in accounts], sources)
+
+
+def _load_dismissed_keys(context: ReportContext) -> list[str]:
+    return [row.item_key for row in context.fetch_rows(DISMISSED_KEYS_QUERY)]

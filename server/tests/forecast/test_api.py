@@ -4,9 +4,15 @@ from decimal import Decimal
 import pytest
 
 from cashvane.accounts.models import AccountType
-from cashvane.forecast import ledger_loading
+from cashvane.forecast import entry_building
 from cashvane.rates.table import RateTable
-from tests.forecast.builders import TODAY, list_interval_dates, list_monthly_dates, parse_date
+from tests.forecast.builders import (
+    TODAY,
+    list_interval_dates,
+    list_monthly_dates,
+    parse_date,
+    parse_dates,
+)
 
 MONTHLY_DATES = list_monthly_dates("05-25", 4)
 
@@ -149,8 +155,68 @@ def test_one_time_rows_leave_the_forecast(owner, checking):
     assert get_last_balance(owner) == "10000.00"
 
 
+def test_marking_the_latest_payment_as_one_time_leaves_the_forecast_unchanged(owner, checking):
+    add_series(owner, checking, "RENT", "-3000", list_monthly_dates("05-10", 4))
+    payment = owner.add_transaction("RENT", "-3000", "2026-06-10", checking)
+    expected_projection = get_projection(owner)
+
+    owner.edit_transaction(payment.id, is_one_time=True)
+
+    assert get_projection(owner) == expected_projection
+
+
+def test_an_edit_reveals_an_item_of_a_counterparty_that_was_irregular(owner, checking):
+    add_series(owner, checking, "POWER", "-300", MONTHLY_DATES[-3:-1])
+    add_series(owner, checking, "POWER", "-310", MONTHLY_DATES[-1:])
+    deposit = owner.add_transaction("POWER", "-350", "2026-04-03", checking)
+    assert list_items(owner) == []
+
+    owner.edit_transaction(deposit.id, is_one_time=True)
+
+    assert [item["next_date"] for item in list_items(owner)] == ["2026-06-25"]
+
+
+def test_a_pending_third_payment_completes_an_item(owner, checking):
+    add_series(owner, checking, "RENT", "-3000", parse_dates("04-15 05-15"))
+    owner.add_transaction("RENT", "-3000", TODAY, checking, pending=True)
+
+    assert [item["next_date"] for item in list_items(owner)] == ["2026-07-15"]
+
+
+def test_an_item_continues_on_an_account_in_another_currency(owner, checking, runtime):
+    runtime.rates = RateTable({"EUR": {TODAY: Decimal("0.1")}})
+    add_series(owner, checking, "RENT", "-3000", MONTHLY_DATES[:2])
+    add_series(owner, owner.add_account("0", currency="EUR"), "RENT", "-300", MONTHLY_DATES[2:])
+
+    assert [item["amount"] for item in list_items(owner)] == ["-3000.00"]
+
+
+def test_rows_of_an_outdated_account_do_not_hide_an_item(owner, checking):
+    outdated_account = owner.add_account("0", data_end_date=parse_date("04-20"))
+    add_series(owner, outdated_account, "OAK LLC", "-300", list_interval_dates("04-20", 3, 20))
+    add_series(owner, checking, "OAK LLC", "-310")
+
+    assert [item["amount"] for item in list_items(owner)] == ["-310.00"]
+
+
+def test_a_line_break_in_a_description_does_not_misalign_the_rows(owner, checking):
+    add_series(owner, checking, "OAK\nPROPERTIES", "-3000")
+    add_series(owner, checking, "GUSTO", "-6000")
+
+    amounts_by_name = {item["name"]: item["amount"] for item in list_items(owner)}
+
+    assert amounts_by_name == {"Oak Properties": "-3000.00", "Gusto": "-6000.00"}
+
+
+def test_payments_to_a_closed_card_leave_cash(owner, checking):
+    card = owner.add_account("0", type=AccountType.CREDIT, is_closed=True)
+    add_transfers(owner, checking, card, "1000")
+
+    assert get_last_balance(owner) == "7000.00"
+
+
 def test_rows_beyond_the_detection_limit_count_as_everyday_flows(owner, checking, monkeypatch):
-    monkeypatch.setattr(ledger_loading, "MAX_CANDIDATE_ROW_COUNT", 4)
+    monkeypatch.setattr(entry_building, "MAX_CANDIDATE_ROW_COUNT", 4)
     add_series(owner, checking, "RENT", "-3000")
     add_series(owner, checking, "LINEN", "-70", list_interval_dates("06-10", 7, 16))
 
