@@ -50,6 +50,7 @@ export function buildSummary(
     balance_source: 'file',
     warnings: [],
     overlapping_account_name: null,
+    connected_account_name: null,
     uses_answers: false,
     ...overrides,
   };

@@ -10,6 +10,7 @@ from cashvane.error_handlers import register_error_handlers
 from cashvane.errors import ErrorResponse
 from cashvane.events.router import router as events_router
 from cashvane.forecast.router import router as forecast_router
+from cashvane.merging.router import router as merging_router
 from cashvane.middleware import BodyLimitErrorMiddleware, ResponseMiddleware
 from cashvane.planning.router import router as planning_router
 from cashvane.profiles.router import router as profiles_router
@@ -30,6 +31,7 @@ ROUTERS = (
     events_router,
     connections_router,
     accounts_router,
+    merging_router,
     # Before transactions_router, so that /transactions/export is not read as an id.
     statements_router,
     transactions_router,

@@ -25,6 +25,8 @@ class ErrorCode(StrEnum):
     LINK_REJECTED = "link_rejected"
     BANK_UNAVAILABLE = "bank_unavailable"
     ACCOUNT_NOT_IMPORTED = "account_not_imported"
+    ACCOUNT_MERGE_INVALID = "account_merge_invalid"
+    ACCOUNT_TRANSACTIONS_DIFFER = "account_transactions_differ"
 
     CATEGORY_NOT_FOUND = "category_not_found"
     CATEGORY_IN_USE = "category_in_use"

@@ -53,5 +53,22 @@ class Account(TableModel, table=True):
     gap_end_date: date | None = None
     # Imported accounts only: the date of the last balance that a file or the owner stated.
     balance_date: date | None = None
-    # Imported accounts only: the answers about the statements' format, and their periods.
+    # The answers about the statements' format, and their periods.
     import_options: dict[str, object] = Field(default_factory=dict, sa_type=JSONB)
+
+    # Connected accounts with statements only; see merging.coverage.
+    imported_row_count: int | None = None
+    has_older_statements: bool = Field(default=False, sa_column_kwargs={"server_default": "false"})
+    merged_gap_end_date: date | None = None
+    # The imported account that a sync merged into this one, until the owner dismisses the notice.
+    merged_account_name: str | None = Field(default=None, max_length=MAX_ACCOUNT_NAME_LENGTH)
+
+    @property
+    def has_statements(self) -> bool:
+        """Whether this is a connected account that also holds statements."""
+        return self.imported_row_count is not None
+
+    @property
+    def effective_gap_end_date(self) -> date | None:
+        """The first date after a period that neither the bank nor a statement covers."""
+        return self.merged_gap_end_date if self.has_statements else self.gap_end_date

@@ -8,6 +8,10 @@ from cashvane.connections.models import ConnectionStatus
 from cashvane.fields import Amount, ResponseModel
 
 
+def is_none(value: object) -> bool:
+    return value is None
+
+
 class AccountSummary(ResponseModel):
     id: UUID
     name: str
@@ -20,6 +24,16 @@ class AccountSummary(ResponseModel):
     is_unavailable: bool = Field(description="The bank refused this account in the last sync.")
     data_end_date: date | None = Field(description="Set for imported and unavailable accounts.")
     transaction_count: int
+    imported_row_count: int | None = Field(
+        default=None,
+        exclude_if=is_none,
+        description="Connected accounts with statements only: the transactions that those hold.",
+    )
+    merged_account_name: str | None = Field(
+        default=None,
+        exclude_if=is_none,
+        description="An imported account that a sync merged into this one, until dismissed.",
+    )
 
 
 class ConnectionSummary(ResponseModel):

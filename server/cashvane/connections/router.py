@@ -88,5 +88,8 @@ def refresh_connection(
 def delete_connection(
     connection_id: UUID, profile: CurrentProfile, session: DatabaseSession, runtime: AppRuntime
 ) -> None:
-    """Delete the connection with its accounts and transactions, and revoke its consent."""
+    """Delete the connection with its accounts and transactions, and revoke its consent.
+
+    Transactions from statements stay, in imported accounts.
+    """
     service.delete_connection(session, runtime, profile.user_id, connection_id)

@@ -8,6 +8,7 @@ from cashvane.database import lock_user_data
 from cashvane.errors import NotFoundError
 from cashvane.events.schemas import Resource
 from cashvane.jobs import JobName
+from cashvane.merging.removal import detach_imported_rows
 from cashvane.runtime import Runtime
 from cashvane.transfers.service import match_transfers
 from cashvane.unit_of_work import enqueue_job, record_change
@@ -58,6 +59,7 @@ def delete_connection(
     lock_user_data(session, user_id)
     connection = get_connection(session, user_id, connection_id, for_update=True)
     queue_revocation(session, runtime, connection.institution_id, connection.provider_item_ref)
+    detach_imported_rows(session, runtime, connection)
     session.delete(connection)
     session.flush()
     # Another login may share a deleted account, and needs its whole history to take it over.

@@ -41,7 +41,7 @@ def load_ledger(
             balance=context.convert_amount(account.current_balance, account.currency).amount,
             data_start=max(
                 rows_by_account[account.id].first_date or context.today,
-                account.gap_end_date or date.min,
+                account.effective_gap_end_date or date.min,
             ),
             data_end=end_dates.get(account.id, context.today),
             last_statement_date=account.last_statement_date,

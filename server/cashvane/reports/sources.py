@@ -35,9 +35,11 @@ def list_sources(context: ReportContext, accounts: Sequence[AccountWithConnectio
     """Return the sources of `accounts`, without a connection that has never synced.
 
     An account with its own `data_end_date` is imported, or one that its bank has stopped returning.
+    Statements that extend one connected account's history make it a source of its own, because
+    its connection's other accounts have no data for those months.
     """
     sources = []
-    synced_accounts: dict[UUID, list[Account]] = defaultdict(list)
+    synced_accounts: dict[tuple[UUID, UUID | None], list[Account]] = defaultdict(list)
     for account, connection in accounts:
         # Without a rate its rows are in no total, so its months would count as 0.
         if account.currency not in context.rates.currencies:
@@ -45,10 +47,11 @@ def list_sources(context: ReportContext, accounts: Sequence[AccountWithConnectio
         if account.data_end_date and (account.is_unavailable or not connection):
             sources.append(_create_source(account.name, [account], account.data_end_date))
         elif connection:
-            synced_accounts[connection.id].append(account)
+            separate_id = account.id if account.has_older_statements else None
+            synced_accounts[connection.id, separate_id].append(account)
 
     connections = {connection.id: connection for _, connection in accounts if connection}
-    for connection_id, own_accounts in synced_accounts.items():
+    for (connection_id, _), own_accounts in synced_accounts.items():
         connection = connections[connection_id]
         if connection.last_synced_at:
             sync_date = get_local_date(connection.last_synced_at, context.profile.time_zone)
@@ -62,15 +65,19 @@ def _create_source(name: str, accounts: Sequence[Account], data_end_date: date) 
         account_ids=tuple(account.id for account in accounts),
         data_end_date=data_end_date,
         is_imported=accounts[0].connection_id is None,
-        gap_end_date=max(filter(None, (item.gap_end_date for item in accounts)), default=None),
+        gap_end_date=max(
+            filter(None, (item.effective_gap_end_date for item in accounts)), default=None
+        ),
     )
 
 
 def list_outdated_sources(sources: Sequence[Source], today: date) -> list[OutdatedSource]:
     """Return the sources whose data is old or misses part of last month, oldest first."""
+    # The sources of one connection are listed once.
+    distinct_sources = {(item.name, item.data_end_date, item.is_imported): item for item in sources}
     return [
         OutdatedSource.model_validate(source)
-        for source in sorted(sources, key=lambda source: source.data_end_date)
+        for source in sorted(distinct_sources.values(), key=lambda source: source.data_end_date)
         if _is_outdated(source, today)
     ]
 

@@ -7,11 +7,15 @@ from decimal import Decimal
 from sqlmodel import Session
 
 from cashvane.accounts.models import Account
+from cashvane.merging.coverage import find_merged_gap_end
+from cashvane.merging.queries import load_bank_periods
+from cashvane.merging.recognition import has_conflicting_rows
 from cashvane.profiles.models import Profile
 from cashvane.statements import queries
-from cashvane.statements.balances import calculate_balance
+from cashvane.statements.balances import BalanceSource, ResultingBalance, calculate_balance
 from cashvane.statements.coverage import add_statement_period, list_gaps
-from cashvane.statements.duplicates import partition_rows
+from cashvane.statements.import_options import get_import_options
+from cashvane.statements.import_plan import ImportPlan, plan_import
 from cashvane.statements.reader.questions import UnansweredQuestionError
 from cashvane.statements.reader.results import SkippedLine, SkipReason, Statement, StatementRow
 from cashvane.statements.schemas import (
@@ -30,7 +34,6 @@ from cashvane.statements.uploads import (
     StatementChoiceRequiredError,
     UploadedStatement,
     get_account_mask,
-    get_import_options,
     read_upload,
 )
 
@@ -51,7 +54,7 @@ def preview_statement(
 ) -> PreviewStep:
     account = None
     if upload.account_id:
-        account = queries.get_imported_account(session, profile.user_id, upload.account_id)
+        account = queries.get_account(session, profile.user_id, upload.account_id)
     is_account_chosen = bool(account or upload.account_type)
     try:
         uploaded = read_upload(upload, account, profile.language, today)
@@ -93,16 +96,22 @@ def _create_summary(
     today: date,
 ) -> SummaryStep:
     statement, rows = uploaded.statement, uploaded.statement.rows
-    stored_rows = queries.load_stored_rows(session, account, rows) if account else []
-    new_rows, duplicate_rows = partition_rows(rows, stored_rows)
-    balance = calculate_balance(statement, new_rows, account, uploaded.account_type, today)
+    plan = plan_import(session, profile.user_id, uploaded, account, today)
+    new_rows, duplicate_rows = plan.new_rows, plan.duplicate_rows
+    target = plan.connected_account or account
+    if connected_account := plan.connected_account:
+        sync_date = queries.load_sync_date(session, profile, connected_account) or today
+        amount = connected_account.current_balance
+        balance = ResultingBalance(amount, sync_date, BalanceSource.UNCHANGED)
+    else:
+        balance = calculate_balance(statement, new_rows, account, uploaded.account_type, today)
     dates = [row.posted_date for row in rows]
     file_currency = statement.currency or statement.title_currency
     return SummaryStep(
         statement=_create_overview(uploaded.index, statement),
         statement_count=uploaded.statement_count,
-        account_type=uploaded.account_type,
-        currency=account.currency if account else file_currency or profile.base_currency,
+        account_type=target.type if target else uploaded.account_type,
+        currency=target.currency if target else file_currency or profile.base_currency,
         start_date=min(dates, default=None),
         end_date=max(dates, default=None),
         money_in=sum((row.amount for row in rows if row.amount > 0), Decimal("0.00")),
@@ -116,10 +125,11 @@ def _create_summary(
         balance=balance.amount,
         balance_date=balance.balance_date,
         balance_source=balance.source,
-        warnings=_list_warnings(session, uploaded, dates, account, today),
+        warnings=_list_warnings(session, uploaded, plan, account, today),
         overlapping_account_name=queries.find_overlapping_account_name(
-            session, profile.user_id, account, new_rows
+            session, profile.user_id, target, new_rows
         ),
+        connected_account_name=connected_account.name if connected_account else None,
         uses_answers=uploaded.uses_answers,
     )
 
@@ -140,8 +150,8 @@ def _create_skipped_lines(lines: list[SkippedLine]) -> list[PreviewSkippedLine]:
 def _list_warnings(
     session: Session,
     uploaded: UploadedStatement,
-    dates: list[date],
-    account: Account | None,
+    plan: ImportPlan,
+    chosen_account: Account | None,
     today: date,
 ) -> list[PreviewWarning]:
     statement = uploaded.statement
@@ -149,9 +159,9 @@ def _list_warnings(
     conditions = {
         PreviewWarning.UNREADABLE_LINES: not skip_reasons <= _HARMLESS_REASONS,
         PreviewWarning.BALANCE_MISMATCH: statement.balance_mismatch_count > 0,
-        PreviewWarning.FUTURE_DATES: max(dates, default=today) > today,
+        PreviewWarning.FUTURE_DATES: any(row.posted_date > today for row in statement.rows),
     }
-    if account:
+    if account := plan.connected_account or chosen_account:
         masks = {account.mask, get_account_mask(statement)} - {None}
         file_currency = statement.currency or statement.title_currency
         conditions |= {
@@ -159,6 +169,9 @@ def _list_warnings(
             PreviewWarning.OTHER_CURRENCY: file_currency not in {None, account.currency},
             PreviewWarning.MISSING_MONTH: _leaves_new_gap(session, statement, account, today),
         }
+    if chosen_account and chosen_account.connection_id:
+        is_conflicting = has_conflicting_rows(session, plan.history, chosen_account)
+        conditions[PreviewWarning.DIFFERENT_TRANSACTIONS] = is_conflicting
     return [warning for warning in PreviewWarning if conditions.get(warning)]
 
 
@@ -166,5 +179,9 @@ def _leaves_new_gap(session: Session, statement: Statement, account: Account, to
     periods = get_import_options(account).periods
     posted_dates = queries.load_posted_dates(session, account)
     posted_dates.update(row.posted_date for row in statement.rows)
-    gaps = list_gaps(add_statement_period(periods, statement, today), posted_dates)
-    return not set(gaps) <= set(list_gaps(periods, posted_dates))
+    new_periods = add_statement_period(periods, statement, today)
+    if account.connection_id:
+        bank_periods = load_bank_periods(session, account)
+        gap_end = find_merged_gap_end(new_periods, bank_periods, posted_dates)
+        return (gap_end or date.min) > (account.effective_gap_end_date or date.min)
+    return not set(list_gaps(new_periods, posted_dates)) <= set(list_gaps(periods, posted_dates))

@@ -8,7 +8,11 @@ import sqlalchemy as sa
 from sqlmodel import Session, col, func, select
 
 from cashvane.accounts.models import Account
-from cashvane.errors import ApiError, ErrorCode, NotFoundError
+from cashvane.clock import get_local_date
+from cashvane.connections.models import Connection
+from cashvane.errors import NotFoundError
+from cashvane.merging.queries import IS_FILE_ONLY
+from cashvane.profiles.models import Profile
 from cashvane.statements.duplicates import StoredRow
 from cashvane.statements.reader.results import StatementRow
 from cashvane.transactions.models import Transaction
@@ -16,28 +20,38 @@ from cashvane.transactions.models import Transaction
 _OVERLAP_SAMPLE_SIZE = 40
 
 
-def find_imported_account(session: Session, user_id: UUID, account_id: UUID) -> Account | None:
+def find_account(session: Session, user_id: UUID, account_id: UUID) -> Account | None:
     """Return the account's current row, or None if no account has this id."""
     account = session.get(Account, account_id, populate_existing=True)
     if account and account.user_id != user_id:
         raise NotFoundError("account_id", account_id)
-    if account and account.connection_id:
-        message = f"account_id={account_id} is synced; a statement cannot be imported into it."
-        raise ApiError(409, ErrorCode.ACCOUNT_NOT_IMPORTED, message)
     return account
 
 
-def get_imported_account(session: Session, user_id: UUID, account_id: UUID) -> Account:
-    account = find_imported_account(session, user_id, account_id)
+def get_account(session: Session, user_id: UUID, account_id: UUID) -> Account:
+    account = find_account(session, user_id, account_id)
     if account is None:
         raise NotFoundError("account_id", account_id)
     return account
 
 
+def load_connected_accounts(session: Session, user_id: UUID) -> Sequence[Account]:
+    query = select(Account).where(
+        Account.user_id == user_id, col(Account.connection_id).is_not(None)
+    )
+    return session.exec(query).all()
+
+
+def load_sync_date(session: Session, profile: Profile, account: Account) -> date | None:
+    """Return the date of the last complete read of the connected `account`, if any."""
+    synced_at = session.get_one(Connection, account.connection_id).last_synced_at
+    return account.data_end_date or (synced_at and get_local_date(synced_at, profile.time_zone))
+
+
 def load_stored_rows(
     session: Session, account: Account, rows: Sequence[StatementRow]
 ) -> list[StoredRow]:
-    """Return the account's rows in the date range of `rows`."""
+    """Return the account's rows in the date range of `rows`, without those from its bank."""
     if not rows:
         return []
     dates = [row.posted_date for row in rows]
@@ -48,6 +62,8 @@ def load_stored_rows(
         Transaction.account_id == account.id,
         col(Transaction.posted_date).between(min(dates), max(dates)),
     )
+    if account.connection_id:
+        query = query.where(IS_FILE_ONLY)
     return [StoredRow(*row) for row in session.connection().execute(query).all()]
 
 

@@ -28,7 +28,7 @@ class StatementUpload(RequestModel):
     """A file and the owner's choices so far. The server keeps nothing between requests."""
 
     file: UploadFile = Field(json_schema_extra={"maxLength": MAX_FILE_BYTES})
-    account_id: UUID | None = Field(default=None, description="An existing imported account.")
+    account_id: UUID | None = Field(default=None, description="An imported or connected account.")
     account_type: AccountType | None = Field(
         default=None, description="The type of a new account. A type in the file overrides it."
     )
@@ -116,6 +116,8 @@ class PreviewWarning(StrEnum):
     BALANCE_MISMATCH = "balance_mismatch"
     MISSING_MONTH = "missing_month"
     FUTURE_DATES = "future_dates"
+    # Only for a connected account that the request names. The import is refused.
+    DIFFERENT_TRANSACTIONS = "different_transactions"
 
 
 class SummaryStep(ResponseModel):
@@ -142,6 +144,10 @@ class SummaryStep(ResponseModel):
     warnings: list[PreviewWarning]
     overlapping_account_name: str | None = Field(
         description="Another account that already holds most of these rows."
+    )
+    connected_account_name: str | None = Field(
+        description="The connected account, chosen or recognized, that receives the rows. Its "
+        "balance stays the bank's, and a chosen imported account is merged into it."
     )
     uses_answers: bool
 

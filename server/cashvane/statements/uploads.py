@@ -3,13 +3,10 @@
 from dataclasses import dataclass, replace
 from datetime import date
 
-from pydantic import BaseModel
-
 from cashvane.accounts.models import Account, AccountType
 from cashvane.errors import ApiError, ErrorCode
 from cashvane.profiles.models import Language
-from cashvane.statements.coverage import Period
-from cashvane.statements.reader.decoding import StatementEncoding
+from cashvane.statements.import_options import ImportOptions, get_import_options
 from cashvane.statements.reader.errors import MAX_FILE_BYTES, RefusalCause, StatementRefusedError
 from cashvane.statements.reader.questions import Answers
 from cashvane.statements.reader.results import SkippedLine, Statement
@@ -17,19 +14,6 @@ from cashvane.statements.reader.statement_file import ReadOptions, read_statemen
 from cashvane.statements.schemas import StatementUpload
 
 _MASK_LENGTH = 4
-
-
-class ImportOptions(BaseModel):
-    """The content of `Account.import_options`."""
-
-    answers: dict[str, str] = {}
-    encoding: StatementEncoding | None = None
-    # What the imported statements cover, sorted.
-    periods: list[Period] = []
-
-
-def get_import_options(account: Account | None) -> ImportOptions:
-    return ImportOptions.model_validate(account.import_options if account else {})
 
 
 class StatementChoiceRequiredError(Exception):

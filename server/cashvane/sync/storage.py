@@ -1,11 +1,10 @@
 """Writes one read of a bank to the connection's accounts and transactions."""
 
-from collections.abc import Sequence
 from dataclasses import asdict
 from datetime import date
 
 import structlog
-from sqlmodel import Session, select
+from sqlmodel import Session, col, select
 
 from cashvane.accounts.models import Account, AccountType
 from cashvane.bank_link.interface import AccountSnapshot, BankAccount, SyncResult
@@ -14,6 +13,7 @@ from cashvane.connections.models import Connection
 from cashvane.events.schemas import Resource
 from cashvane.ingestion.batches import TransactionBatch
 from cashvane.ingestion.service import ingest_transactions
+from cashvane.merging.service import merge_after_sync
 from cashvane.profiles.models import Profile
 from cashvane.runtime import Runtime
 from cashvane.sync.account_matching import match_accounts
@@ -34,7 +34,7 @@ def store_sync_result(
 
     Return the connection that received them, which for a new link can be another one.
     """
-    stored_accounts = _load_institution_accounts(session, connection)
+    stored_accounts, imported_accounts = _load_accounts(session, connection)
     skipped_references = {account.reference for account in result.skipped_accounts}
     matches = match_accounts(
         [snapshot.account for snapshot in result.snapshots], stored_accounts, skipped_references
@@ -54,7 +54,7 @@ def store_sync_result(
     previous_sync_date = get_local_date(
         connection.last_synced_at or connection.created_at, profile.time_zone
     )
-    batches = []
+    batches, synced_accounts = [], []
     for snapshot in result.snapshots:
         account = matches.get(snapshot.account.reference)
         if account is None:
@@ -64,6 +64,7 @@ def store_sync_result(
         if account.connection_id == connection.id:
             _update_gap(account, snapshot, previous_sync_date)
             batches.append(_apply_snapshot(account, snapshot))
+            synced_accounts.append(account)
 
     read_ids = {batch.account_id for batch in batches}
     for own_account in own_accounts:
@@ -74,17 +75,24 @@ def store_sync_result(
     counts = ingest_transactions(session, runtime.classifier, profile, batches, runtime.clock())
     if counts.has_changes:
         record_change(session, connection.user_id, Resource.TRANSACTIONS)
+    merge_after_sync(session, runtime.classifier, profile, synced_accounts, imported_accounts)
     logger.info("sync_stored", connection_id=str(connection.id), **asdict(counts))
     return connection
 
 
-def _load_institution_accounts(session: Session, connection: Connection) -> Sequence[Account]:
-    return session.exec(
+def _load_accounts(session: Session, connection: Connection) -> tuple[list[Account], list[Account]]:
+    """Return the user's accounts at the connection's institution, and the imported ones."""
+    is_imported = col(Account.connection_id).is_(None)
+    accounts = session.exec(
         select(Account)
-        .join(Connection)
+        .outerjoin(Connection)
         .where(Account.user_id == connection.user_id)
-        .where(Connection.institution_id == connection.institution_id)
+        .where(is_imported | (col(Connection.institution_id) == connection.institution_id))
     ).all()
+    return (
+        [account for account in accounts if account.connection_id],
+        [account for account in accounts if not account.connection_id],
+    )
 
 
 def _create_account(connection: Connection, source: BankAccount) -> Account:

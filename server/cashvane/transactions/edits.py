@@ -14,6 +14,7 @@ from cashvane.classification.interface import SuggestionReason
 from cashvane.database import lock_user_data
 from cashvane.errors import NotFoundError
 from cashvane.events.schemas import Resource
+from cashvane.merging.queries import resolve_merged_ids
 from cashvane.profiles.models import Profile
 from cashvane.rules.learning import learn_rules, withdraw_correction
 from cashvane.runtime import Runtime
@@ -39,11 +40,7 @@ def apply_edit(
     lock_user_data(session, profile.user_id)
     if not register_client_id(session, profile.user_id, edit.client_id):
         return []
-    transactions = session.exec(
-        select(Transaction).where(
-            Transaction.user_id == profile.user_id, col(Transaction.id).in_(transaction_ids)
-        )
-    ).all()
+    transactions = load_transactions(session, profile.user_id, transaction_ids)
     if not transactions:
         raise NotFoundError("transaction_id", transaction_ids[0])
     if edit.category_id:
@@ -77,6 +74,18 @@ def apply_edit(
     if edit.is_transfer:
         match_transfers(session, profile.user_id, {row.amount for row in transactions})
     return rules
+
+
+def load_transactions(
+    session: Session, user_id: UUID, transaction_ids: Sequence[UUID]
+) -> Sequence[Transaction]:
+    """The id of a row that was merged into another one names that one."""
+    query = select(Transaction).where(Transaction.user_id == user_id)
+    transactions = session.exec(query.where(col(Transaction.id).in_(transaction_ids))).all()
+    if len(transactions) == len(transaction_ids):
+        return transactions
+    all_ids = [*transaction_ids, *resolve_merged_ids(session, user_id, transaction_ids)]
+    return session.exec(query.where(col(Transaction.id).in_(all_ids))).all()
 
 
 def register_client_id(session: Session, user_id: UUID, client_id: UUID) -> bool:

@@ -9,6 +9,7 @@ from sqlmodel import Session, col
 from cashvane.accounts.models import Account
 from cashvane.categories.models import Category
 from cashvane.errors import ApiError, ErrorCode, NotFoundError
+from cashvane.merging.queries import resolve_merged_ids
 from cashvane.transactions.filters import build_conditions
 from cashvane.transactions.flows import CATEGORY_JOIN
 from cashvane.transactions.models import Transaction
@@ -99,6 +100,8 @@ def list_transactions(session: Session, user_id: UUID, query: TransactionQuery) 
 def get_transaction(session: Session, user_id: UUID, transaction_id: UUID) -> TransactionResponse:
     conditions = [col(Transaction.user_id) == user_id, col(Transaction.id) == transaction_id]
     rows = load_responses(session, build_response_query(conditions, limit=1))
-    if not rows:
-        raise NotFoundError("transaction_id", transaction_id)
-    return rows[0]
+    if rows:
+        return rows[0]
+    if merged_ids := resolve_merged_ids(session, user_id, [transaction_id]):
+        return get_transaction(session, user_id, merged_ids[0])
+    raise NotFoundError("transaction_id", transaction_id)

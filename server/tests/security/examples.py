@@ -19,6 +19,7 @@ def build_example(operation, references):
         "create_connection": {"state": references["state"], "code": references["code"]},
         "preview_statement": upload,
         "import_statement": upload | {"account_name": "Main", "currency": "USD", "balance": "10"},
+        "merge_account": {"target_account_id": references["target_account_id"]},
         "edit_transaction": edit,
         "edit_transactions": edit | {"transaction_ids": references["transaction_ids"]},
         "create_category": {"name": "Linen", "kind": "expense"},
