@@ -7,9 +7,6 @@ import traceback
 import structlog
 from structlog.typing import EventDict, WrappedLogger
 
-# At INFO these write URLs, whose queries hold search text and bank account references.
-URL_LOGGER_NAMES = ("uvicorn.access", "httpx2", "httpcore2")
-
 
 def replace_exception_with_frames(_: WrappedLogger, __: str, event: EventDict) -> EventDict:
     """Keep an exception's type and stack but not its message, which can quote row values."""
@@ -49,5 +46,5 @@ def configure_logging(level: int = logging.INFO) -> None:
     for name in ("uvicorn", "uvicorn.error", "uvicorn.access"):
         logging.getLogger(name).handlers.clear()
         logging.getLogger(name).propagate = True
-    for name in URL_LOGGER_NAMES:
-        logging.getLogger(name).setLevel(logging.WARNING)
+    # At INFO it writes URLs, whose queries hold search text.
+    logging.getLogger("uvicorn.access").setLevel(logging.WARNING)

@@ -20,6 +20,7 @@ logger = structlog.get_logger()
 PERIOD_SECONDS_BY_JOB = {JobName.ENQUEUE_DUE_JOBS: 10, JobName.DELETE_EXPIRED_ROWS: 600}
 # A process that exceeds it is replaced, and its sync counts as a failed attempt.
 JOB_TIMEOUT_SECONDS = 15 * 60
+GC_ALLOCATION_THRESHOLD = 50_000
 
 
 def create_worker(runtime: Runtime) -> Celery:
@@ -72,6 +73,7 @@ def _keep_logging_configuration(**_: object) -> None:
 
 
 @signals.worker_init.connect
-def _freeze_startup_objects(**_: object) -> None:
-    """Exclude modules and classifier data from the collections that a large sync triggers."""
+def _configure_garbage_collector(**_: object) -> None:
+    """A sync allocates many objects and few cycles: collect rarely, and skip startup objects."""
     gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)

@@ -143,7 +143,7 @@ class FdxApiClient:
             "x-fapi-interaction-id": str(uuid4()),
         }
         url = str(self._institution.api_url).rstrip("/") + path
-        return await self._transport.get(url, query, headers)
+        return await self._transport.send_request(url, headers, query=query)
 
 
 def _get_error_code(reply: Reply) -> str | None:

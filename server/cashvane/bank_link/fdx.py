@@ -4,8 +4,6 @@ import ssl
 from collections.abc import Callable, Mapping
 from datetime import date
 
-import httpx2
-
 from cashvane.bank_link.api_client import FdxApiClient
 from cashvane.bank_link.configuration import InstitutionConfiguration
 from cashvane.bank_link.event_loop import run_coroutine
@@ -47,10 +45,7 @@ class FdxBankLink:
 
 
 def _create_ssl_context(institution: InstitutionConfiguration) -> ssl.SSLContext:
-    if institution.certificate_authority_file:
-        context = ssl.create_default_context(cafile=institution.certificate_authority_file)
-    else:
-        context = httpx2.create_ssl_context()
+    context = ssl.create_default_context(cafile=institution.certificate_authority_file)
     if institution.client_certificate_file:
         context.load_cert_chain(institution.client_certificate_file)
     return context

@@ -5,9 +5,8 @@ import hashlib
 import secrets
 from datetime import UTC, datetime, timedelta
 from typing import Annotated
-from urllib.parse import quote_plus
+from urllib.parse import parse_qsl, quote_plus, urlencode, urlsplit
 
-import httpx2
 from pydantic import BaseModel, Field
 
 from cashvane.bank_link.configuration import InstitutionConfiguration
@@ -41,26 +40,26 @@ class OAuthClient:
         self._transport = transport
         self._redirect_uri = redirect_uri
         # RFC 6749, section 2.3.1: both values are form-encoded before Basic encoding.
-        self._auth = httpx2.BasicAuth(
-            quote_plus(institution.client_id),
-            quote_plus(institution.client_secret.get_secret_value()),
-        )
+        client_secret = institution.client_secret.get_secret_value()
+        credentials = f"{quote_plus(institution.client_id)}:{quote_plus(client_secret)}"
+        self._headers = {
+            "Authorization": f"Basic {base64.b64encode(credentials.encode()).decode()}"
+        }
 
     def create_link_session(self) -> LinkSession:
         state = secrets.token_urlsafe(32)
         code_verifier = secrets.token_urlsafe(64)
-        url = httpx2.URL(str(self._institution.authorization_url)).copy_merge_params(
-            {
-                "response_type": "code",
-                "client_id": self._institution.client_id,
-                "redirect_uri": self._redirect_uri,
-                "scope": " ".join(self._institution.scopes),
-                "state": state,
-                "code_challenge": compute_code_challenge(code_verifier),
-                "code_challenge_method": "S256",
-            }
-        )
-        return LinkSession(str(url), state, code_verifier)
+        url = urlsplit(str(self._institution.authorization_url))
+        query = dict(parse_qsl(url.query, keep_blank_values=True)) | {
+            "response_type": "code",
+            "client_id": self._institution.client_id,
+            "redirect_uri": self._redirect_uri,
+            "scope": " ".join(self._institution.scopes),
+            "state": state,
+            "code_challenge": compute_code_challenge(code_verifier),
+            "code_challenge_method": "S256",
+        }
+        return LinkSession(url._replace(query=urlencode(query)).geturl(), state, code_verifier)
 
     async def exchange_code(self, code: str, code_verifier: str) -> BankTokens:
         form = {
@@ -82,12 +81,16 @@ class OAuthClient:
             "token": tokens.refresh_token or tokens.access_token,
             "token_type_hint": "refresh_token" if tokens.refresh_token else "access_token",
         }
-        reply = await self._transport.post(str(self._institution.revocation_url), form, self._auth)
+        reply = await self._transport.send_request(
+            str(self._institution.revocation_url), self._headers, form=form
+        )
         if not reply.is_success and not _is_dead_grant(reply):
             raise reply.create_error("token revocation", _get_error_code(reply))
 
     async def _request_tokens(self, form: dict[str, str]) -> BankTokens:
-        reply = await self._transport.post(str(self._institution.token_url), form, self._auth)
+        reply = await self._transport.send_request(
+            str(self._institution.token_url), self._headers, form=form
+        )
         if _is_dead_grant(reply):
             raise ReauthenticationRequiredError(f"{form['grant_type']} grant was refused")
         if not reply.is_success:

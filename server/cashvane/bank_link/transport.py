@@ -1,5 +1,6 @@
 """HTTP requests to an institution, bounded in time and size."""
 
+import atexit
 import json
 import ssl
 from collections.abc import Mapping
@@ -7,14 +8,18 @@ from dataclasses import dataclass, field
 from datetime import UTC, datetime
 from decimal import Decimal
 from email.utils import parsedate_to_datetime
-from http.cookiejar import CookieJar, DefaultCookiePolicy
+from functools import cache
+from urllib.parse import urlsplit
+from urllib.request import getproxies, proxy_bypass
 
-import anyio
-import httpx2
+import aiohttp
+from aiohttp.http import HttpProcessingError
 
+from cashvane.bank_link.event_loop import run_coroutine
 from cashvane.bank_link.interface import BankLinkError, PermanentBankError, TransientBankError
 
 MAX_REPLY_BYTES = 16 * 1024 * 1024
+MAX_HEADER_BYTES = 64 * 1024
 MAX_RETRY_AFTER_SECONDS = 3600
 TRANSIENT_STATUS_CODES = {408, 429, *range(500, 600)} - {501}
 
@@ -29,7 +34,7 @@ class Reply:
 
     @property
     def is_success(self) -> bool:
-        return httpx2.codes.is_success(self.status_code)
+        return 200 <= self.status_code < 300
 
     def create_error(self, operation: str, error_code: str | None = None) -> BankLinkError:
         """Classify a failed reply by its HTTP status."""
@@ -42,57 +47,76 @@ class Reply:
 
 
 class Transport:
-    """The connection pool of one institution, shared by all users of the process.
-
-    The timeouts of httpx2 apply to each socket read, so a reply that arrives one byte at a time
-    never trips them. `timeout_seconds` covers the whole exchange instead.
-    """
+    """Requests to one institution. `timeout_seconds` runs from connecting to the last byte."""
 
     def __init__(self, ssl_context: ssl.SSLContext, timeout_seconds: float) -> None:
-        self._client = httpx2.AsyncClient(
-            verify=ssl_context,
-            timeout=None,
-            headers={"Accept": "application/json"},
-            # Refuse every cookie, so that none is sent with another user's request.
-            cookies=CookieJar(DefaultCookiePolicy(allowed_domains=())),
-        )
+        self._ssl_context = ssl_context
         self._timeout_seconds = timeout_seconds
 
-    async def get(self, url: str, query: Mapping[str, str], headers: Mapping[str, str]) -> Reply:
-        return await self._send_request(
-            self._client.build_request("GET", url, params=query or None, headers=headers)
-        )
-
-    async def post(self, url: str, form: Mapping[str, str], auth: httpx2.Auth) -> Reply:
-        return await self._send_request(self._client.build_request("POST", url, data=form), auth)
-
-    async def _send_request(
-        self, request: httpx2.Request, auth: httpx2.Auth | None = None
+    async def send_request(
+        self,
+        url: str,
+        headers: Mapping[str, str],
+        *,
+        query: Mapping[str, str] | None = None,
+        form: Mapping[str, str] | None = None,
     ) -> Reply:
+        """Send a POST of `form`, or a GET without it."""
+        scheme, host, *_ = urlsplit(url)
         try:
-            with anyio.fail_after(self._timeout_seconds):
-                response = await self._client.send(request, auth=auth, stream=True)
+            async with _open_session().request(
+                "GET" if form is None else "POST",
+                url,
+                params=query,
+                data=form,
+                headers=headers,
+                allow_redirects=False,
+                proxy=_find_proxy(scheme, host),
+                ssl=self._ssl_context,
+                timeout=aiohttp.ClientTimeout(total=self._timeout_seconds),
+            ) as response:
                 content = await _read_content(response)
         except TimeoutError:
             raise TransientBankError(
                 f"no complete reply within {self._timeout_seconds} seconds"
             ) from None
-        except httpx2.RequestError as error:
+        except (aiohttp.ClientError, HttpProcessingError, OSError) as error:
             # The message of a protocol error can quote bytes of the reply.
             raise TransientBankError(f"request failed with {type(error).__name__}") from None
         retry_after_seconds = _parse_retry_after(response.headers.get("Retry-After"))
-        return Reply(response.status_code, _parse_json_object(content), retry_after_seconds)
+        return Reply(response.status, _parse_json_object(content), retry_after_seconds)
 
 
-async def _read_content(response: httpx2.Response) -> bytearray:
+@cache
+def _open_session() -> aiohttp.ClientSession:
+    """Return the process's connection pool. All users share it, so it stores no cookies."""
+    session = aiohttp.ClientSession(
+        # Without a limit, a bank that hangs cannot take the connections that another needs.
+        connector=aiohttp.TCPConnector(limit=0),
+        cookie_jar=aiohttp.DummyCookieJar(),
+        headers={"Accept": "application/json"},
+        max_field_size=MAX_HEADER_BYTES,
+    )
+    atexit.register(lambda: run_coroutine(session.close()))
+    return session
+
+
+@cache
+def _find_proxy(scheme: str, host: str) -> str | None:
+    """Read the proxy variables once per host; aiohttp's `trust_env` reads them for each request."""
+    proxies = getproxies()
+    proxy = proxies.get(scheme) or proxies.get("all")
+    if not proxy or proxy_bypass(host):
+        return None
+    return proxy if "://" in proxy else f"http://{proxy}"
+
+
+async def _read_content(response: aiohttp.ClientResponse) -> bytearray:
     content = bytearray()
-    try:
-        async for chunk in response.aiter_bytes():
-            content += chunk
-            if len(content) > MAX_REPLY_BYTES:
-                raise PermanentBankError(f"reply exceeds {MAX_REPLY_BYTES} bytes")
-    finally:
-        await response.aclose()
+    async for chunk in response.content.iter_any():
+        content += chunk
+        if len(content) > MAX_REPLY_BYTES:
+            raise PermanentBankError(f"reply exceeds {MAX_REPLY_BYTES} bytes")
     return content
 
 
