@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import Engine, func, make_url
+from sqlalchemy import Engine, bindparam, func, make_url
 from sqlmodel import Session, create_engine, select
 
 from cashvane.auth.models import User
@@ -12,6 +12,11 @@ CONNECT_TIMEOUT_SECONDS = 5
 # stops waiting, after 60 seconds instead of the operating system's default of 2 hours.
 TCP_KEEPALIVES = {"keepalives_idle": 30, "keepalives_interval": 10, "keepalives_count": 3}
 SERVER_OPTIONS = {"jit": "off"} | {f"tcp_{name}": value for name, value in TCP_KEEPALIVES.items()}
+
+_LOCK_KEY = func.hashtextextended(bindparam("name"), 0)
+_ACQUIRE_LOCK = select(func.pg_advisory_xact_lock(_LOCK_KEY))
+_TRY_ACQUIRE_LOCK = select(func.pg_try_advisory_xact_lock(_LOCK_KEY))
+_USER_ID = select(User.id).where(User.id == bindparam("user_id"))
 
 
 def create_database_engine(settings: DatabaseSettings) -> Engine:
@@ -33,7 +38,12 @@ def create_database_engine(settings: DatabaseSettings) -> Engine:
 
 def acquire_transaction_lock(session: Session, name: str) -> None:
     """Block until this transaction holds the advisory lock `name`; commit releases it."""
-    session.exec(select(func.pg_advisory_xact_lock(func.hashtextextended(name, 0))))
+    session.exec(_ACQUIRE_LOCK, params={"name": name})
+
+
+def try_acquire_transaction_lock(session: Session, name: str) -> bool:
+    """Like `acquire_transaction_lock`, but return False if another transaction holds it."""
+    return bool(session.exec(_TRY_ACQUIRE_LOCK, params={"name": name}).one())
 
 
 def lock_user_data(session: Session, user_id: UUID) -> None:
@@ -43,5 +53,5 @@ def lock_user_data(session: Session, user_id: UUID) -> None:
     """
     acquire_transaction_lock(session, f"user-data:{user_id}")
     # A separate statement, whose snapshot includes what the lock's previous holder committed.
-    if session.exec(select(User.id).where(User.id == user_id)).first() is None:
+    if session.exec(_USER_ID, params={"user_id": user_id}).first() is None:
         raise UserDeletedError

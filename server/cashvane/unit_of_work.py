@@ -7,6 +7,7 @@ from uuid import UUID
 import structlog
 from kombu.exceptions import OperationalError as BrokerError
 from redis import RedisError
+from sqlalchemy import bindparam
 from sqlmodel import Session, col, update
 
 from cashvane.auth.models import User
@@ -16,6 +17,12 @@ from cashvane.report_cache import get_report_cache_key
 from cashvane.runtime import Runtime
 
 logger = structlog.get_logger()
+
+_INCREMENT_DATA_VERSION = (
+    update(User)
+    .where(col(User.id).in_(bindparam("user_ids")))
+    .values(data_version=User.data_version + 1)
+)
 
 
 def record_change(session: Session, user_id: UUID, *resources: Resource) -> None:
@@ -36,9 +43,9 @@ def commit_session(runtime: Runtime, session: Session) -> None:
     changes: dict[UUID, set[Resource]] = session.info.pop("changes", {})
     jobs: list[tuple[str, tuple[str, ...]]] = session.info.pop("jobs", [])
     if changes:
-        session.exec(
-            update(User).where(col(User.id).in_(changes)).values(data_version=User.data_version + 1)
-        )
+        # The user's row is locked last, after every other write.
+        session.flush()
+        session.connection().execute(_INCREMENT_DATA_VERSION, {"user_ids": list(changes)})
     session.commit()
     try:
         for task_name, arguments in jobs:

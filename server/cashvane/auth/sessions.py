@@ -5,6 +5,7 @@ from datetime import timedelta
 from uuid import UUID
 
 import jwt
+from sqlalchemy import bindparam
 from sqlmodel import Session, col, delete, select, update
 
 from cashvane.auth.models import User, UserSession
@@ -15,6 +16,10 @@ from cashvane.runtime import Runtime
 IDLE_TIMEOUT = timedelta(days=60)
 RENEWAL_INTERVAL = timedelta(days=1)
 TOKEN_ALGORITHM = "HS256"
+
+_ACTIVE_SESSION_ID = select(UserSession.id).where(
+    UserSession.id == bindparam("session_id"), UserSession.expires_at > bindparam("now")
+)
 
 
 @dataclass(frozen=True)
@@ -60,6 +65,12 @@ def authenticate_token(session: Session, runtime: Runtime, token: str) -> Caller
                 .values(expires_at=now + IDLE_TIMEOUT)
             )
     return Caller(session_id, user, profile)
+
+
+def is_session_active(runtime: Runtime, session_id: UUID) -> bool:
+    parameters = {"session_id": session_id, "now": runtime.clock()}
+    with runtime.engine.connect() as connection:
+        return connection.execute(_ACTIVE_SESSION_ID, parameters).first() is not None
 
 
 def revoke_session(session: Session, session_id: UUID) -> None:

@@ -6,6 +6,7 @@ from decimal import Decimal
 from functools import cache
 from uuid import UUID
 
+from sqlalchemy import bindparam
 from sqlmodel import Session, select
 
 from cashvane.categories.history import ReviewHistory, load_review_history, select_usual_category
@@ -21,6 +22,11 @@ from cashvane.classification.interface import (
 from cashvane.classification.merchants import parse_merchant
 from cashvane.profiles.models import BusinessType, Profile
 from cashvane.transactions.search import fold_search_text
+
+_USER_CATEGORIES = select(Category).where(Category.user_id == bindparam("user_id"))
+_USER_RULES = select(CategoryRule.match_text, CategoryRule.category_id).where(
+    CategoryRule.user_id == bindparam("user_id")
+)
 
 
 @dataclass(frozen=True, slots=True)
@@ -149,11 +155,7 @@ def load_categorizer(
     history_merchant_keys: Collection[str] | None = None,
 ) -> Categorizer:
     """Load the owner's history for `history_merchant_keys`, or for every merchant when None."""
-    categories = session.exec(select(Category).where(Category.user_id == profile.user_id)).all()
-    rules = session.exec(
-        select(CategoryRule.match_text, CategoryRule.category_id).where(
-            CategoryRule.user_id == profile.user_id
-        )
-    ).all()
+    categories = session.exec(_USER_CATEGORIES, params={"user_id": profile.user_id}).all()
+    rules = session.exec(_USER_RULES, params={"user_id": profile.user_id}).all()
     history = load_review_history(session, profile.user_id, history_merchant_keys)
     return Categorizer(classifier, profile.business_type, categories, dict(rules), history)

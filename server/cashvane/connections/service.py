@@ -1,5 +1,6 @@
 from uuid import UUID
 
+from sqlalchemy import bindparam
 from sqlmodel import Session, col, select, update
 
 from cashvane.connections.models import Connection, ConnectionStatus
@@ -14,6 +15,13 @@ from cashvane.transfers.service import match_transfers
 from cashvane.unit_of_work import enqueue_job, record_change
 
 REFRESHABLE_STATUSES = (ConnectionStatus.ACTIVE, ConnectionStatus.ERROR)
+
+_LOCK_REFRESHABLE_CONNECTIONS = (
+    select(Connection)
+    .where(Connection.user_id == bindparam("user_id"))
+    .where(col(Connection.status).in_(REFRESHABLE_STATUSES))
+    .with_for_update(skip_locked=True, key_share=True)
+)
 
 
 def get_connection(
@@ -41,14 +49,10 @@ def refresh_connections(
 
     Only the request that changes the status enqueues a job, so repeated requests collapse.
     """
-    query = (
-        select(Connection)
-        .where(Connection.user_id == user_id, col(Connection.status).in_(REFRESHABLE_STATUSES))
-        .with_for_update(skip_locked=True, key_share=True)
-    )
+    query = _LOCK_REFRESHABLE_CONNECTIONS
     if connection_id is not None:
         query = query.where(Connection.id == connection_id)
-    for connection in session.exec(query).all():
+    for connection in session.exec(query, params={"user_id": user_id}).all():
         connection.status = ConnectionStatus.SYNCING
         request_sync(session, runtime, connection)
 

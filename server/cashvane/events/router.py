@@ -1,7 +1,6 @@
 """The WebSocket that tells a signed-in device which resources changed."""
 
 from contextlib import suppress
-from uuid import UUID
 
 import anyio
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect, status
@@ -11,7 +10,7 @@ from redis import RedisError
 from redis.asyncio import Redis
 from sqlalchemy.exc import OperationalError
 
-from cashvane.auth.sessions import authenticate_token
+from cashvane.auth.sessions import Caller, authenticate_token, is_session_active
 from cashvane.dependencies import AppRuntime
 from cashvane.events.channels import get_event_channel
 from cashvane.events.schemas import ChangeEvent, EventAuthentication, Resource
@@ -23,10 +22,9 @@ AUTHENTICATION_TIMEOUT_SECONDS = 10
 router = APIRouter(tags=["events"])
 
 
-def find_user_id(runtime: Runtime, token: str) -> UUID | None:
+def find_caller(runtime: Runtime, token: str) -> Caller | None:
     with open_session(runtime) as session:
-        caller = authenticate_token(session, runtime, token)
-        return caller.user.id if caller else None
+        return authenticate_token(session, runtime, token)
 
 
 async def receive_token(websocket: WebSocket) -> str | None:
@@ -38,18 +36,18 @@ async def receive_token(websocket: WebSocket) -> str | None:
 
 async def forward_events(websocket: WebSocket, runtime: Runtime, token: str) -> None:
     """Forward the user's events. Return once `token` is found to be invalid."""
-    user_id = await run_in_threadpool(find_user_id, runtime, token)
-    if user_id is None:
+    caller = await run_in_threadpool(find_caller, runtime, token)
+    if caller is None:
         return
     redis = Redis.from_url(runtime.settings.redis_url, socket_connect_timeout=REDIS_TIMEOUT_SECONDS)
     subscription = redis.pubsub()
     try:
-        await subscription.subscribe(get_event_channel(runtime.settings, user_id))
+        await subscription.subscribe(get_event_channel(runtime.settings, caller.user.id))
         async for message in subscription.listen():
             if message["type"] == "subscribe":
                 # Anything may have changed before this subscription, or while Redis was down.
                 await websocket.send_text(ChangeEvent(resources=list(Resource)).model_dump_json())
-            elif await run_in_threadpool(find_user_id, runtime, token):
+            elif await run_in_threadpool(is_session_active, runtime, caller.session_id):
                 await websocket.send_text(message["data"].decode())
             else:
                 return

@@ -5,6 +5,7 @@ from functools import partial
 from uuid import UUID
 
 import structlog
+from sqlalchemy import bindparam
 from sqlmodel import Session, col, func, select
 
 from cashvane.accounts.models import Account
@@ -17,10 +18,9 @@ from cashvane.bank_link.interface import (
 from cashvane.clock import get_local_date
 from cashvane.connections.encryption import decrypt_tokens
 from cashvane.connections.models import Connection
-from cashvane.database import lock_user_data
+from cashvane.database import lock_user_data, try_acquire_transaction_lock
 from cashvane.errors import UserDeletedError
 from cashvane.events.schemas import Resource
-from cashvane.profiles.models import Profile
 from cashvane.runtime import Runtime
 from cashvane.sync.attempt import (
     AttemptSupersededError,
@@ -36,6 +36,13 @@ from cashvane.unit_of_work import open_session, record_change
 
 logger = structlog.get_logger()
 
+_OLDEST_PENDING_DATES = (
+    select(Account.provider_account_ref, func.min(Transaction.posted_date))
+    .join(Transaction, col(Transaction.account_id) == Account.id)
+    .where(Account.connection_id == bindparam("connection_id"), Transaction.pending)
+    .group_by(col(Account.id))
+)
+
 
 def sync_connection(runtime: Runtime, connection_id: UUID) -> timedelta | None:
     """Run one attempt if it is due and none is running. Return the delay before a retry, if any.
@@ -45,18 +52,13 @@ def sync_connection(runtime: Runtime, connection_id: UUID) -> timedelta | None:
     """
     try:
         with open_session(runtime) as session:
-            if not _try_lock_sync(session, connection_id):
+            if not try_acquire_transaction_lock(session, f"sync:{connection_id}"):
                 return None
             attempt = start_attempt(runtime, connection_id)
             return _run_attempt(session, runtime, attempt) if attempt else None
     except (AttemptSupersededError, UserDeletedError):
         logger.info("sync_superseded", connection_id=str(connection_id))
         return None
-
-
-def _try_lock_sync(session: Session, connection_id: UUID) -> bool:
-    key = func.hashtextextended(f"sync:{connection_id}", 0)
-    return bool(session.exec(select(func.pg_try_advisory_xact_lock(key))).one())
 
 
 def _run_attempt(session: Session, runtime: Runtime, attempt: SyncAttempt) -> timedelta | None:
@@ -84,16 +86,10 @@ def _read_bank(session: Session, runtime: Runtime, attempt: SyncAttempt) -> Sync
         raise PermanentBankError("The last attempt ended without a result.")
     if attempt.institution_id not in runtime.bank_links:
         raise PermanentBankError(f"institution_id={attempt.institution_id} is not configured.")
-    time_zone = session.exec(
-        select(Profile.time_zone).where(Profile.user_id == attempt.user_id)
-    ).first()
-    if time_zone is None:
-        raise AttemptSupersededError
 
-    # A bank can date a posting in UTC. Were that after the range, the pending row would look
-    # dropped, and be deleted with the owner's edits.
+    # A bank can date a posting in UTC.
     now = runtime.clock()
-    end_date = max(get_local_date(now, time_zone), get_local_date(now, "UTC"))
+    end_date = max(get_local_date(now, attempt.time_zone), get_local_date(now, "UTC"))
     result = runtime.bank_links[attempt.institution_id].sync_transactions(
         attempt.cursor,
         tokens=decrypt_tokens(runtime.settings, attempt.encrypted_tokens),
@@ -107,12 +103,7 @@ def _read_bank(session: Session, runtime: Runtime, attempt: SyncAttempt) -> Sync
 
 
 def _load_oldest_pending_dates(session: Session, connection_id: UUID) -> dict[str, date]:
-    rows = session.exec(
-        select(Account.provider_account_ref, func.min(Transaction.posted_date))
-        .join(Transaction, col(Transaction.account_id) == Account.id)
-        .where(Account.connection_id == connection_id, Transaction.pending)
-        .group_by(col(Account.id))
-    )
+    rows = session.exec(_OLDEST_PENDING_DATES, params={"connection_id": connection_id})
     return {reference: pending_date for reference, pending_date in rows if reference}
 
 

@@ -4,6 +4,7 @@ from dataclasses import asdict
 from datetime import date
 
 import structlog
+from sqlalchemy import bindparam
 from sqlmodel import Session, col, select
 
 from cashvane.accounts.models import Account, AccountType
@@ -21,6 +22,17 @@ from cashvane.sync.logins import resolve_login
 from cashvane.unit_of_work import record_change
 
 logger = structlog.get_logger()
+
+_PROFILE = select(Profile).where(Profile.user_id == bindparam("user_id"))
+_INSTITUTION_AND_IMPORTED_ACCOUNTS = (
+    select(Account)
+    .outerjoin(Connection)
+    .where(Account.user_id == bindparam("user_id"))
+    .where(
+        col(Account.connection_id).is_(None)
+        | (col(Connection.institution_id) == bindparam("institution_id"))
+    )
+)
 
 
 def store_sync_result(
@@ -50,7 +62,7 @@ def store_sync_result(
     for own_account in own_accounts:
         own_account.is_relinked |= is_new_link
 
-    profile = session.get_one(Profile, connection.user_id)
+    profile = session.exec(_PROFILE, params={"user_id": connection.user_id}).one()
     previous_sync_date = get_local_date(
         connection.last_synced_at or connection.created_at, profile.time_zone
     )
@@ -82,13 +94,8 @@ def store_sync_result(
 
 def _load_accounts(session: Session, connection: Connection) -> tuple[list[Account], list[Account]]:
     """Return the user's accounts at the connection's institution, and the imported ones."""
-    is_imported = col(Account.connection_id).is_(None)
-    accounts = session.exec(
-        select(Account)
-        .outerjoin(Connection)
-        .where(Account.user_id == connection.user_id)
-        .where(is_imported | (col(Connection.institution_id) == connection.institution_id))
-    ).all()
+    parameters = {"user_id": connection.user_id, "institution_id": connection.institution_id}
+    accounts = session.exec(_INSTITUTION_AND_IMPORTED_ACCOUNTS, params=parameters).all()
     return (
         [account for account in accounts if account.connection_id],
         [account for account in accounts if not account.connection_id],
