@@ -10,6 +10,7 @@ DOMAINS_WITH_TABLES = (
     "categories",
     "connections",
     "forecast",
+    "ingestion",
     "merging",
     "planning",
     "profiles",

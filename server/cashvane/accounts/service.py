@@ -1,7 +1,8 @@
 from collections import defaultdict
 from uuid import UUID
 
-from sqlmodel import Session, col, func, select
+import sqlalchemy as sa
+from sqlmodel import Session, col
 
 from cashvane.accounts.models import Account, AccountType
 from cashvane.accounts.schemas import AccountList, AccountSummary, ConnectionSummary
@@ -9,21 +10,41 @@ from cashvane.connections.models import Connection
 from cashvane.database import lock_user_data
 from cashvane.errors import ApiError, ErrorCode, NotFoundError
 from cashvane.events.schemas import Resource
-from cashvane.transactions.models import Transaction
 from cashvane.transfers.service import match_transfers
 from cashvane.unit_of_work import record_change
+
+_CONNECTION_FIELDS = ConnectionSummary.model_fields.keys() - {"accounts", "transaction_count"}
+_USER_CONNECTIONS = (
+    sa.select(*(getattr(Connection, name) for name in _CONNECTION_FIELDS))
+    .where(col(Connection.user_id) == sa.bindparam("user_id"))
+    .order_by(col(Connection.created_at))
+)
+_USER_ACCOUNTS = (
+    sa.select(
+        col(Account.connection_id),
+        *(getattr(Account, name) for name in AccountSummary.model_fields),
+    )
+    .where(col(Account.user_id) == sa.bindparam("user_id"))
+    .order_by(
+        col(Account.is_closed),
+        col(Account.type) == AccountType.CREDIT,
+        col(Account.type),
+        col(Account.name),
+        col(Account.id),
+    )
+)
 
 
 def list_accounts(session: Session, user_id: UUID) -> AccountList:
     # Connections are read first, so that an `active` status never comes with older accounts.
-    connections = session.exec(
-        select(Connection).where(Connection.user_id == user_id).order_by(col(Connection.created_at))
-    ).all()
-    accounts = _load_accounts_by_connection(session, user_id)
+    connections = session.connection().execute(_USER_CONNECTIONS, {"user_id": user_id}).all()
+    accounts: defaultdict[UUID | None, list[AccountSummary]] = defaultdict(list)
+    for account in session.connection().execute(_USER_ACCOUNTS, {"user_id": user_id}):
+        accounts[account.connection_id].append(AccountSummary.model_validate(account._asdict()))
     return AccountList(
         connections=[
             ConnectionSummary(
-                **connection.model_dump(),
+                **connection._asdict(),
                 accounts=accounts[connection.id],
                 transaction_count=sum(item.transaction_count for item in accounts[connection.id]),
             )
@@ -45,27 +66,3 @@ def delete_imported_account(session: Session, user_id: UUID, account_id: UUID) -
     session.flush()
     match_transfers(session, user_id)
     record_change(session, user_id, Resource.ACCOUNTS, Resource.TRANSACTIONS)
-
-
-def _load_accounts_by_connection(
-    session: Session, user_id: UUID
-) -> defaultdict[UUID | None, list[AccountSummary]]:
-    transaction_count = (
-        select(func.count()).where(Transaction.account_id == Account.id).scalar_subquery()
-    )
-    rows = session.exec(
-        select(Account, transaction_count)
-        .where(Account.user_id == user_id)
-        .order_by(
-            col(Account.is_closed),
-            col(Account.type) == AccountType.CREDIT,
-            col(Account.type),
-            col(Account.name),
-            col(Account.id),
-        )
-    )
-    accounts: defaultdict[UUID | None, list[AccountSummary]] = defaultdict(list)
-    for account, row_count in rows:
-        summary = AccountSummary(**account.model_dump(), transaction_count=row_count)
-        accounts[account.connection_id].append(summary)
-    return accounts

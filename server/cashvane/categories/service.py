@@ -11,6 +11,7 @@ from cashvane.classification.interface import Classifier
 from cashvane.database import lock_user_data
 from cashvane.errors import ApiError, ErrorCode
 from cashvane.events.schemas import Resource
+from cashvane.ingestion.models import DroppedTransaction
 from cashvane.profiles.models import Profile
 from cashvane.transactions.models import Transaction
 from cashvane.transactions.search import fold_search_text
@@ -119,6 +120,7 @@ def merge_category(session: Session, user_id: UUID, source_id: UUID, target_id: 
     references = (
         (Transaction, col(Transaction.category_id)),
         (Transaction, col(Transaction.suggested_category_id)),
+        (DroppedTransaction, col(DroppedTransaction.category_id)),
         (CategoryRule, col(CategoryRule.category_id)),
         (CategoryRule, col(CategoryRule.replaced_category_id)),
         (Category, col(Category.merged_into_id)),

@@ -1,7 +1,10 @@
-"""The input and the result of ingestion."""
+"""The inputs and the result of ingestion."""
 
 from collections.abc import Sequence
 from dataclasses import dataclass
+from datetime import date
+from decimal import Decimal
+from typing import NamedTuple
 from uuid import UUID
 
 from cashvane.bank_link.interface import BankTransaction
@@ -19,6 +22,24 @@ class TransactionBatch:
     transactions: Sequence[BankTransaction]
     lists_all_pending: bool = False
     allows_reissued_references: bool = False
+
+
+class StoredTransaction(NamedTuple):
+    """A Transaction, or with `is_dropped` a DroppedTransaction."""
+
+    id: UUID
+    reference: str
+    posted_date: date
+    amount: Decimal
+    description: str
+    pending: bool
+    merchant_category_code: str | None = None
+    is_edited: bool = False
+    was_pending: bool = False
+    is_dropped: bool = False
+
+
+Match = tuple[StoredTransaction, BankTransaction]
 
 
 @dataclass(frozen=True, slots=True)

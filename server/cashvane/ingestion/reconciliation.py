@@ -5,28 +5,10 @@ from collections.abc import Iterable, Sequence
 from dataclasses import dataclass, field
 from datetime import date
 from decimal import Decimal
-from typing import NamedTuple
-from uuid import UUID
 
 from cashvane.bank_link.interface import BankTransaction
-from cashvane.classification.merchants import parse_merchant
-from cashvane.ingestion.batches import TransactionBatch
-
-MAX_POSTING_DELAY_DAYS = 7
-
-
-class StoredTransaction(NamedTuple):
-    id: UUID
-    reference: str
-    posted_date: date
-    amount: Decimal
-    description: str
-    pending: bool
-    merchant_category_code: str | None = None
-    is_edited: bool = False
-
-
-Match = tuple[StoredTransaction, BankTransaction]
+from cashvane.ingestion.batches import Match, StoredTransaction, TransactionBatch
+from cashvane.ingestion.pending_matching import match_by_adjusted_amount, match_by_link_or_amount
 
 
 @dataclass(slots=True)
@@ -43,8 +25,8 @@ def reconcile_transactions(
 ) -> Reconciliation:
     """Compare `batch` with `stored_rows`.
 
-    `stored_rows` holds at least the account's pending rows and those that `batch` references; with
-    `allows_reissued_references`, all of its rows.
+    `stored_rows` holds at least the account's pending and dropped rows and those that `batch`
+    references; with `allows_reissued_references`, all of its rows.
     """
     absent_rows = {row.reference: row for row in stored_rows}
     known_matches: list[Match] = []
@@ -62,15 +44,22 @@ def reconcile_transactions(
             del absent_rows[row.reference], new_transactions[transaction.reference]
         result.updates.extend(matches)
 
+    def list_pending_rows(*, is_dropped: bool) -> list[StoredTransaction]:
+        return [row for row in absent_rows.values() if row.pending and row.is_dropped == is_dropped]
+
     if batch.allows_reissued_references:
         apply_matches(_match_identical(absent_rows.values(), new_transactions.values()))
     pending_rows = [row for row in absent_rows.values() if row.pending]
-    apply_matches(_match_pending(pending_rows, list(new_transactions.values())))
+    apply_matches(match_by_link_or_amount(pending_rows, new_transactions.values()))
+    # A partial batch can omit the second candidate that makes a match ambiguous.
+    if batch.lists_all_pending:
+        for is_dropped in (False, True):
+            pending_rows = list_pending_rows(is_dropped=is_dropped)
+            apply_matches(match_by_adjusted_amount(pending_rows, new_transactions.values()))
 
     result.inserts = list(new_transactions.values())
     if batch.lists_all_pending:
-        dropped_rows = [row for row in absent_rows.values() if row.pending]
-        _remove_dropped_rows(result, dropped_rows, known_matches)
+        _remove_absent_rows(result, list_pending_rows(is_dropped=False), known_matches)
     return result
 
 
@@ -84,7 +73,8 @@ def _remove_superseded(transactions: Sequence[BankTransaction]) -> list[BankTran
 
 def _has_changed(row: StoredTransaction, transaction: BankTransaction) -> bool:
     return (
-        row.posted_date != transaction.posted_date
+        row.is_dropped
+        or row.posted_date != transaction.posted_date
         or row.amount != transaction.amount
         or row.description != transaction.description
         or row.pending != transaction.pending
@@ -106,68 +96,46 @@ def _match_identical(
     ]
 
 
-def _match_pending(
-    pending_rows: list[StoredTransaction],
-    transactions: list[BankTransaction],
-) -> list[Match]:
-    """Match one-to-one: by the bank's link, then by merchant and amount, closest date first."""
-    rows_by_reference = {row.reference: row for row in pending_rows}
-    linked_matches = [
-        (rows_by_reference[item.linked_reference], item)
-        for item in transactions
-        if item.linked_reference in rows_by_reference
-    ]
-
-    rows_by_key: defaultdict[tuple[Decimal, str], list[StoredTransaction]] = defaultdict(list)
-    for row in pending_rows:
-        rows_by_key[row.amount, _get_merchant(row.description)].append(row)
-    pending_amounts = {row.amount for row in pending_rows}
-    similar_matches = [
-        (row, item)
-        for item in transactions
-        if item.amount in pending_amounts
-        for row in rows_by_key[item.amount, _get_merchant(item.description)]
-        if _get_distance_days(row, item) <= MAX_POSTING_DELAY_DAYS
-    ]
-    similar_matches.sort(key=lambda match: (match[1].pending, _get_distance_days(*match)))
-
-    matches_by_row_id: dict[UUID, Match] = {}
-    matched_references = set()
-    for row, item in linked_matches + similar_matches:
-        if row.id not in matches_by_row_id and item.reference not in matched_references:
-            matches_by_row_id[row.id] = (row, item)
-            matched_references.add(item.reference)
-    return list(matches_by_row_id.values())
-
-
-def _get_merchant(description: str) -> str:
-    return parse_merchant(description).key or description
-
-
-def _get_distance_days(row: StoredTransaction, transaction: BankTransaction) -> int:
-    return abs((transaction.posted_date - row.posted_date).days)
-
-
-def _remove_dropped_rows(
-    result: Reconciliation,
-    dropped_rows: list[StoredTransaction],
-    known_matches: list[Match],
+def _remove_absent_rows(
+    result: Reconciliation, pending_rows: list[StoredTransaction], known_matches: list[Match]
 ) -> None:
-    """Add the deletion of `dropped_rows` to `result`, without losing an edit that still applies.
+    """Add the deletion of `pending_rows` to `result`, without losing an edit that still applies.
 
     A bank can list a pending transaction beside its unlinked posted version for a while, so that
     both are stored. If the owner edited only the pending row, that row replaces the posted one.
     """
-    edited_rows = [row for row in dropped_rows if row.is_edited]
-    deletes = {row.id: row for row in dropped_rows}
-    if edited_rows:
+    deletes = {row.id: row for row in pending_rows}
+    if any(row.is_edited for row in pending_rows):
         posted_rows = {
-            item: row for row, item in known_matches if not row.pending and not row.is_edited
+            item: row for row, item in known_matches if not (row.pending or row.was_pending)
         }
-        for pending_row, item in _match_pending(edited_rows, list(posted_rows)):
-            if item.posted_date >= pending_row.posted_date:
-                deletes[pending_row.id] = posted_rows[item]
-                result.updates.append((pending_row, item))
+        for pending_row, item in _match_replacements(pending_rows, posted_rows, result.inserts):
+            deletes[pending_row.id] = posted_rows[item]
+            result.updates.append((pending_row, item))
     result.deletes = list(deletes.values())
     deleted_ids = {row.id for row in result.deletes}
     result.updates = [match for match in result.updates if match[0].id not in deleted_ids]
+
+
+def _match_replacements(
+    pending_rows: list[StoredTransaction],
+    posted_rows: dict[BankTransaction, StoredTransaction],
+    new_transactions: list[BankTransaction],
+) -> list[Match]:
+    """Match edited rows of `pending_rows` with the unedited `posted_rows` that they replace."""
+    edited_rows = [row for row in pending_rows if row.is_edited]
+    unedited_items = [item for item, row in posted_rows.items() if not row.is_edited]
+    matches = {
+        row: item
+        for row, item in match_by_link_or_amount(edited_rows, unedited_items)
+        if item.posted_date >= row.posted_date
+    }
+    # Rows that can be no part of a replacement still make a match ambiguous.
+    adjusted_matches = match_by_adjusted_amount(
+        [row for row in pending_rows if row not in matches],
+        [item for item in [*posted_rows, *new_transactions] if item not in matches.values()],
+    )
+    matches.update(
+        (row, item) for row, item in adjusted_matches if row.is_edited and item in unedited_items
+    )
+    return list(matches.items())

@@ -4,31 +4,23 @@ from collections.abc import Sequence
 from datetime import datetime
 from decimal import Decimal
 
-import sqlalchemy as sa
-from sqlmodel import Session, col
+from sqlmodel import Session
 
 from cashvane.bank_link.interface import BankTransaction
 from cashvane.categories.categorizer import Categorizer, load_categorizer
 from cashvane.classification.interface import Classifier
 from cashvane.classification.merchants import parse_merchant
 from cashvane.ingestion.batches import IngestionResult, TransactionBatch
-from cashvane.ingestion.reconciliation import StoredTransaction, reconcile_transactions
+from cashvane.ingestion.dropped_rows import restore_dropped_rows, save_dropped_rows
+from cashvane.ingestion.reconciliation import reconcile_transactions
 from cashvane.ingestion.statistics import request_statistics_refresh
+from cashvane.ingestion.stored_rows import load_stored_rows
 from cashvane.ingestion.writes import delete_rows, insert_rows, update_rows
 from cashvane.profiles.models import Profile
-from cashvane.transactions.models import Transaction
 from cashvane.transfers.service import match_transfers
 
-# Above this many incoming rows, reading all stored rows costs less than filtering them.
+# Above this many changed rows, reading the history of every merchant costs less than filtering it.
 MAX_FILTERED_ROW_COUNT = 2000
-
-_IS_EDITED = sa.func.coalesce(
-    Transaction.category_edited_at,
-    Transaction.review_edited_at,
-    Transaction.transfer_edited_at,
-    Transaction.one_time_edited_at,
-    Transaction.note_edited_at,
-).is_not(None)
 
 
 def ingest_transactions(
@@ -44,8 +36,8 @@ def ingest_transactions(
     """
     session.flush()
     inserts, updates, deletes = [], [], []
-    for batch in batches:
-        reconciliation = reconcile_transactions(_load_stored_rows(session, batch), batch)
+    for batch, stored_rows in zip(batches, load_stored_rows(session, batches), strict=True):
+        reconciliation = reconcile_transactions(stored_rows.values(), batch)
         inserts += [(batch.account_id, transaction) for transaction in reconciliation.inserts]
         updates += reconciliation.updates
         deletes += reconciliation.deletes
@@ -55,9 +47,13 @@ def ingest_transactions(
 
     transactions = [item for _, item in inserts] + [item for _, item in updates]
     categorizer = _load_categorizer_for(session, classifier, profile, transactions)
+    if dropped_ids := [row.id for row in deletes if row.pending]:
+        save_dropped_rows(session, dropped_ids, now)
     # Deletion comes first because an updated row can take a deleted row's reference.
     if deletes:
         delete_rows(session, [row.id for row in deletes])
+    if restored_ids := [row.id for row, _ in updates if row.is_dropped]:
+        restore_dropped_rows(session, restored_ids, now)
     if updates:
         update_rows(session, categorizer, [(row.id, item) for row, item in updates], now)
     if inserts:
@@ -69,27 +65,6 @@ def ingest_transactions(
     changed_amounts.update(row.amount for row in deletes)
     match_transfers(session, profile.user_id, changed_amounts)
     return result
-
-
-def _load_stored_rows(session: Session, batch: TransactionBatch) -> list[StoredTransaction]:
-    query = sa.select(
-        col(Transaction.id),
-        col(Transaction.provider_txn_ref),
-        col(Transaction.posted_date),
-        col(Transaction.amount),
-        col(Transaction.description),
-        col(Transaction.pending),
-        col(Transaction.merchant_category_code),
-        _IS_EDITED,
-    ).where(col(Transaction.account_id) == batch.account_id)
-    if not batch.allows_reissued_references and len(batch.transactions) <= MAX_FILTERED_ROW_COUNT:
-        references = sa.literal(
-            [item.reference for item in batch.transactions], sa.ARRAY(sa.String)
-        )
-        query = query.where(
-            col(Transaction.pending) | (col(Transaction.provider_txn_ref) == sa.any_(references))
-        )
-    return [StoredTransaction(*row) for row in session.connection().execute(query).all()]
 
 
 def _load_categorizer_for(

@@ -91,6 +91,7 @@ def update_rows(
         .where(col(Transaction.id) == changes.c.id)
         .values({name: changes.c[name] for name in _IMPORTED_COLUMNS})
         .values(category_id=category_id, updated_at=now)
+        .values(was_pending=col(Transaction.was_pending) | col(Transaction.pending))
     )
     changes.drop(connection)
 

@@ -5,6 +5,7 @@ from sqlmodel import col, select
 from cashvane.auth.service import delete_expired_records
 from cashvane.connections.linking import delete_expired_link_sessions
 from cashvane.connections.models import Connection, PendingRevocation
+from cashvane.ingestion.dropped_rows import delete_expired_dropped_rows
 from cashvane.jobs import JobName
 from cashvane.runtime import Runtime
 from cashvane.unit_of_work import enqueue_job, open_session
@@ -32,3 +33,4 @@ def delete_expired_rows(runtime: Runtime) -> None:
     with open_session(runtime) as session:
         delete_expired_link_sessions(session, now)
         delete_expired_records(session, now)
+        delete_expired_dropped_rows(session, now)

@@ -46,6 +46,20 @@ class Transaction(TableModel, table=True):
             "transfer_pair_id",
             postgresql_where=text("transfer_pair_id IS NOT NULL"),
         ),
+        Index(
+            "ix_transactions_transfer_candidate",
+            "user_id",
+            "amount",
+            postgresql_where=text(
+                "NOT is_recognized_merchant OR is_transfer OR transfer_pair_id IS NOT NULL"
+            ),
+        ),
+        Index(
+            "ix_transactions_owner_category",
+            "user_id",
+            "merchant_key",
+            postgresql_where=text("review_state = 'reviewed' OR category_edited_at IS NOT NULL"),
+        ),
     )
 
     id: UUID = Field(default_factory=uuid4, primary_key=True)
@@ -59,6 +73,8 @@ class Transaction(TableModel, table=True):
     amount: Decimal = Field(max_digits=14, decimal_places=2)
     description: str = Field(max_length=MAX_DESCRIPTION_LENGTH)
     pending: bool = False
+    # The row was pending before an update, so it is not the posted version of another pending row.
+    was_pending: bool = Field(default=False, sa_column_kwargs={"server_default": "false"})
     merchant_category_code: str | None = None
 
     # Derived from the description; see categories.categorizer.Categorization.

@@ -25,6 +25,44 @@ _IS_PAIRED = col(Transaction.transfer_pair_id).is_not(None) | (
     _IS_AUTOMATIC & col(Transaction.is_transfer)
 )
 
+_ALL_CANDIDATES = (
+    sa.select(
+        col(Transaction.id),
+        col(Transaction.account_id),
+        col(Transaction.posted_date),
+        col(Transaction.amount),
+        col(Transaction.transfer_pair_id),
+        _IS_ELIGIBLE,
+        _IS_PAIRED,
+    )
+    .where(col(Transaction.user_id) == sa.bindparam("user_id"))
+    .where(_IS_ELIGIBLE | _IS_PAIRED)
+)
+_CANDIDATES_WITH_AMOUNTS = _ALL_CANDIDATES.where(
+    col(Transaction.amount) == sa.any_(sa.bindparam("amounts", type_=sa.ARRAY(sa.Numeric)))
+)
+_ACCOUNT_CURRENCIES = select(Account.id, Account.currency).where(
+    Account.user_id == sa.bindparam("user_id")
+)
+_NEW_PAIRS = (
+    sa.func.unnest(
+        sa.bindparam("row_ids", type_=sa.ARRAY(sa.Uuid)),
+        sa.bindparam("pair_ids", type_=sa.ARRAY(sa.Uuid)),
+    )
+    .table_valued("id", "pair_id")
+    .render_derived()
+)
+_UPDATE_PAIRS = (
+    sa.update(Transaction)
+    .where(col(Transaction.id) == _NEW_PAIRS.c.id)
+    .values(
+        transfer_pair_id=_NEW_PAIRS.c.pair_id,
+        is_transfer=sa.case(
+            (_IS_AUTOMATIC, _NEW_PAIRS.c.pair_id.is_not(None)), else_=col(Transaction.is_transfer)
+        ),
+    )
+)
+
 
 def match_transfers(
     session: Session, user_id: UUID, amounts: Collection[Decimal] | None = None
@@ -34,27 +72,18 @@ def match_transfers(
     `amounts` limits the work to rows with those amounts, in either sign: pass the previous and
     current amount of every row that changed. `None` recomputes every pair.
     """
-    query = (
-        sa.select(
-            col(Transaction.id),
-            col(Transaction.account_id),
-            col(Transaction.posted_date),
-            col(Transaction.amount),
-            col(Transaction.transfer_pair_id),
-            _IS_ELIGIBLE,
-            _IS_PAIRED,
-        )
-        .where(col(Transaction.user_id) == user_id)
-        .where(_IS_ELIGIBLE | _IS_PAIRED)
-    )
+    session.flush()
+    connection = session.connection()
+    parameters: dict[str, object] = {"user_id": user_id}
+    currencies = dict(connection.execute(_ACCOUNT_CURRENCIES, parameters).all())
+    query = _ALL_CANDIDATES
     if amounts is not None and len(amounts) <= MAX_FILTERED_AMOUNT_COUNT:
-        absolute_amounts = sa.literal([abs(amount) for amount in amounts], sa.ARRAY(sa.Numeric))
-        query = query.where(sa.func.abs(Transaction.amount) == sa.any_(absolute_amounts))
+        query = _CANDIDATES_WITH_AMOUNTS
+        parameters["amounts"] = list({*amounts, *(-amount for amount in amounts)})
 
-    currencies = _load_account_currencies(session, user_id)
     candidates = []
     stored_pair_ids: dict[UUID, UUID | None] = {}
-    for row in session.connection().execute(query).all():
+    for row in connection.execute(query, parameters).all():
         row_id, account_id, posted_date, amount, pair_id, is_eligible, is_paired = row
         if is_eligible:
             currency = currencies[account_id]
@@ -70,30 +99,6 @@ def match_transfers(
         if stored_pair_ids.get(row_id) != pair_id:
             changes[row_id] = pair_id
     if changes:
-        _write_pair_ids(session, changes)
-
-
-def _load_account_currencies(session: Session, user_id: UUID) -> dict[UUID, str]:
-    query = select(Account.id, Account.currency).where(Account.user_id == user_id)
-    return dict(session.exec(query).all())
-
-
-def _write_pair_ids(session: Session, pair_ids: dict[UUID, UUID | None]) -> None:
-    pairs = (
-        sa.func.unnest(
-            sa.literal(list(pair_ids), sa.ARRAY(sa.Uuid)),
-            sa.literal(list(pair_ids.values()), sa.ARRAY(sa.Uuid)),
+        connection.execute(
+            _UPDATE_PAIRS, {"row_ids": list(changes), "pair_ids": list(changes.values())}
         )
-        .table_valued("id", "pair_id")
-        .render_derived()
-    )
-    session.connection().execute(
-        sa.update(Transaction)
-        .where(col(Transaction.id) == pairs.c.id)
-        .values(
-            transfer_pair_id=pairs.c.pair_id,
-            is_transfer=sa.case(
-                (_IS_AUTOMATIC, pairs.c.pair_id.is_not(None)), else_=col(Transaction.is_transfer)
-            ),
-        )
-    )

@@ -5,18 +5,14 @@ from uuid import uuid4
 import pytest
 
 from cashvane.bank_link.interface import BankTransaction
-from cashvane.ingestion.batches import TransactionBatch
-from cashvane.ingestion.reconciliation import (
-    Reconciliation,
-    StoredTransaction,
-    reconcile_transactions,
-)
+from cashvane.ingestion.batches import StoredTransaction, TransactionBatch
+from cashvane.ingestion.reconciliation import Reconciliation, reconcile_transactions
 
 
-def build_row(reference, *, day=10, amount="-40", text="ACME", pending=False, is_edited=False):
+def build_row(reference, *, day=10, amount="-40", text="ACME", pending=False, **flags):
     posted_date = date(2026, 3, day)
     return StoredTransaction(
-        uuid4(), reference, posted_date, Decimal(amount), text, pending, is_edited=is_edited
+        uuid4(), reference, posted_date, Decimal(amount), text, pending, **flags
     )
 
 
@@ -88,7 +84,7 @@ def test_absent_pending_row_matches_by_merchant_and_amount_within_seven_days():
     assert reconcile([row], [posted]) == Reconciliation(updates=[(row, posted)])
 
 
-@pytest.mark.parametrize("change", [{"day": 18}, {"amount": "-41"}, {"text": "OTHER"}], ids=str)
+@pytest.mark.parametrize("change", [{"day": 18}, {"amount": "-400"}, {"text": "OTHER"}], ids=str)
 def test_absent_pending_row_does_not_match_another_purchase(change):
     row, other = build_row("p1", pending=True), build_incoming("t1", **change)
 
@@ -147,6 +143,105 @@ def test_dropped_pending_row_does_not_replace_an_earlier_purchase():
     result = reconcile([pending_row, build_row("t1", day=9)], [build_incoming("t1", day=9)])
 
     assert result == Reconciliation(deletes=[pending_row])
+
+
+@pytest.mark.parametrize(
+    ("pending_amount", "posted_amount"), [("-40", "-60"), ("-40", "-4"), ("-1", "-87.20")]
+)
+def test_absent_pending_row_matches_a_plausible_amount(pending_amount, posted_amount):
+    row = build_row("p1", amount=pending_amount, pending=True)
+    posted = build_incoming("t1", amount=posted_amount, day=17)
+
+    assert reconcile([row], [posted]) == Reconciliation(updates=[(row, posted)])
+
+
+@pytest.mark.parametrize(
+    "change",
+    [
+        {"amount": "-60.01"},
+        {"amount": "-3.99"},
+        {"amount": "48"},
+        {"day": 9},
+        {"day": 18},
+        {"text": "OTHER"},
+        {"pending": True},
+        {"link": "p2"},
+    ],
+    ids=str,
+)
+def test_absent_pending_row_does_not_match_an_implausible_adjustment(change):
+    row = build_row("p1", pending=True)
+    other = build_incoming("t1", **{"amount": "-48"} | change)
+
+    assert reconcile([row], [other]) == Reconciliation(inserts=[other], deletes=[row])
+
+
+def test_adjusted_amount_needs_a_merchant():
+    row = build_row("p1", text="ATM WITHDRAWAL", pending=True)
+    other = build_incoming("t1", text="ATM WITHDRAWAL", amount="-60")
+
+    assert reconcile([row], [other]) == Reconciliation(inserts=[other], deletes=[row])
+
+
+def test_adjusted_amount_does_not_match_one_of_two_pending_rows():
+    rows = [build_row("p1", pending=True), build_row("p2", amount="-45", pending=True)]
+    posted = build_incoming("t1", amount="-48")
+
+    assert reconcile(rows, [posted]) == Reconciliation(inserts=[posted], deletes=rows)
+
+
+def test_adjusted_amount_does_not_match_one_of_two_posted_transactions():
+    row = build_row("p1", pending=True)
+    incoming = [build_incoming("t1", amount="-46"), build_incoming("t2", amount="-48")]
+
+    assert reconcile([row], incoming) == Reconciliation(inserts=incoming, deletes=[row])
+
+
+def test_exact_match_leaves_an_adjusted_amount_unambiguous():
+    tipped, exact = build_row("p1", pending=True), build_row("p2", amount="-45", pending=True)
+    incoming = [build_incoming("t1", amount="-48"), build_incoming("t2", amount="-45")]
+
+    result = reconcile([tipped, exact], incoming)
+
+    assert result == Reconciliation(updates=[(exact, incoming[1]), (tipped, incoming[0])])
+
+
+def test_partial_batch_matches_no_adjusted_amount():
+    posted = build_incoming("t1", amount="-48")
+
+    result = reconcile([build_row("p1", pending=True)], [posted], complete=False)
+
+    assert result == Reconciliation(inserts=[posted])
+
+
+def test_edited_pending_row_does_not_replace_one_of_two_stored_adjusted_rows():
+    pending_row = build_row("p1", pending=True, is_edited=True)
+    rows = [
+        pending_row,
+        build_row("t1", amount="-46"),
+        build_row("t2", amount="-48", is_edited=True),
+    ]
+    incoming = [build_incoming("t1", amount="-46"), build_incoming("t2", amount="-48")]
+
+    assert reconcile(rows, incoming) == Reconciliation(deletes=[pending_row])
+
+
+@pytest.mark.parametrize("amount", ["-40", "-48"])
+def test_absent_pending_row_takes_precedence_over_one_dropped_earlier(amount):
+    row = build_row("p1", day=8, pending=True)
+    posted = build_incoming("t1", amount=amount)
+
+    result = reconcile([build_row("p2", pending=True, is_dropped=True), row], [posted])
+
+    assert result == Reconciliation(updates=[(row, posted)])
+
+
+def test_row_dropped_earlier_does_not_match_a_new_hold():
+    hold = build_incoming("p2", pending=True)
+
+    result = reconcile([build_row("p1", pending=True, is_dropped=True)], [hold])
+
+    assert result == Reconciliation(inserts=[hold])
 
 
 def test_reissued_references_match_identical_rows_one_to_one():

@@ -4,7 +4,7 @@ from decimal import Decimal
 import pytest
 
 from cashvane.bank_link.interface import BankTransaction
-from cashvane.ingestion import service
+from cashvane.ingestion import service, stored_rows
 from cashvane.ingestion.batches import IngestionResult, TransactionBatch
 from cashvane.profiles.models import Profile
 from cashvane.transactions.models import Transaction
@@ -42,12 +42,23 @@ def load_row(runtime):
 @pytest.mark.parametrize("max_filtered_row_count", [0, 100], ids=["all rows", "filtered"])
 def test_result_counts_only_the_rows_written(ingest, monkeypatch, max_filtered_row_count):
     monkeypatch.setattr(service, "MAX_FILTERED_ROW_COUNT", max_filtered_row_count)
+    monkeypatch.setattr(stored_rows, "MAX_LOOKUP_REFERENCE_COUNT", max_filtered_row_count)
     unchanged = build_incoming("A", "unchanged")
     ingest(unchanged, build_incoming("B", "amended"), build_incoming("C", "hold", pending=True))
 
     result = ingest(unchanged, build_incoming("D", "amended"), build_incoming("E", "new"))
 
     assert result == IngestionResult(inserted_count=1, updated_count=1, deleted_count=1)
+
+
+@pytest.mark.parametrize("max_reference_count", [0, 100], ids=["all rows", "lookup"])
+def test_row_stored_outside_the_batchs_dates_is_updated(ingest, monkeypatch, max_reference_count):
+    monkeypatch.setattr(stored_rows, "MAX_LOOKUP_REFERENCE_COUNT", max_reference_count)
+    ingest(build_incoming("ACME", posted_date=date(2025, 1, 10)))
+
+    result = ingest(build_incoming("ACME"))
+
+    assert result == IngestionResult(inserted_count=0, updated_count=1, deleted_count=0)
 
 
 @pytest.mark.parametrize("description", ["tab\tnewline\n\\N \\. '; --", "大台北瓦斯 🍜", ""])

@@ -1,13 +1,9 @@
-from uuid import uuid4
-
 import psycopg
-import pytest
 from alembic import command
 from psycopg.rows import dict_row
 
 from cashvane.migrate import create_alembic_config
 from cashvane.settings import DatabaseSettings
-from dev.databases import create_database, drop_database
 
 INSERT_ACCOUNT = """
     WITH owner AS (
@@ -22,13 +18,6 @@ INSERT_ACCOUNT = """
     FROM owner
     RETURNING *
 """
-
-
-@pytest.fixture
-def empty_database_url():
-    name = f"cashvane_test_{uuid4().hex}"
-    yield create_database(name)
-    drop_database(name)
 
 
 def test_account_stored_before_merging_existed_is_unchanged(empty_database_url):

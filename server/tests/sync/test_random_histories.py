@@ -3,6 +3,7 @@
 from datetime import timedelta
 from itertools import count
 from random import Random
+from string import ascii_uppercase
 
 import pytest
 
@@ -11,6 +12,8 @@ from tests.fixtures.sync import build_card, build_checking
 
 STEP_COUNT = 60
 ACCOUNTS = ("checking", "card")
+CHECK_DESCRIPTION = "CHECK 1043"
+MAX_FUTURE_DELAY = timedelta(days=3)
 FAULTS = (Faults(page_size=2, fail_at_page=2), Faults(partial=True), Faults(malformed=True))
 
 
@@ -31,7 +34,7 @@ class History:
             reference=f"t{number}",
             posted_date=self.clock.now.date(),
             amount=-100 * number,
-            description=self.random.choice(["ADOBE", "COSTCO", "CHECK 1043"]),
+            description=self.random.choice([create_merchant_name(number), CHECK_DESCRIPTION]),
             pending=self.random.random() < 0.6,
         )
         self.purchases[number] = (self.random.choice(ACCOUNTS), transaction)
@@ -39,6 +42,7 @@ class History:
 
     def amend_posted(self):
         if number := self.choose_purchase(pending=False):
+            self.clock.now += MAX_FUTURE_DELAY
             # An unlinked posting that is amended before any sync has nothing to be matched by.
             self.complete_sync()
             self.replace_transaction(number, description=self.random.choice(["GUSTO", "VENDOR"]))
@@ -57,7 +61,12 @@ class History:
                     "amount": tipped_amount,
                 },
             ]
-            posted_date = min(self.clock.now.date(), pending.posted_date + timedelta(days=7))
+            if pending.description != CHECK_DESCRIPTION:
+                forms.append({"reference": new_reference, "amount": tipped_amount})
+            latest_date = self.clock.now.date() + self.random.choice(
+                [timedelta(), MAX_FUTURE_DELAY]
+            )
+            posted_date = min(latest_date, pending.posted_date + timedelta(days=7))
             changes = self.random.choice(forms)
             self.replace_transaction(number, pending=False, posted_date=posted_date, **changes)
 
@@ -110,7 +119,13 @@ class History:
         steps, weights = zip(*weights_by_step.items(), strict=True)
         for step in self.random.choices(steps, weights, k=STEP_COUNT):
             step()
+        self.clock.now += MAX_FUTURE_DELAY
         self.complete_sync()
+
+
+def create_merchant_name(number):
+    """One merchant per purchase: a dropped hold would match a similar purchase of its merchant."""
+    return "VENDOR " + "".join(ascii_uppercase[int(digit)] for digit in f"{number:03}")
 
 
 def get_purchase_number(row):
