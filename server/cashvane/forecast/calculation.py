@@ -14,8 +14,8 @@ from cashvane.forecast.ledger import ZERO, Ledger, LedgerAccount
 from cashvane.forecast.projection import Projection, project_cash
 from cashvane.forecast.recurring import detect_recurring_items
 
-# Covers three occurrences of a quarterly item until the fourth counts as stopped.
-LOOKBACK_DAYS = 310
+# 104 weeks. Contracts that have stopped must be recognized to leave the everyday flows.
+LOOKBACK_DAYS = 728
 # With less history, monthly bills have not yet occurred three times.
 MIN_HISTORY_DAYS = 84
 # An account whose data is older is not projected; its balance is held constant.
@@ -48,7 +48,7 @@ def compute_forecast(ledger: Ledger, dismissed_keys: Iterable[str], today: date)
     projection = project_cash(
         current_ledger,
         items=[keyed.item for keyed in keyed_items if not keyed.is_dismissed],
-        everyday_entries=detection.remaining_entries,
+        everyday_rows=detection.everyday_rows,
         opening_cash=sum((account.balance for account in _list_cash_accounts(ledger)), ZERO),
         today=today,
     )
@@ -69,7 +69,7 @@ def _list_cash_accounts(ledger: Ledger) -> list[LedgerAccount]:
     return [account for account in ledger.accounts if not account.is_card]
 
 
-def is_outdated(account: LedgerAccount, today: date) -> bool:
+def _is_outdated(account: LedgerAccount, today: date) -> bool:
     return (today - account.data_end).days > MAX_DATA_AGE_DAYS
 
 
@@ -83,12 +83,15 @@ def _get_status(ledger: Ledger, today: date) -> ForecastStatus:
     for entry in ledger.entries:
         if entry.amount < 0 and entry.posted_date >= start:
             outflows[entry.account_id] -= entry.amount
+    for account_id, rows in ledger.ordinary_rows.items():
+        is_recent_outflow = (rows.hundredths < 0) & (rows.days >= start.toordinal())
+        outflows[account_id] -= rows.sum_amounts(is_recent_outflow)
     # Without recent outflow, the account with the longest history decides.
     main_account = max(
         cash_accounts,
         key=lambda account: (outflows[account.id], account.data_end - account.data_start),
     )
-    if is_outdated(main_account, today):
+    if _is_outdated(main_account, today):
         return ForecastStatus.OUT_OF_DATE
     if (main_account.data_end - main_account.data_start).days < MIN_HISTORY_DAYS:
         return ForecastStatus.NOT_ENOUGH_HISTORY
@@ -96,7 +99,8 @@ def _get_status(ledger: Ledger, today: date) -> ForecastStatus:
 
 
 def _drop_outdated_accounts(ledger: Ledger, today: date) -> Ledger:
-    accounts = [account for account in ledger.accounts if not is_outdated(account, today)]
+    accounts = [account for account in ledger.accounts if not _is_outdated(account, today)]
     account_ids = {account.id for account in accounts}
     entries = [entry for entry in ledger.entries if entry.account_id in account_ids]
-    return Ledger(accounts, entries)
+    ordinary_rows = {account.id: ledger.get_ordinary_rows(account.id) for account in accounts}
+    return Ledger(accounts, entries, ordinary_rows)

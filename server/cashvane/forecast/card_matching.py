@@ -30,7 +30,7 @@ def attribute_card_payments(ledger: Ledger) -> Ledger:
         else:
             debits.append(entry)
 
-    cards_by_counterparty: dict[str | None, LedgerAccount] = {}
+    cards_by_counterparty: dict[str, LedgerAccount] = {}
     unmatched_debits: list[Entry] = []
     for debit in sorted(debits, key=lambda entry: entry.posted_date):
         if credit := _find_credit(debit, credits_by_amount[-debit.amount]):
@@ -41,7 +41,7 @@ def attribute_card_payments(ledger: Ledger) -> Ledger:
 
     for debit in unmatched_debits:
         entries += _attribute_debit(debit, cards_by_counterparty.get(debit.counterparty_key))
-    return Ledger(ledger.accounts, entries)
+    return replace(ledger, entries=entries)
 
 
 def _find_credit(debit: Entry, card_credits: list[Entry]) -> Entry | None:

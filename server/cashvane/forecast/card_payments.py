@@ -7,11 +7,10 @@ from datetime import date, timedelta
 from decimal import Decimal
 
 from cashvane.forecast.amounts import estimate_amount
-from cashvane.forecast.ledger import ZERO, Entry, EntryKind, LedgerAccount
+from cashvane.forecast.ledger import ZERO, Entry, EntryKind, LedgerAccount, OrdinaryRows
 from cashvane.forecast.recurring import Occurrence, has_stopped, list_open_occurrences
 from cashvane.forecast.schedule_fitting import ScheduleFit, fit_schedule
 from cashvane.forecast.schedules import Frequency, MonthlySchedule
-from cashvane.forecast.series import sum_by_date
 
 # Days from a statement to its due date, where the bank reports only one of them or neither.
 DEFAULT_GRACE_DAYS = 25
@@ -29,19 +28,22 @@ class CardPayment:
 
 
 def project_card_payments(
-    card: LedgerAccount, entries: list[Entry], future_flows: Mapping[date, Decimal], end: date
+    card: LedgerAccount,
+    entries: list[Entry],
+    rows: OrdinaryRows,
+    future_flows: Mapping[date, Decimal],
+    end: date,
 ) -> list[CardPayment]:
     """Return the card's payments up to end.
 
-    entries are the card's past entries and future_flows its projected charges (negative) by date.
+    entries and rows are the card's past, and future_flows its projected charges (negative) by date.
     Each payment settles the latest statement, unless the owner has been carrying a balance.
     """
     entries = sorted(entries, key=lambda entry: entry.posted_date)
-    past_payments = sum_by_date([entry for entry in entries if _is_payment(entry)])
+    past_payments: dict[date, Decimal] = defaultdict(Decimal)
     flows: dict[date, Decimal] = defaultdict(Decimal, future_flows)
     for entry in entries:
-        if not _is_payment(entry):
-            flows[entry.posted_date] += entry.amount
+        (past_payments if _is_payment(entry) else flows)[entry.posted_date] += entry.amount
 
     fit = fit_schedule(list(past_payments))
     if fit and has_stopped(fit, card.data_end):
@@ -52,7 +54,8 @@ def project_card_payments(
     def get_unpaid_amount(payment_date: date) -> Decimal:
         """Return the statement balance at payment_date minus every past payment since."""
         closing_date = _get_closing_date(card, fit, payment_date)
-        return final_balance + _sum_after(flows, closing_date)
+        row_total = rows.sum_amounts(rows.days > closing_date.toordinal())
+        return final_balance + row_total + _sum_after(flows, closing_date)
 
     recent_payments = list(past_payments.items())[-REVOLVING_PAYMENT_COUNT:]
     is_revolving = fit is not None and all(

@@ -1,13 +1,12 @@
 """Estimates the inflow and outflow that belong to no recurring item, by weekday."""
 
-from collections import defaultdict
-from collections.abc import Iterable
-from datetime import date, timedelta
+from datetime import timedelta
 from decimal import Decimal
 from itertools import pairwise
 
-from cashvane.forecast.ledger import ZERO, Entry, EntryKind, LedgerAccount
-from cashvane.forecast.schedules import list_days
+import numpy as np
+
+from cashvane.forecast.ledger import ZERO, EverydayRows, LedgerAccount
 
 MAX_WEEK_COUNT = 39
 RECENT_WEEK_COUNT = 4
@@ -17,25 +16,22 @@ LEVEL_DRIFT = Decimal("0.1")
 OUTLIER_RATIO = 2
 
 
-def estimate_weekday_flows(account: LedgerAccount, entries: Iterable[Entry]) -> list[Decimal]:
+def estimate_weekday_flows(account: LedgerAccount, rows: EverydayRows) -> list[Decimal]:
     """Return the account's expected net amount for each weekday, Monday first."""
     history_week_count = (account.data_end - account.data_start).days // 7
     week_count = max(RECENT_WEEK_COUNT, min(MAX_WEEK_COUNT, history_week_count))
     # data_end is left out because the bank can still add rows to it.
-    days = list_days(
-        account.data_end - timedelta(weeks=week_count), account.data_end - timedelta(1)
-    )
+    start, day_count = account.data_end - timedelta(weeks=week_count), week_count * 7
+    offsets = rows.days - start.toordinal()
 
-    inflows: dict[date, Decimal] = defaultdict(Decimal)
-    outflows: dict[date, Decimal] = defaultdict(Decimal)
-    for entry in entries:
-        if entry.kind is EntryKind.ORDINARY:
-            totals = inflows if entry.amount > 0 else outflows
-            totals[entry.posted_date] += abs(entry.amount)
+    def sum_by_day(sign: int) -> list[Decimal]:
+        mask = (offsets >= 0) & (offsets < day_count) & (rows.amounts * sign > 0)
+        totals = np.bincount(offsets[mask], rows.amounts[mask] * sign * 100, day_count)
+        return [Decimal(round(total)) / 100 for total in totals.tolist()]
 
-    weekday_inflows = _estimate_week([inflows[day] for day in days])
-    weekday_outflows = _estimate_week([outflows[day] for day in days])
-    indexes = [(weekday - days[0].weekday()) % 7 for weekday in range(7)]
+    weekday_inflows = _estimate_week(sum_by_day(1))
+    weekday_outflows = _estimate_week(sum_by_day(-1))
+    indexes = [(weekday - start.weekday()) % 7 for weekday in range(7)]
     return [weekday_inflows[index] - weekday_outflows[index] for index in indexes]
 
 

@@ -1,10 +1,14 @@
-"""Inputs of the forecast. Every amount is in the base currency at today's rate."""
+"""Inputs of the forecast. Amounts are in the base currency at today's rate, unless stated."""
 
-from dataclasses import dataclass
+from collections.abc import Mapping
+from dataclasses import dataclass, field
 from datetime import date
 from decimal import Decimal
 from enum import Enum, auto
 from uuid import UUID
+
+import numpy as np
+from numpy.typing import NDArray
 
 ZERO = Decimal(0)
 
@@ -18,19 +22,49 @@ class EntryKind(Enum):
     CARD_PAYMENT = auto()
 
 
-# Never mutated, but not frozen: that would quadruple the time to build each of about 1,000.
-@dataclass(slots=True)
+@dataclass(frozen=True, slots=True)
 class Entry:
-    """One transaction, or the sum of one day's transactions that cannot recur."""
+    """One transaction."""
 
     account_id: UUID
     posted_date: date
     amount: Decimal
-    # Groups the rows of one counterparty. None excludes the entry from recurrence detection.
-    counterparty_key: str | None = None
-    name: str = ""
+    # Groups the rows of one counterparty.
+    counterparty_key: str
+    name: str
     kind: EntryKind = EntryKind.ORDINARY
     pending: bool = False
+
+
+@dataclass(frozen=True, slots=True)
+class OrdinaryRows:
+    """Posted ORDINARY transactions of one account, too many to build an Entry for each."""
+
+    counterparty_keys: list[str]
+    names: list[str]
+    # Date ordinals.
+    days: NDArray[np.int64]
+    # Signed, in the account's currency.
+    hundredths: NDArray[np.int64]
+    # Converts the account's currency to the base currency.
+    rate: Decimal
+
+    def sum_amounts(self, mask: NDArray[np.bool_]) -> Decimal:
+        return self.rate * int(self.hundredths[mask].sum()) / 100
+
+
+NO_ORDINARY_ROWS = OrdinaryRows([], [], np.empty(0, np.int64), np.empty(0, np.int64), Decimal(1))
+
+
+@dataclass(frozen=True, slots=True)
+class EverydayRows:
+    """The posted ORDINARY transactions of one account that belong to no series, in no order."""
+
+    # Date ordinals.
+    days: NDArray[np.int64]
+    amounts: NDArray[np.float64]
+    # Consecutive from 0 over the whole ledger.
+    counterparty_ids: NDArray[np.int64]
 
 
 @dataclass(frozen=True, slots=True)
@@ -52,3 +86,8 @@ class Ledger:
 
     accounts: list[LedgerAccount]
     entries: list[Entry]
+    # By account id. A transaction is either here or in entries.
+    ordinary_rows: Mapping[UUID, OrdinaryRows] = field(default_factory=dict)
+
+    def get_ordinary_rows(self, account_id: UUID) -> OrdinaryRows:
+        return self.ordinary_rows.get(account_id, NO_ORDINARY_ROWS)

@@ -1,14 +1,17 @@
 """Builds the forecast's Ledger from the database."""
 
-from collections.abc import Sequence
+from collections.abc import Container, Iterator, Sequence
 from datetime import date, timedelta
 from decimal import Decimal
+from uuid import UUID
+
+import numpy as np
 
 from cashvane.accounts.models import Account, AccountType
-from cashvane.forecast.account_rows import load_account_rows
-from cashvane.forecast.calculation import LOOKBACK_DAYS, MAX_DATA_AGE_DAYS, is_outdated
-from cashvane.forecast.entry_building import build_entries, find_recurring_keys
-from cashvane.forecast.ledger import Entry, Ledger, LedgerAccount
+from cashvane.forecast.block_loading import load_histories
+from cashvane.forecast.calculation import LOOKBACK_DAYS, MAX_DATA_AGE_DAYS
+from cashvane.forecast.ledger import NO_ORDINARY_ROWS, Entry, Ledger, LedgerAccount, OrdinaryRows
+from cashvane.forecast.row_blocks import RowBlock
 from cashvane.reports.context import ReportContext
 from cashvane.reports.sources import Source
 
@@ -32,7 +35,8 @@ def load_ledger(
     }
     oldest_data_end = min(end_dates.get(account_id, context.today) for account_id in rates)
     window_end = max(oldest_data_end, context.today - timedelta(MAX_DATA_AGE_DAYS))
-    rows_by_account = load_account_rows(context, rates, window_end - timedelta(LOOKBACK_DAYS))
+    start_date = window_end - timedelta(LOOKBACK_DAYS)
+    histories = load_histories(context, start_date)
     ledger_accounts = [
         LedgerAccount(
             id=account.id,
@@ -40,7 +44,7 @@ def load_ledger(
             is_card=account.type is AccountType.CREDIT,
             balance=context.convert_amount(account.current_balance, account.currency).amount,
             data_start=max(
-                rows_by_account[account.id].first_date or context.today,
+                histories[account.id].first_date or context.today,
                 account.effective_gap_end_date or date.min,
             ),
             data_end=end_dates.get(account.id, context.today),
@@ -48,14 +52,51 @@ def load_ledger(
             payment_due_date=account.payment_due_date,
         )
         for account in accounts
-        if account.id in rows_by_account
+        if account.id in rates and account.id in histories
     ]
-    recurring_keys = find_recurring_keys(
-        rows_by_account[account.id]
-        for account in ledger_accounts
-        if not is_outdated(account, context.today)
-    )
+    # A card that is not in the ledger, such as a closed one, still makes its pairs card payments.
+    card_pair_keys = {
+        row.pair_key
+        for account in accounts
+        if account.type is AccountType.CREDIT and account.id in histories
+        for block in histories[account.id].blocks
+        for row in block.other_rows
+    }
     entries: list[Entry] = []
+    ordinary_rows: dict[UUID, OrdinaryRows] = {}
     for account in ledger_accounts:
-        entries += build_entries(rows_by_account[account.id], recurring_keys)
-    return Ledger(ledger_accounts, entries)
+        blocks, rate = histories[account.id].blocks, rates[account.id]
+        entries += _generate_entries(account.id, blocks, rate, start_date, card_pair_keys)
+        ordinary_rows[account.id] = _join_ordinary_rows(blocks, rate, start_date)
+    return Ledger(ledger_accounts, entries, ordinary_rows)
+
+
+def _generate_entries(
+    account_id: UUID,
+    blocks: Sequence[RowBlock],
+    rate: Decimal,
+    start_date: date,
+    card_pair_keys: Container[str | None],
+) -> Iterator[Entry]:
+    """A pair with no side on a card is a transfer between checking and savings, and is skipped."""
+    start_day, unit = start_date.toordinal(), rate / 100
+    for block in blocks:
+        for day, hundredths, key, name, kind, pending, pair_key in block.other_rows:
+            if day >= start_day and (pair_key is None or pair_key in card_pair_keys):
+                posted_date = date.fromordinal(day)
+                yield Entry(account_id, posted_date, unit * hundredths, key, name, kind, pending)
+
+
+def _join_ordinary_rows(
+    blocks: Sequence[RowBlock], rate: Decimal, start_date: date
+) -> OrdinaryRows:
+    parts = [block.ordinary_rows for block in blocks] or [NO_ORDINARY_ROWS]
+    keys: list[str] = []
+    names: list[str] = []
+    for part in parts:
+        keys += part.counterparty_keys
+        names += part.names
+    days = np.concatenate([part.days for part in parts])
+    hundredths = np.concatenate([part.hundredths for part in parts])
+    start = int(np.searchsorted(days, start_date.toordinal()))
+    return OrdinaryRows(keys[start:], names[start:], days[start:], hundredths[start:], rate)

@@ -1,17 +1,19 @@
-"""Splits one counterparty's postings into the parts that each follow a schedule.
+"""Splits one counterparty's postings into the series that each follow a schedule.
 
 Most counterparties have no schedule, and a user has hundreds. The search therefore runs on tuples
-of integers, before any Entry is built, and its result is cached by their content.
+of integers, and its result is cached by the content of the postings.
 """
 
-import marshal
 from collections import Counter, defaultdict
-from collections.abc import Callable, Sequence
+from collections.abc import Callable, Container, Mapping, Sequence
 from dataclasses import dataclass
 from datetime import date
 from decimal import Decimal
 from functools import lru_cache
 from operator import itemgetter
+
+import numpy as np
+from numpy.typing import NDArray
 
 from cashvane.forecast.amounts import has_fixed_amount
 from cashvane.forecast.schedule_fitting import (
@@ -20,8 +22,8 @@ from cashvane.forecast.schedule_fitting import (
     MIN_OCCURRENCE_COUNT,
     NEW_ITEM_TOLERANCE_DAYS,
     ScheduleFit,
+    can_fit_schedule,
     fit_schedule,
-    list_possible_frequencies,
 )
 from cashvane.forecast.schedules import OCCURRENCES_PER_YEAR, Frequency
 
@@ -31,14 +33,13 @@ CLUSTER_GAP_PERCENT = 140
 MAX_NEW_PART_AMOUNT_RATIO = 4
 # A one-time posting settles no due date if the regular amount is more than this multiple of it.
 MAX_UNDERPAYMENT_RATIO = 4
-# A key takes 16 bytes per posting and a typical counterparty has 20, so about 10 MB in total.
+# A key takes 13 bytes per posting, and a typical counterparty has 25.
 CACHED_COUNTERPARTY_COUNT = 16_384
-# The latest format in which the bytes depend only on the values, not on object identity.
-MARSHAL_VERSION = 2
 
-# (date ordinal, signed amount in hundredths of the base currency, is_one_time)
-Posting = tuple[int, int, bool]
-# (date ordinal, unsigned amount, index of the Posting). Every list of payments is sorted.
+# A date ordinal, a signed amount in the base currency, and the one-time flag.
+POSTING_DTYPE = np.dtype([("day", np.int32), ("hundredths", np.int64), ("is_one_time", np.bool_)])
+
+# (date ordinal, unsigned amount, index of the posting). Every list of payments is sorted.
 Payment = tuple[int, int, int]
 Splitter = Callable[[list[Payment]], list[list[Payment]]]
 
@@ -48,34 +49,61 @@ class Part:
     fit: ScheduleFit
     payments: tuple[Payment, ...]
 
-    def list_indexes(self) -> list[int]:
-        """Return the indexes of the part's postings, oldest posting first."""
-        return [index for _, _, index in self.payments]
+
+@dataclass(frozen=True, slots=True)
+class Series:
+    fit: ScheduleFit
+    is_income: bool
+    # Oldest posting first. Includes the one-time postings that settle a due date.
+    posting_indexes: NDArray[np.int64]
+    last_date: date
+    # Unsigned and oldest first, without one-time postings.
+    amounts_by_date: Mapping[date, Decimal]
 
 
-def partition_postings(postings: list[Posting]) -> tuple[Part, ...]:
-    """Return the parts of postings, which share one counterparty and can be in any order.
+@lru_cache(maxsize=CACHED_COUNTERPARTY_COUNT)
+def partition_postings(serialized_postings: bytes) -> tuple[Series, ...]:
+    """Return the series in one counterparty's postings, an array of POSTING_DTYPE in any order.
 
     One provider can collect wages, payroll tax and a fee, and rent can be one check among many.
     The postings of each sign are therefore fitted whole, by amount cluster and by exact amount,
     and the partition that explains the most postings is used.
     """
-    return _partition_serialized_postings(marshal.dumps(postings, MARSHAL_VERSION))
+    postings = np.frombuffer(serialized_postings, POSTING_DTYPE)
+    days, amounts = postings["day"].tolist(), postings["hundredths"].tolist()
+    one_time_indexes = set(postings["is_one_time"].nonzero()[0].tolist())
+    all_payments = sorted(zip(days, map(abs, amounts), range(len(days)), strict=True))
+    series: list[Series] = []
+    for sign in (-1, 1):
+        payments = [payment for payment in all_payments if amounts[payment[2]] * sign > 0]
+        one_time_payments: list[Payment] = []
+        if one_time_indexes:
+            one_time_payments = [payment for payment in payments if payment[2] in one_time_indexes]
+            payments = [payment for payment in payments if payment[2] not in one_time_indexes]
+        if payments:
+            parts = _partition_payments(payments, one_time_payments)
+            series += (_create_series(part, sign > 0, one_time_indexes) for part in parts)
+    return tuple(item for item in series if item.amounts_by_date)
 
 
-@lru_cache(maxsize=CACHED_COUNTERPARTY_COUNT)
-def _partition_serialized_postings(serialized_postings: bytes) -> tuple[Part, ...]:
-    postings: list[Posting] = marshal.loads(serialized_postings)
-    regular: dict[bool, list[Payment]] = defaultdict(list)
-    one_time: dict[bool, list[Payment]] = defaultdict(list)
-    for index, (day, amount, is_one_time) in enumerate(postings):
-        if amount:
-            (one_time if is_one_time else regular)[amount > 0].append((day, abs(amount), index))
-    return tuple(
-        part
-        for is_income, payments in sorted(regular.items())
-        for part in _partition_payments(sorted(payments), sorted(one_time[is_income]))
+def _create_series(part: Part, is_income: bool, one_time_indexes: Container[int]) -> Series:
+    totals = _sum_by_day(
+        [payment for payment in part.payments if payment[2] not in one_time_indexes]
     )
+    return Series(
+        fit=part.fit,
+        is_income=is_income,
+        posting_indexes=np.array([index for _, _, index in part.payments]),
+        last_date=date.fromordinal(part.payments[-1][0]),
+        amounts_by_date={date.fromordinal(day): total for day, total in totals.items()},
+    )
+
+
+def _sum_by_day(payments: Sequence[Payment]) -> dict[int, Decimal]:
+    totals: dict[int, int] = defaultdict(int)
+    for day, amount, _ in payments:
+        totals[day] += amount
+    return {day: Decimal(total) / 100 for day, total in totals.items()}
 
 
 def _partition_payments(payments: list[Payment], one_time_payments: list[Payment]) -> list[Part]:
@@ -163,17 +191,14 @@ def _are_concurrent(parts: list[Part]) -> bool:
 
 
 def _fit_part(payments: list[Payment]) -> Part | None:
-    totals = dict.fromkeys(map(itemgetter(0), payments), 0)
-    if not list_possible_frequencies(list(totals)):
+    if not can_fit_schedule(list(dict.fromkeys(map(itemgetter(0), payments)))):
         return None
-    for day, amount, _ in payments:
-        totals[day] += amount
-    amounts = totals.values()
+    totals = _sum_by_day(payments)
+    amounts = list(totals.values())
     is_new = len(totals) < ESTABLISHED_DATE_COUNT
     if is_new and max(amounts) > min(amounts) * MAX_NEW_PART_AMOUNT_RATIO:
         return None
-    is_amount_fixed = has_fixed_amount([Decimal(amount) / 100 for amount in amounts])
-    fit = fit_schedule([date.fromordinal(day) for day in totals], is_amount_fixed)
+    fit = fit_schedule([date.fromordinal(day) for day in totals], has_fixed_amount(amounts))
     if fit is None:
         return None
     unmatched_days = {day.toordinal() for day in fit.unmatched_dates}
@@ -198,7 +223,7 @@ def _split_by_amount_cluster(payments: list[Payment]) -> list[list[Payment]]:
 def _split_by_exact_amount(payments: list[Payment]) -> list[list[Payment]]:
     """Return one subset per repeated amount, and one subset with all other payments."""
     amounts = list(map(itemgetter(1), payments))
-    if len(set(amounts)) == len(amounts):
+    if len(set(amounts)) > len(amounts) - (MIN_OCCURRENCE_COUNT - 1):
         return [payments]
     counts = Counter(amounts)
     subsets: dict[int | None, list[Payment]] = defaultdict(list)

@@ -1,6 +1,7 @@
 """Projects daily cash from recurring items, card payments and everyday flows."""
 
 from collections import defaultdict
+from collections.abc import Mapping
 from dataclasses import dataclass
 from datetime import date, timedelta
 from decimal import Decimal
@@ -9,7 +10,7 @@ from uuid import UUID
 
 from cashvane.forecast.card_payments import project_card_payments
 from cashvane.forecast.everyday import estimate_weekday_flows
-from cashvane.forecast.ledger import ZERO, Entry, Ledger, LedgerAccount
+from cashvane.forecast.ledger import ZERO, Entry, EverydayRows, Ledger, LedgerAccount, OrdinaryRows
 from cashvane.forecast.recurring import RecurringItem
 from cashvane.forecast.schedules import list_days
 
@@ -69,25 +70,25 @@ class Projection:
 def project_cash(
     ledger: Ledger,
     items: list[RecurringItem],
-    everyday_entries: list[Entry],
+    everyday_rows: Mapping[UUID, EverydayRows],
     opening_cash: Decimal,
     today: date,
 ) -> Projection:
     """Project each account from its own data_end, so days without data are estimated too."""
     end = today + timedelta(HORIZON_DAYS)
     entries_by_account = _group_by_account(ledger.entries)
-    everyday_entries_by_account = _group_by_account(everyday_entries)
     everyday_flows: dict[date, Decimal] = defaultdict(Decimal)
     events: list[CashEvent] = []
 
     for account in ledger.accounts:
-        weekday_flows = estimate_weekday_flows(account, everyday_entries_by_account[account.id])
+        weekday_flows = estimate_weekday_flows(account, everyday_rows[account.id])
         future_days = list_days(account.data_end + timedelta(1), end)
         flows = {day: weekday_flows[day.weekday()] for day in future_days}
         item_events = _list_item_events(account, items, end)
         entries = entries_by_account[account.id]
         if account.is_card:
-            events += _list_card_events(account, entries, flows, item_events, end)
+            rows = ledger.get_ordinary_rows(account.id)
+            events += _list_card_events(account, entries, rows, flows, item_events, end)
         else:
             events += item_events + _list_pending_events(entries, today)
             for day, amount in flows.items():
@@ -132,6 +133,7 @@ def _list_pending_events(entries: list[Entry], today: date) -> list[CashEvent]:
 def _list_card_events(
     card: LedgerAccount,
     entries: list[Entry],
+    rows: OrdinaryRows,
     everyday_flows: dict[date, Decimal],
     item_events: list[CashEvent],
     end: date,
@@ -147,7 +149,7 @@ def _list_card_events(
             -payment.amount,
             payment.occurrence.is_overdue,
         )
-        for payment in project_card_payments(card, entries, flows, end)
+        for payment in project_card_payments(card, entries, rows, flows, end)
     ]
 
 

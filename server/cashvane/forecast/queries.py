@@ -35,7 +35,7 @@ PAIR_KEY = case(
         func.least(Transaction.id, Transaction.transfer_pair_id),
     )
 )
-# The fields of account_rows.DetailedRow.
+# The fields of row_blocks.DetailedRow.
 DETAILS = func.json_build_array(
     DAY,
     HUNDREDTHS,

@@ -1,22 +1,24 @@
 """Detects recurring bills and income, and lists their expected occurrences."""
 
-from collections import defaultdict
+from collections.abc import Mapping
 from dataclasses import dataclass
 from datetime import date, timedelta
 from decimal import Decimal
+from uuid import UUID
+
+import numpy as np
 
 from cashvane.forecast.amounts import estimate_amount, find_price_before_rise, has_fixed_amount
-from cashvane.forecast.ledger import Entry, EntryKind, Ledger, LedgerAccount
+from cashvane.forecast.ledger import EverydayRows, Ledger, LedgerAccount
+from cashvane.forecast.partitioning import Series, partition_postings
+from cashvane.forecast.posting_table import build_posting_table
 from cashvane.forecast.schedule_fitting import FREQUENCY_LIMITS, ScheduleFit
 from cashvane.forecast.schedules import OCCURRENCES_PER_YEAR
-from cashvane.forecast.series import Series, find_series
 
 # Overdue income is not counted on for this many days; an overdue bill is expected at once.
 OVERDUE_INCOME_DELAY_DAYS = 7
 # Longer than the gap to the next due date of any frequency, even after an early payment.
 NEXT_DATE_SEARCH_DAYS = 120
-
-RECURRING_KINDS = (EntryKind.ORDINARY, EntryKind.EXTERNAL_TRANSFER, EntryKind.ONE_TIME)
 
 
 @dataclass(frozen=True, slots=True)
@@ -38,6 +40,8 @@ class RecurringItem:
     # The signed amount before a recent price rise.
     previous_amount: Decimal | None
     last_date: date
+    # The unsigned amount on each posting date, oldest first, without one-time postings.
+    past_amounts: Mapping[date, Decimal]
 
     @property
     def monthly_amount(self) -> Decimal:
@@ -59,24 +63,28 @@ class RecurringItem:
 @dataclass(frozen=True, slots=True)
 class Detection:
     items: list[RecurringItem]
-    # Entries of no series. The entries of a stopped series are in neither list.
-    remaining_entries: list[Entry]
+    # By account id. The rows of a stopped series are neither here nor in items.
+    everyday_rows: dict[UUID, EverydayRows]
 
 
 def detect_recurring_items(ledger: Ledger) -> Detection:
-    accounts_by_id = {account.id: account for account in ledger.accounts}
+    table = build_posting_table(ledger)
     items: list[RecurringItem] = []
-    # Two equal entries are distinct transactions, so membership is by identity.
-    series_entry_ids: set[int] = set()
-    for counterparty_key, entries in _group_by_counterparty(ledger.entries).items():
-        for series in find_series(entries):
-            series_entry_ids.update(id(entry) for entry in series.entries)
-            account = accounts_by_id[series.entries[-1].account_id]
+    is_in_series = np.zeros(len(table.postings), np.bool_)
+    for counterparty_key, row_indexes, postings in table.generate_candidates():
+        for series in partition_postings(postings):
+            series_indexes = row_indexes[series.posting_indexes]
+            is_in_series[series_indexes] = True
+            latest_index = series_indexes[-1]
+            account = ledger.accounts[table.account_indexes[latest_index]]
             if not has_stopped(series.fit, account.data_end):
-                items.append(_build_item(counterparty_key, series, account))
-    return Detection(
-        items, [entry for entry in ledger.entries if id(entry) not in series_entry_ids]
-    )
+                name = table.names[latest_index]
+                items.append(_build_item(counterparty_key, name, series, account))
+    everyday_rows = {
+        account.id: table.select_everyday_rows(index, is_in_series)
+        for index, account in enumerate(ledger.accounts)
+    }
+    return Detection(items, everyday_rows)
 
 
 def has_stopped(fit: ScheduleFit, data_end: date) -> bool:
@@ -94,26 +102,20 @@ def list_open_occurrences(fit: ScheduleFit, data_end: date, end: date) -> list[O
     ]
 
 
-def _group_by_counterparty(entries: list[Entry]) -> dict[str, list[Entry]]:
-    groups: dict[str, list[Entry]] = defaultdict(list)
-    for entry in entries:
-        if entry.counterparty_key is not None and entry.kind in RECURRING_KINDS:
-            groups[entry.counterparty_key].append(entry)
-    return groups
-
-
-def _build_item(counterparty_key: str, series: Series, account: LedgerAccount) -> RecurringItem:
-    latest_entry = series.entries[-1]
-    amounts = series.list_amounts()
-    previous_price = find_price_before_rise(amounts) if latest_entry.amount < 0 else None
+def _build_item(
+    counterparty_key: str, name: str, series: Series, account: LedgerAccount
+) -> RecurringItem:
+    amounts = list(series.amounts_by_date.values())
+    previous_price = None if series.is_income else find_price_before_rise(amounts)
     amount = estimate_amount(amounts) if previous_price is None else amounts[-1]
     return RecurringItem(
         counterparty_key=counterparty_key,
-        name=latest_entry.name,
+        name=name,
         account=account,
         fit=series.fit,
-        amount=amount.copy_sign(latest_entry.amount),
+        amount=amount if series.is_income else -amount,
         is_amount_fixed=previous_price is not None or has_fixed_amount(amounts),
         previous_amount=None if previous_price is None else -previous_price,
-        last_date=latest_entry.posted_date,
+        last_date=series.last_date,
+        past_amounts=series.amounts_by_date,
     )

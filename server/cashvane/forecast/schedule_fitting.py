@@ -25,6 +25,14 @@ MIN_MATCHED_SHARE = 0.8
 # A repeated exact amount is evidence in itself, so more of its postings may be late.
 MIN_ON_TIME_SHARE = 0.8
 MIN_ON_TIME_SHARE_OF_FIXED_AMOUNT = 0.6
+# Random dates that all fall within the tolerance are on average half of it away.
+MAX_MEAN_ERROR_SHARE = 0.5
+# A few late postings can spoil the most recent dates of a long series. More dates rarely fit a
+# schedule by chance, so they are then fitted with wider limits.
+MIN_LONG_SERIES_DATE_COUNT = 16
+MAX_LONG_SERIES_DATE_COUNT = 36
+MIN_ON_TIME_SHARE_OF_LONG_SERIES = 0.6
+MAX_MEAN_ERROR_SHARE_OF_LONG_SERIES = 0.7
 MIN_REGULAR_GAP_SHARE = 0.6
 # Few dates fit a schedule by chance, so below this count the tolerance is narrower.
 ESTABLISHED_DATE_COUNT = 5
@@ -71,11 +79,34 @@ class ScheduleFit:
     total_error: int
 
 
-def list_possible_frequencies(days: Sequence[int]) -> list[Frequency]:
-    """Return the frequencies that the gaps between days (distinct ascending ordinals) allow."""
+def can_fit_schedule(days: Sequence[int]) -> bool:
+    """A cheap necessary condition of fit_schedule, for the ordinals of its dates."""
+    if _list_possible_frequencies(days[-MAX_FITTED_DATE_COUNT:]):
+        return True
+    is_long_series = len(days) >= MIN_LONG_SERIES_DATE_COUNT
+    return is_long_series and bool(_list_possible_frequencies(days[-MAX_LONG_SERIES_DATE_COUNT:]))
+
+
+def fit_schedule(dates: Sequence[date], is_amount_fixed: bool = False) -> ScheduleFit | None:
+    """Return the closest schedule for distinct ascending dates, or None if they are irregular."""
+    fit = _search_schedules(
+        tuple(dates[-MAX_FITTED_DATE_COUNT:]),
+        MIN_ON_TIME_SHARE_OF_FIXED_AMOUNT if is_amount_fixed else MIN_ON_TIME_SHARE,
+        MAX_MEAN_ERROR_SHARE,
+    )
+    if fit or len(dates) < MIN_LONG_SERIES_DATE_COUNT:
+        return fit
+    return _search_schedules(
+        tuple(dates[-MAX_LONG_SERIES_DATE_COUNT:]),
+        MIN_ON_TIME_SHARE_OF_LONG_SERIES,
+        MAX_MEAN_ERROR_SHARE_OF_LONG_SERIES,
+    )
+
+
+def _list_possible_frequencies(days: Sequence[int]) -> list[Frequency]:
     if len(days) < MIN_OCCURRENCE_COUNT:
         return []
-    gaps = [later - earlier for earlier, later in pairwise(days[-MAX_FITTED_DATE_COUNT:])]
+    gaps = [later - earlier for earlier, later in pairwise(days)]
     median_gap = median(gaps)
     return [
         frequency
@@ -84,22 +115,17 @@ def list_possible_frequencies(days: Sequence[int]) -> list[Frequency]:
     ]
 
 
-def fit_schedule(dates: Sequence[date], is_amount_fixed: bool = False) -> ScheduleFit | None:
-    """Return the closest schedule for distinct ascending dates, or None if they are irregular."""
-    min_on_time_share = MIN_ON_TIME_SHARE_OF_FIXED_AMOUNT if is_amount_fixed else MIN_ON_TIME_SHARE
-    return _search_schedules(tuple(dates[-MAX_FITTED_DATE_COUNT:]), min_on_time_share)
-
-
 @lru_cache(maxsize=4096)
-def _search_schedules(dates: tuple[date, ...], min_on_time_share: float) -> ScheduleFit | None:
+def _search_schedules(
+    dates: tuple[date, ...], min_on_time_share: float, max_mean_error_share: float
+) -> ScheduleFit | None:
     """Of equal fits the first is kept, so the order of the candidates is the tie-break."""
     best_fit: ScheduleFit | None = None
-    for frequency in list_possible_frequencies([day.toordinal() for day in dates]):
+    for frequency in _list_possible_frequencies([day.toordinal() for day in dates]):
         tolerance = FREQUENCY_LIMITS[frequency].tolerance
         if len(dates) < ESTABLISHED_DATE_COUNT:
             tolerance = min(tolerance, NEW_ITEM_TOLERANCE_DAYS)
-        # Random dates that all fall within the tolerance are on average half of it away.
-        max_error = len(dates) * tolerance // 2
+        max_error = int(len(dates) * tolerance * max_mean_error_share)
         for schedule in _generate_schedules(frequency, dates):
             if best_fit:
                 max_error = min(max_error, best_fit.total_error - 1)

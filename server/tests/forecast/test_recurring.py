@@ -1,3 +1,6 @@
+from datetime import timedelta
+from random import Random
+
 import pytest
 
 from cashvane.forecast.ledger import EntryKind
@@ -161,6 +164,44 @@ def test_a_late_payment_is_not_also_an_everyday_flow():
     forecast = compute_test_forecast(create_entries("Client", dates, 5000))
 
     assert forecast.projection.weekly_everyday_flow == 0
+
+
+def test_a_long_weekly_series_survives_three_recent_late_postings():
+    dates = list_interval_dates("06-09", 7, 30)
+    for index in (-3, -6, -9):
+        dates[index] += timedelta(3)
+    amounts = [-500 - index for index in range(30)]
+
+    [item] = detect_items(create_entries("Produce", dates, amounts))
+
+    assert item.fit.frequency is Frequency.WEEKLY
+    assert item.get_next_occurrence(TODAY).expected_date == parse_date("06-16")
+
+
+@pytest.mark.parametrize("purchase_count", [20, 40, 100])
+def test_a_long_history_of_random_purchases_is_rarely_an_item(purchase_count):
+    random = Random(purchase_count)
+    item_count = 0
+    for _ in range(200):
+        dates = [TODAY - timedelta(age) for age in random.sample(range(728), purchase_count)]
+        amounts = [-random.randrange(8000, 12_000) for _ in dates]
+        item_count += len(detect_items(create_entries("Store", dates, amounts)))
+
+    assert item_count <= 4
+
+
+def test_past_amounts_sum_each_date_and_leave_out_one_time_rows():
+    entries = [
+        *create_entries("Power", parse_dates("03-05 04-05 04-05 05-05"), [-200, -100, -110, -205]),
+        *create_entries("Power", parse_dates("06-05"), -700, kind=EntryKind.ONE_TIME),
+    ]
+
+    [item] = detect_items(entries)
+
+    expected_dates = parse_dates("03-05 04-05 05-05")
+    assert list(item.past_amounts.items()) == list(
+        zip(expected_dates, [200, 210, 205], strict=True)
+    )
 
 
 def test_finds_a_client_who_often_pays_the_same_amount_late():
