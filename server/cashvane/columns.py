@@ -18,7 +18,9 @@ class TableModel(SQLModel):
     """Base class of every table; importing it applies the constraint naming convention."""
 
 
-def create_enum_column(enum_class: type[StrEnum], name: str) -> Column[str]:
+def create_enum_column(
+    enum_class: type[StrEnum], name: str, *, primary_key: bool = False
+) -> Column[str]:
     """Return a non-null column that stores member values, checked by the constraint `name`."""
     enum_type = Enum(
         enum_class,
@@ -28,4 +30,4 @@ def create_enum_column(enum_class: type[StrEnum], name: str) -> Column[str]:
         length=20,
         values_callable=lambda members: [member.value for member in members],
     )
-    return Column(enum_type, nullable=False)
+    return Column(enum_type, nullable=False, primary_key=primary_key)

@@ -3,6 +3,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, true
 from sqlmodel import Session, col, func, select, update
 
+from cashvane.accounts.models import Account
 from cashvane.categories.models import Category, CategoryRule, Taxonomy
 from cashvane.categories.schemas import CategoryCreation, CategoryUpdate
 from cashvane.categories.suggestions import IS_UNCATEGORIZED, refresh_suggestions
@@ -13,7 +14,7 @@ from cashvane.errors import ApiError, ErrorCode
 from cashvane.events.schemas import Resource
 from cashvane.ingestion.models import DroppedTransaction
 from cashvane.profiles.models import Profile
-from cashvane.transactions.models import Transaction
+from cashvane.transactions.models import MonthlySum, Transaction
 from cashvane.transactions.search import fold_search_text
 from cashvane.unit_of_work import record_change
 
@@ -38,11 +39,13 @@ def list_categories(session: Session, profile: Profile) -> list[Category]:
 
 def count_transactions_by_category(session: Session, user_id: UUID) -> dict[UUID, int]:
     rows = session.exec(
-        select(Transaction.category_id, func.count())
-        .where(Transaction.user_id == user_id)
-        .group_by(col(Transaction.category_id))
+        select(MonthlySum.category_id, func.sum(MonthlySum.row_count))
+        .join(Category, col(Category.id) == MonthlySum.category_id)
+        .join(Account, col(Account.id) == MonthlySum.account_id)
+        .where(Account.user_id == user_id)
+        .group_by(col(MonthlySum.category_id))
     )
-    return {category_id: row_count for category_id, row_count in rows if category_id}
+    return dict(rows.all())
 
 
 def get_category(session: Session, user_id: UUID, category_id: UUID) -> Category:

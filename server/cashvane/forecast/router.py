@@ -1,7 +1,7 @@
 from functools import partial
 from typing import Annotated
 
-from fastapi import APIRouter, Path
+from fastapi import APIRouter, Path, Response
 
 from cashvane.dependencies import AppRuntime, CurrentUser, DatabaseSession
 from cashvane.forecast import service
@@ -15,18 +15,18 @@ router = APIRouter(tags=["forecast"])
 ItemKey = Annotated[str, Path(pattern=ITEM_KEY_PATTERN)]
 
 
-@router.get("/forecast")
+@router.get("/forecast", response_model=ForecastReport)
 def get_forecast(
     context: CurrentReportContext, user: CurrentUser, runtime: AppRuntime
-) -> ForecastReport:
+) -> Response:
     create_report = partial(service.create_forecast_report, context)
     return get_cached_report(runtime, user, context.today, ForecastReport, create_report)
 
 
-@router.get("/recurring-items")
+@router.get("/recurring-items", response_model=RecurringItemsReport)
 def list_recurring_items(
     context: CurrentReportContext, user: CurrentUser, runtime: AppRuntime
-) -> RecurringItemsReport:
+) -> Response:
     create_report = partial(service.create_recurring_items_report, context)
     return get_cached_report(runtime, user, context.today, RecurringItemsReport, create_report)
 

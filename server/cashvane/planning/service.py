@@ -1,6 +1,7 @@
 from collections.abc import Sequence
 from uuid import UUID, uuid4, uuid5
 
+from sqlalchemy import bindparam
 from sqlmodel import Session, col, select
 
 from cashvane.database import lock_user_data
@@ -14,13 +15,15 @@ from cashvane.unit_of_work import record_change
 MAX_PLANNED_ITEMS = 50
 _INPUT_FIELDS = set(PlannedItemInput.model_fields)
 
+_ITEMS_QUERY = (
+    select(PlannedItem)
+    .where(col(PlannedItem.user_id) == bindparam("user_id"))
+    .order_by(col(PlannedItem.month), col(PlannedItem.label), col(PlannedItem.id))
+)
+
 
 def list_planned_items(session: Session, user_id: UUID) -> Sequence[PlannedItem]:
-    return session.exec(
-        select(PlannedItem)
-        .where(PlannedItem.user_id == user_id)
-        .order_by(col(PlannedItem.month), col(PlannedItem.label), col(PlannedItem.id))
-    ).all()
+    return session.exec(_ITEMS_QUERY, params={"user_id": user_id}).all()
 
 
 def create_planned_item(

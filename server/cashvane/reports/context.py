@@ -10,11 +10,13 @@ from fastapi import Depends
 from sqlalchemy import Executable, Row
 from sqlmodel import Session
 
-from cashvane.dependencies import AppRuntime, CurrentProfile, DatabaseSession, Today
+from cashvane.dependencies import AppRuntime, CurrentProfile, DatabaseSession, get_today
 from cashvane.profiles.models import Profile
 from cashvane.rates.amounts import ConvertedAmount, round_amount
 from cashvane.rates.table import RateTable
 from cashvane.reports.schemas.common import Total
+
+AnyRow = Row[*tuple[Any, ...]]
 
 
 @dataclass(frozen=True)
@@ -38,17 +40,17 @@ class ReportContext:
         amount = self.round_amount(converted.amount)
         return Total(amount=amount, is_approximate=converted.is_approximate)
 
-    def fetch_rows(
-        self, statement: Executable, **parameters: object
-    ) -> Sequence[Row[*tuple[Any, ...]]]:
+    def fetch_rows(self, statement: Executable, **parameters: object) -> Sequence[AnyRow]:
         """Run `statement` with the bind parameters `user_id`, `base_currency` and `parameters`."""
         parameters |= {"user_id": self.profile.user_id, "base_currency": self.profile.base_currency}
         return self.session.connection().execute(statement, parameters).all()
 
 
 async def get_report_context(
-    session: DatabaseSession, profile: CurrentProfile, runtime: AppRuntime, today: Today
+    session: DatabaseSession, profile: CurrentProfile, runtime: AppRuntime
 ) -> ReportContext:
+    # Not the Today dependency: FastAPI would solve the profile's whole dependency tree again.
+    today = await get_today(profile, runtime)
     return ReportContext(session, profile, runtime.rates, today)
 
 

@@ -1,6 +1,6 @@
 from cashvane.months import get_month
 from cashvane.reports.balances import calculate_balances, load_accounts
-from cashvane.reports.baseline import calculate_baseline, create_cash_chart
+from cashvane.reports.baseline import calculate_baseline, create_cash_chart, list_chart_months
 from cashvane.reports.context import ReportContext
 from cashvane.reports.history_queries import load_complete_months
 from cashvane.reports.month_totals import FlowTotals, list_omitted_currencies, load_month_totals
@@ -18,13 +18,14 @@ def create_home_report(context: ReportContext) -> HomeReport:
     sources = list_sources(context, accounts)
     window = load_complete_months(context, sources, context.profile.burn_window_months)
     current_month = get_month(context.today)
-    totals = load_month_totals(context, [*window, current_month])
+    totals = load_month_totals(context, list_chart_months(window, context.today))
     current_totals = totals[current_month]
-    baseline = calculate_baseline(balances, [totals[month] for month in window], context.today)
+    window_totals = [totals[month] for month in window]
+    baseline = calculate_baseline(balances, window_totals, context.today)
 
     chart = None
     if baseline.burn is not None:
-        chart = create_cash_chart(context, balances.cash.amount, baseline.burn, window[0], {})
+        chart = create_cash_chart(context, balances.cash.amount, baseline.burn, totals, {})
     sync_times = [
         connection.last_synced_at
         for _, connection in accounts
@@ -33,7 +34,7 @@ def create_home_report(context: ReportContext) -> HomeReport:
     return HomeReport(
         base_currency=context.profile.base_currency,
         omitted_currencies=list_omitted_currencies(
-            totals.values(), balances.cash, balances.cards_owed
+            [*window_totals, current_totals], balances.cash, balances.cards_owed
         ),
         cash=context.create_total(balances.cash),
         cash_account_count=balances.cash_account_count,

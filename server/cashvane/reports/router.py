@@ -1,6 +1,6 @@
 from functools import partial
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Response
 
 from cashvane.dependencies import AppRuntime, CurrentUser
 from cashvane.months import Month
@@ -18,29 +18,27 @@ from cashvane.reports.schemas.runway import RunwayReport
 router = APIRouter(tags=["reports"])
 
 
-@router.get("/home")
-def get_home(context: CurrentReportContext, user: CurrentUser, runtime: AppRuntime) -> HomeReport:
+@router.get("/home", response_model=HomeReport)
+def get_home(context: CurrentReportContext, user: CurrentUser, runtime: AppRuntime) -> Response:
     create_report = partial(create_home_report, context)
     return get_cached_report(runtime, user, context.today, HomeReport, create_report)
 
 
-@router.get("/runway")
-def get_runway(
-    context: CurrentReportContext, user: CurrentUser, runtime: AppRuntime
-) -> RunwayReport:
+@router.get("/runway", response_model=RunwayReport)
+def get_runway(context: CurrentReportContext, user: CurrentUser, runtime: AppRuntime) -> Response:
     """The burn window is the profile's `burn_window_months`."""
     create_report = partial(create_runway_report, context)
     return get_cached_report(runtime, user, context.today, RunwayReport, create_report)
 
 
-@router.get("/analysis")
+@router.get("/analysis", response_model=AnalysisReport)
 def get_analysis(
     context: CurrentReportContext,
     user: CurrentUser,
     runtime: AppRuntime,
     first_month: Month | None = None,
     second_month: Month | None = None,
-) -> AnalysisReport:
+) -> Response:
     """Compare two months, by default the last two complete ones."""
     create_report = partial(create_analysis_report, context, first_month, second_month)
     return get_cached_report(

@@ -10,7 +10,12 @@ from cashvane.planning.schemas import PlannedItemResponse
 from cashvane.planning.service import list_planned_items
 from cashvane.rates.amounts import ConvertedAmount
 from cashvane.reports.balances import Balances, calculate_balances, load_accounts
-from cashvane.reports.baseline import Baseline, calculate_baseline, create_cash_chart
+from cashvane.reports.baseline import (
+    Baseline,
+    calculate_baseline,
+    create_cash_chart,
+    list_chart_months,
+)
 from cashvane.reports.calculations.projection import convert_to_decimal
 from cashvane.reports.calculations.runway import (
     PlannedChanges,
@@ -35,14 +40,15 @@ def create_runway_report(context: ReportContext) -> RunwayReport:
     sources = list_sources(context, accounts)
     reference_months = load_complete_months(context, sources, REFERENCE_MONTH_COUNT)
     window = reference_months[-context.profile.burn_window_months :]
-    totals = load_month_totals(context, window)
-    baseline = calculate_baseline(balances, list(totals.values()), context.today)
+    totals = load_month_totals(context, list_chart_months(window, context.today))
+    window_totals = [totals[month] for month in window]
+    baseline = calculate_baseline(balances, window_totals, context.today)
     planned_items = list_planned_items(context.session, context.profile.user_id)
 
     report = RunwayReport(
         base_currency=context.profile.base_currency,
         omitted_currencies=list_omitted_currencies(
-            totals.values(), balances.cash, balances.cards_owed
+            window_totals, balances.cash, balances.cards_owed
         ),
         today=context.today,
         runway=RunwayEstimate.model_validate(baseline.runway),
@@ -62,7 +68,7 @@ def create_runway_report(context: ReportContext) -> RunwayReport:
     report.burn = context.create_total(
         ConvertedAmount(convert_to_decimal(burn), baseline.is_burn_approximate)
     )
-    report.chart = create_cash_chart(context, cash, burn, window[0], planned_changes)
+    report.chart = create_cash_chart(context, cash, burn, totals, planned_changes)
     report.unusual_transactions = find_unusual_transactions(
         context, reference_months, window, cash, burn
     )

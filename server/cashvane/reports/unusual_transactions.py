@@ -5,20 +5,21 @@ from dataclasses import dataclass
 from datetime import date
 from decimal import Decimal
 from fractions import Fraction
+from typing import NamedTuple
 
 from sqlalchemy import ARRAY, Numeric, String, and_, bindparam, func, not_, or_, select
 from sqlmodel import col
 
 from cashvane.accounts.models import Account
-from cashvane.reports.calculations.outliers import calculate_outlier_threshold
-from cashvane.reports.calculations.runway import calculate_runway
-from cashvane.reports.context import ReportContext
-from cashvane.reports.expressions import (
+from cashvane.reports.account_months import (
     MONTH,
-    RATE_DATE,
-    create_account_month_subquery,
+    filter_by_account_month,
     select_from_account_months,
 )
+from cashvane.reports.calculations.outliers import calculate_outlier_threshold
+from cashvane.reports.calculations.runway import calculate_runway
+from cashvane.reports.context import AnyRow, ReportContext
+from cashvane.reports.expressions import RATE_DATE
 from cashvane.reports.schemas.runway import RunwayEstimate, UnusualTransaction
 from cashvane.transactions.flows import IS_COUNTED
 from cashvane.transactions.models import Transaction
@@ -27,7 +28,7 @@ MAX_UNUSUAL_TRANSACTIONS = 3
 
 IS_IN_BURN = and_(IS_COUNTED, not_(col(Transaction.is_one_time)))
 
-EXTREMES = create_account_month_subquery(
+EXTREMES = filter_by_account_month(
     select(
         RATE_DATE,
         func.max(col(Transaction.amount)).label("max_amount"),
@@ -36,7 +37,7 @@ EXTREMES = create_account_month_subquery(
     )
     .where(IS_IN_BURN)
     .group_by(RATE_DATE)
-)
+).lateral()
 EXTREMES_QUERY = select_from_account_months(EXTREMES).add_columns(
     MONTH, col(Account.currency), *EXTREMES.c
 )
@@ -51,14 +52,17 @@ THRESHOLDS = (
     .render_derived()
 )
 # A row whose one-time flag the owner has set, to either value, is not pointed out again.
-CANDIDATES = create_account_month_subquery(
+CANDIDATES = filter_by_account_month(
     select(
         col(Transaction.id),
         col(Transaction.posted_date),
         col(Transaction.merchant_name),
         col(Transaction.amount),
-    ).where(IS_IN_BURN, col(Transaction.one_time_edited_at).is_(None), col(Transaction.amount) != 0)
-)
+    )
+    .where(IS_IN_BURN, col(Transaction.one_time_edited_at).is_(None), col(Transaction.amount) != 0)
+    # OFFSET 0 stops the planner from merging this subquery into the join.
+    .offset(0)
+).lateral()
 CANDIDATES_QUERY = (
     select_from_account_months(CANDIDATES)
     .join(THRESHOLDS, THRESHOLDS.c.currency == Account.currency)
@@ -80,13 +84,11 @@ class MonthExtremes:
     total_outflow: Decimal = Decimal(0)
 
 
-@dataclass(frozen=True)
-class Thresholds:
-    """The smallest unusual magnitudes in the base currency, and the currencies to search."""
+class Thresholds(NamedTuple):
+    """The smallest unusual magnitudes, in one currency."""
 
     inflow: Decimal
     outflow: Decimal
-    currencies: list[str]
 
 
 def find_unusual_transactions(
@@ -97,15 +99,7 @@ def find_unusual_transactions(
     burn: Fraction,
 ) -> list[UnusualTransaction]:
     """Return the largest unusual rows of `window_months`, each with the runway without it."""
-    thresholds = _load_thresholds(context, reference_months)
-    rate_date = window_months[-1]
-    rows = context.fetch_rows(
-        CANDIDATES_QUERY,
-        months=window_months,
-        currencies=thresholds.currencies,
-        inflows=_convert_threshold(context, thresholds.inflow, thresholds.currencies, rate_date),
-        outflows=_convert_threshold(context, thresholds.outflow, thresholds.currencies, rate_date),
-    )
+    rows = _load_candidates(context, reference_months, window_months)
     base_amounts = {
         row.id: context.convert_amount(row.amount, row.currency, row.posted_date).amount
         for row in rows
@@ -124,10 +118,39 @@ def find_unusual_transactions(
     return transactions
 
 
-def _load_thresholds(context: ReportContext, months: Sequence[date]) -> Thresholds:
-    rows = context.fetch_rows(EXTREMES_QUERY, months=months)
+def _load_candidates(
+    context: ReportContext, reference_months: Sequence[date], window_months: Sequence[date]
+) -> Sequence[AnyRow]:
+    extreme_rows = context.fetch_rows(EXTREMES_QUERY, months=reference_months)
+    base_thresholds = _calculate_thresholds(context, reference_months, extreme_rows)
+    thresholds = {
+        currency: _convert_thresholds(context, base_thresholds, currency, window_months[-1])
+        for currency in {row.currency for row in extreme_rows} & set(context.rates.currencies)
+    }
+    months_with_candidates = {
+        row.month
+        for row in extreme_rows
+        if row.month in window_months
+        and (threshold := thresholds.get(row.currency))
+        and (row.max_amount >= threshold.inflow or row.min_amount <= -threshold.outflow)
+    }
+    if not months_with_candidates:
+        return []
+    return context.fetch_rows(
+        CANDIDATES_QUERY,
+        months=list(months_with_candidates),
+        currencies=list(thresholds),
+        inflows=[threshold.inflow for threshold in thresholds.values()],
+        outflows=[threshold.outflow for threshold in thresholds.values()],
+    )
+
+
+def _calculate_thresholds(
+    context: ReportContext, months: Sequence[date], extreme_rows: Sequence[AnyRow]
+) -> Thresholds:
+    """Return the thresholds in the base currency."""
     extremes_by_month = {month: MonthExtremes() for month in months}
-    for row in rows:
+    for row in extreme_rows:
         max_amount, min_amount, negative_sum = (
             context.convert_amount(amount, row.currency, row.rate_date).amount
             for amount in (row.max_amount, row.min_amount, row.negative_sum)
@@ -143,16 +166,15 @@ def _load_thresholds(context: ReportContext, months: Sequence[date]) -> Threshol
     return Thresholds(
         inflow=calculate_outlier_threshold(largest_inflows, total_outflows),
         outflow=calculate_outlier_threshold(largest_outflows, total_outflows),
-        currencies=sorted({row.currency for row in rows}.intersection(context.rates.currencies)),
     )
 
 
-def _convert_threshold(
-    context: ReportContext, threshold: Decimal, currencies: Sequence[str], rate_date: date
-) -> list[Decimal]:
-    """Convert `threshold` from the base currency to each of `currencies`."""
+def _convert_thresholds(
+    context: ReportContext, thresholds: Thresholds, currency: str, rate_date: date
+) -> Thresholds:
     base_currency = context.profile.base_currency
-    return [
-        context.rates.convert_amount(threshold, base_currency, currency, rate_date).amount
-        for currency in currencies
-    ]
+    inflow, outflow = (
+        context.rates.convert_amount(amount, base_currency, currency, rate_date).amount
+        for amount in thresholds
+    )
+    return Thresholds(inflow, outflow)

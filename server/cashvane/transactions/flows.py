@@ -10,7 +10,7 @@ from sqlmodel import col
 
 from cashvane.categories.models import Category, CategoryKind
 from cashvane.categories.taxonomy import OTHER_KEY
-from cashvane.transactions.models import ReviewState, Transaction
+from cashvane.transactions.models import MonthlySum, ReviewState, Transaction
 
 CATEGORY_JOIN = col(Category.id) == col(Transaction.category_id)
 
@@ -36,6 +36,10 @@ HAS_OWNER_CATEGORY = or_(
     col(Transaction.category_edited_at).is_not(None),
 )
 
-NEEDS_REVIEW = and_(
-    col(Transaction.review_state) == ReviewState.UNREVIEWED, not_(col(Transaction.is_transfer))
-)
+
+def build_review_condition(table: type[Transaction] | type[MonthlySum]) -> ColumnElement[bool]:
+    """Match the rows of `table` that are in the Review queue."""
+    return and_(col(table.review_state) == ReviewState.UNREVIEWED, not_(col(table.is_transfer)))
+
+
+NEEDS_REVIEW = build_review_condition(Transaction)

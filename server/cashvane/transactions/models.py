@@ -3,7 +3,7 @@ from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID, uuid4
 
-from sqlalchemy import CheckConstraint, Index, UniqueConstraint, text
+from sqlalchemy import BigInteger, CheckConstraint, Index, UniqueConstraint, text
 from sqlmodel import Field
 
 from cashvane.columns import TableModel, create_enum_column
@@ -108,6 +108,31 @@ class Transaction(TableModel, table=True):
     transfer_edited_at: datetime | None = None
     one_time_edited_at: datetime | None = None
     note_edited_at: datetime | None = None
+
+
+class MonthlySum(TableModel, table=True):
+    """The sum and count of the transactions that share a key, in their account's currency.
+
+    Only the triggers on `transactions` write this table; migration 0004 defines them.
+    """
+
+    __tablename__ = "monthly_sums"
+
+    account_id: UUID = Field(foreign_key="accounts.id", ondelete="CASCADE", primary_key=True)
+    month: date = Field(primary_key=True)
+    # The nil UUID for uncategorized transactions, because a primary key cannot hold NULL.
+    category_id: UUID = Field(primary_key=True)
+    is_inflow: bool = Field(primary_key=True)
+    pending: bool = Field(primary_key=True)
+    is_transfer: bool = Field(primary_key=True)
+    is_one_time: bool = Field(primary_key=True)
+    review_state: ReviewState = Field(
+        sa_column=create_enum_column(ReviewState, "review_state", primary_key=True)
+    )
+    amount: Decimal
+    row_count: int
+    # The sum of a 44-bit hash per transaction. It ignores the category, review state and note.
+    checksum: int = Field(sa_type=BigInteger)
 
 
 class AppliedEdit(TableModel, table=True):

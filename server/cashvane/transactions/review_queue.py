@@ -5,9 +5,10 @@ from uuid import UUID
 from sqlalchemy import and_, bindparam, func, select
 from sqlmodel import Session, col
 
+from cashvane.accounts.models import Account
 from cashvane.classification.interface import CONFIDENCE_THRESHOLD
-from cashvane.transactions.flows import NEEDS_REVIEW
-from cashvane.transactions.models import Transaction
+from cashvane.transactions.flows import NEEDS_REVIEW, build_review_condition
+from cashvane.transactions.models import MonthlySum, Transaction
 from cashvane.transactions.queries import NEWEST_FIRST, build_response_query, load_responses
 from cashvane.transactions.schemas import MAX_EDIT_ROW_COUNT, ReviewQueue
 
@@ -15,7 +16,11 @@ REVIEW_PAGE_SIZE = 100
 
 IS_IN_QUEUE = and_(col(Transaction.user_id) == bindparam("user_id"), NEEDS_REVIEW)
 
-COUNT_QUERY = select(func.count()).where(IS_IN_QUEUE)
+COUNT_QUERY = (
+    select(func.coalesce(func.sum(MonthlySum.row_count), 0))
+    .join(Account)
+    .where(col(Account.user_id) == bindparam("user_id"), build_review_condition(MonthlySum))
+)
 ITEMS_QUERY = build_response_query([IS_IN_QUEUE], REVIEW_PAGE_SIZE)
 CONFIDENT_IDS_QUERY = (
     select(col(Transaction.id))
