@@ -42,7 +42,7 @@ test('an overlapping statement adds only its new rows, without asking again', as
   const rows = [HEADER, ...MARCH_ROWS, '01/04/2026,Parking,-10.00'];
   const file = createTextFile('april.csv', rows);
   await pickFile(page, getButton(page, 'Choose a file'), file);
-  await expect(getButton(page, 'Already imported')).toContainText('2');
+  await expect(getButton(page, 'Already in this account')).toContainText('2');
   await getButton(page, 'Import 1 transaction').click();
 
   await expect(page.getByText('Main Data through Apr 1, 2026')).toBeVisible();

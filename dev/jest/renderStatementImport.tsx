@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import type { Account } from '../../src/api/accounts';
+import type { Account, Connection } from '../../src/api/accounts';
 import type { PreviewStep } from '../../src/api/statements';
 import { StatementImportScreen } from '../../src/screens/statements/StatementImportScreen';
 import type { PickedDocument } from '../../src/services/documentPicker';
@@ -20,6 +20,7 @@ export const IMPORT_RESULT = {
 interface Options {
   /** The replies to successive preview requests. */
   steps?: (PreviewStep | Response)[];
+  connections?: Connection[];
   accounts?: Account[];
   accountId?: string;
   document?: PickedDocument | null;
@@ -32,12 +33,13 @@ export async function pressButton(name: string | RegExp) {
 /** Renders the import screen and presses "Choose a file". */
 export async function startImport({
   steps = [],
+  connections = [],
   accounts = [],
   accountId,
   document = buildDocument(),
 }: Options) {
   const replies = [...steps];
-  const server = createAccountsServer([], accounts)
+  const server = createAccountsServer(connections, accounts)
     .reply('POST', '/statements/preview', () => replies.shift()!)
     .reply('POST', '/statements/import', IMPORT_RESULT);
   const rendered = await renderScreen(StatementImportScreen, {

@@ -15,9 +15,13 @@ export function isSyncRunning({ status }: Connection): boolean {
   return status === 'linking' || status === 'syncing';
 }
 
+export function listConnectedAccounts(accountList: AccountList): Account[] {
+  return accountList.connections.flatMap(connection => connection.accounts);
+}
+
 export function listAllAccounts(accountList: AccountList): Account[] {
   return [
-    ...accountList.connections.flatMap(connection => connection.accounts),
+    ...listConnectedAccounts(accountList),
     ...accountList.imported_accounts,
   ];
 }
@@ -46,5 +50,32 @@ export function useRemoveAccount() {
       }),
     onSuccess: () =>
       invalidateResources(queryClient, ['accounts', 'transactions']),
+  });
+}
+
+/** Merges an imported account into the connected account `targetId`. */
+export function useMergeAccount() {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (merge: { accountId: string; targetId: string }) =>
+      api.POST('/accounts/{account_id}/merge', {
+        params: { path: { account_id: merge.accountId } },
+        body: { target_account_id: merge.targetId },
+      }),
+    onSuccess: () =>
+      invalidateResources(queryClient, ['accounts', 'transactions']),
+  });
+}
+
+export function useDismissMergeNotice() {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (accountId: string) =>
+      api.DELETE('/accounts/{account_id}/merge-notice', {
+        params: { path: { account_id: accountId } },
+      }),
+    onSuccess: () => invalidateResources(queryClient, ['accounts']),
   });
 }

@@ -11,6 +11,7 @@ import {
   Skeleton,
   SkeletonRows,
 } from '../../components';
+import { MergeNotices } from '../../components/banking/MergeNotices';
 import { ReconnectBanners } from '../../components/banking/ReconnectBanners';
 import { QueryView } from '../../components/query';
 import { AddAccountButtons } from './components/AddAccountButtons';
@@ -53,6 +54,7 @@ export function AccountsScreen() {
     return (
       <>
         <ReconnectBanners />
+        <MergeNotices />
         <FirstSyncBanner
           connection={connections.find(
             ({ id }) => id === connectFlow.linkedConnectionId,
@@ -63,7 +65,12 @@ export function AccountsScreen() {
           <ConnectionCard key={connection.id} connection={connection} />
         ))}
         {importedAccounts.map(account => (
-          <ImportedAccountCard key={account.id} account={account} />
+          <ImportedAccountCard
+            key={account.id}
+            account={account}
+            connections={connections}
+            linkedConnectionId={connectFlow.linkedConnectionId}
+          />
         ))}
         <AddAccountButtons {...addActions} />
       </>

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import {
+  buildAccount,
   buildConnection,
   createAccountsServer,
   HARBOR_BANK,
@@ -202,4 +203,19 @@ test('Reconnect is disabled offline, with the reason', async () => {
 
   expect(screen.getByRole('button', { name: 'Reconnect' })).toBeDisabled();
   expect(screen.getByText(/once you’re online/)).toBeOnTheScreen();
+});
+
+test('a new link asks whether a remaining imported account is one of its own', async () => {
+  const imported = [
+    buildAccount({ id: 'imported-1', name: 'Main', mask: null }),
+  ];
+  const server = replyWithAccounts(createServer(), [], imported);
+  await renderAccounts(server);
+  replyWithAccounts(server, [buildConnection()], imported);
+
+  await pressButton('Connect a bank');
+
+  expect(
+    await screen.findByText(/Is this one of your connected accounts/),
+  ).toBeOnTheScreen();
 });

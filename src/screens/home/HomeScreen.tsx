@@ -1,6 +1,7 @@
 import { useBankRefresh } from '../../api/connections';
 import { useHomeReport, type HomeReport } from '../../api/reports';
 import { Screen } from '../../components';
+import { MergeNotices } from '../../components/banking/MergeNotices';
 import { ReconnectBanners } from '../../components/banking/ReconnectBanners';
 import { ForecastEntry } from '../../components/forecast/ForecastEntry';
 import { LowCashWarning } from '../../components/forecast/LowCashWarning';
@@ -45,6 +46,7 @@ export function HomeScreen() {
       onRefresh={refreshBanks}
     >
       <ReconnectBanners />
+      <MergeNotices />
       <QueryView query={query} skeleton={<HomeSkeleton />}>
         {report => <HomeContent report={report} />}
       </QueryView>

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { useAccounts } from '../../api/accounts';
+import { listAllAccounts, useAccounts } from '../../api/accounts';
 import { useApi } from '../../api/ApiContext';
 import {
   previewStatement,
@@ -37,7 +37,8 @@ export function usePreviewFlow() {
 
   async function loadPage({ document, choices }: PreviewRequest) {
     const step = await previewStatement(api, document, choices);
-    const hasNoAccounts = accountList?.imported_accounts.length === 0;
+    const hasNoAccounts =
+      accountList && listAllAccounts(accountList).length === 0;
     if (step.step !== 'account' || !step.file_account_type || !hasNoAccounts) {
       return { document, choices, step };
     }

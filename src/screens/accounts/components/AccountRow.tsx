@@ -56,10 +56,15 @@ export function AccountRow({ account }: { account: Account }) {
   }
 
   const typeText = t(`accounts.type.${account.type}`);
+  const details = joinDetails([typeText, account.mask, getStatusText()]);
   return (
     <ListRow
       title={account.name}
-      subtitle={joinDetails([typeText, account.mask, getStatusText()])}
+      subtitle={
+        account.imported_row_count
+          ? `${details}\n${t('accounts.account.hasStatements')}`
+          : details
+      }
       numberOfLines={3}
       leading={
         !isNarrow && (

@@ -60,6 +60,10 @@ export function ConnectionCard({ connection }: { connection: Connection }) {
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
   const { id, accounts, status, institution_name: name } = connection;
   const isSyncing = isSyncRunning(connection);
+  const importedCount = accounts.reduce(
+    (sum, account) => sum + (account.imported_row_count ?? 0),
+    0,
+  );
   const startSync = () => refresh.mutate(id, { onError: showErrorToast });
 
   const refreshAction: SheetAction = {
@@ -141,7 +145,8 @@ export function ConnectionCard({ connection }: { connection: Connection }) {
       <RemovalDialog
         sourceType="connection"
         name={name}
-        transactionCount={connection.transaction_count}
+        deletedCount={connection.transaction_count - importedCount}
+        keptCount={importedCount}
         removeSource={() => removal.mutateAsync(id)}
         isOpen={isConfirmingRemoval}
         onClose={() => setIsConfirmingRemoval(false)}

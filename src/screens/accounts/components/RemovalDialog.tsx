@@ -7,7 +7,9 @@ import { useFormat } from '../../../utils';
 interface Props {
   sourceType: 'connection' | 'imported';
   name: string;
-  transactionCount: number;
+  deletedCount: number;
+  /** A connection's transactions that came from statements. */
+  keptCount?: number;
   removeSource: () => Promise<unknown>;
   isOpen: boolean;
   onClose: () => void;
@@ -16,7 +18,8 @@ interface Props {
 export function RemovalDialog({
   sourceType,
   name,
-  transactionCount,
+  deletedCount,
+  keptCount = 0,
   removeSource,
   isOpen,
   onClose,
@@ -24,6 +27,16 @@ export function RemovalDialog({
   const { t } = useTranslation();
   const { formatNumber } = useFormat();
   const [isPending, setIsPending] = useState(false);
+
+  const getCountValues = (count: number) => ({
+    count,
+    total: formatNumber(count),
+  });
+  const deletedText = t(
+    `accounts.remove.${sourceType}`,
+    getCountValues(deletedCount),
+  );
+  const keptText = t('accounts.remove.kept', getCountValues(keptCount));
 
   async function confirmRemoval() {
     setIsPending(true);
@@ -41,10 +54,7 @@ export function RemovalDialog({
       isDestructive
       icon="trash"
       title={t('accounts.remove.title', { name })}
-      message={t(`accounts.remove.${sourceType}`, {
-        count: transactionCount,
-        total: formatNumber(transactionCount),
-      })}
+      message={keptCount > 0 ? `${deletedText}\n\n${keptText}` : deletedText}
       confirmLabel={t('accounts.actions.remove')}
       onConfirm={confirmRemoval}
       isPending={isPending}

@@ -1,6 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { useAccounts, type Account } from '../../../api/accounts';
+import {
+  listConnectedAccounts,
+  useAccounts,
+  type Account,
+} from '../../../api/accounts';
 import type { AccountType, UploadChoices } from '../../../api/statements';
 import { ListRow, RowGroup, Skeleton, SkeletonRows } from '../../../components';
 import { AccountTypeIcon } from '../../../components/banking/AccountTypeIcon';
@@ -38,6 +42,14 @@ export function AccountChoice({ fileAccountType, onChoose }: Props) {
     );
   }
 
+  function renderGroup(label: string, accounts: Account[]) {
+    return (
+      accounts.length > 0 && (
+        <RowGroup label={label}>{accounts.map(renderAccount)}</RowGroup>
+      )
+    );
+  }
+
   return (
     <>
       <StepHeading title={t('statements.account.title')} />
@@ -49,13 +61,18 @@ export function AccountChoice({ fileAccountType, onChoose }: Props) {
           </Skeleton>
         }
       >
-        {({ imported_accounts: accounts }) =>
-          accounts.length > 0 && (
-            <RowGroup label={t('statements.account.existing')}>
-              {accounts.map(renderAccount)}
-            </RowGroup>
-          )
-        }
+        {accountList => (
+          <>
+            {renderGroup(
+              t('statements.account.existing'),
+              accountList.imported_accounts,
+            )}
+            {renderGroup(
+              t('statements.account.connected'),
+              listConnectedAccounts(accountList),
+            )}
+          </>
+        )}
       </QueryView>
       <RowGroup label={t('statements.account.new')}>
         {(fileAccountType ? [fileAccountType] : ACCOUNT_TYPES).map(type => (

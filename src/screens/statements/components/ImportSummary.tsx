@@ -20,6 +20,7 @@ import { useAccountForm } from '../useAccountForm';
 import type { ImportMutation } from '../useImport';
 import type { PreviewFlow, PreviewPage } from '../usePreviewFlow';
 import { AccountFields } from './AccountFields';
+import { ConnectedAccountPanel } from './ConnectedAccountPanel';
 import { ReadingOptions } from './ReadingOptions';
 import { SummaryHeader } from './SummaryHeader';
 import { SummaryNotices } from './SummaryNotices';
@@ -44,8 +45,9 @@ export function ImportSummary({
   const { formatNumber } = useFormat();
   const offlineReason = useOfflineReason();
   const { document, choices } = page;
-  const isNewAccount = !choices.account_id;
-  const account = useAccounts().data?.imported_accounts.find(
+  const connectedName = summary.connected_account_name;
+  const isNewAccount = !choices.account_id && connectedName === null;
+  const importedAccount = useAccounts().data?.imported_accounts.find(
     ({ id }) => id === choices.account_id,
   );
   const { form, hasChanges, getImportFields } = useAccountForm(
@@ -88,9 +90,15 @@ export function ImportSummary({
     if (importing.isPending) {
       return t('statements.summary.importing');
     }
-    return count > 0
-      ? t('statements.summary.import', { count, total: formatNumber(count) })
-      : t('statements.summary.saveAccount');
+    if (count > 0) {
+      return t('statements.summary.import', {
+        count,
+        total: formatNumber(count),
+      });
+    }
+    return connectedName === null
+      ? t('statements.summary.saveAccount')
+      : t('statements.connected.finish');
   }
 
   const footer = (
@@ -109,6 +117,7 @@ export function ImportSummary({
         label={getButtonLabel()}
         onPress={submit}
         isPending={isBusy}
+        isDisabled={summary.warnings.includes('different_transactions')}
         disabledReason={importing.isPending ? undefined : offlineReason}
       />
     </>
@@ -126,17 +135,25 @@ export function ImportSummary({
       }
       footer={footer}
     >
-      <SummaryNotices summary={summary} />
-      <AccountFields
-        control={form.control}
+      <SummaryNotices
         summary={summary}
-        title={
-          isNewAccount
-            ? t('statements.account.new')
-            : (account?.name ?? t('statements.form.account'))
-        }
-        isNewAccount={isNewAccount}
+        isAccountChosen={Boolean(choices.account_id)}
+        importedAccountName={importedAccount?.name}
       />
+      {connectedName !== null ? (
+        <ConnectedAccountPanel name={connectedName} summary={summary} />
+      ) : (
+        <AccountFields
+          control={form.control}
+          summary={summary}
+          title={
+            isNewAccount
+              ? t('statements.account.new')
+              : (importedAccount?.name ?? t('statements.form.account'))
+          }
+          isNewAccount={isNewAccount}
+        />
+      )}
       <OmittedRows summary={summary} currency={currency} />
       <NewRows summary={summary} currency={currency} />
       <ReadingOptions

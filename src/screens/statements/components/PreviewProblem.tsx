@@ -15,7 +15,6 @@ import { EncodingSheet } from './EncodingSheet';
 const ACCOUNT_CODES: ApiErrorCode[] = [
   'statement_currency_mismatch',
   'statement_type_mismatch',
-  'account_not_imported',
   'not_found',
 ];
 
