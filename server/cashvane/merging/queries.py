@@ -9,7 +9,7 @@ from uuid import UUID
 import sqlalchemy as sa
 from sqlmodel import Session, col, select
 
-from cashvane.accounts.models import Account
+from cashvane.accounts.models import Account, AccountType
 from cashvane.merging.matching import MAX_OFFSET, DatedAmount
 from cashvane.merging.models import FILE_REFERENCE_PREFIX, ImportedRow
 from cashvane.statements.coverage import Period
@@ -86,6 +86,17 @@ def count_unique_amounts(
         .having(sa.func.count() == 1)
     )
     return len(session.exec(query).all())
+
+
+def sum_balance_change(
+    session: Session, account: Account, *conditions: sa.ColumnElement[bool]
+) -> Decimal:
+    """Return what the posted rows that meet `conditions` add to the account's balance."""
+    query = select(sa.func.sum(col(Transaction.amount))).where(
+        Transaction.account_id == account.id, IS_POSTED, *conditions
+    )
+    total: Decimal = session.exec(query).one() or Decimal(0)
+    return -total if account.type == AccountType.CREDIT else total
 
 
 def count_imported_rows(session: Session, account: Account) -> int:

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from datetime import timedelta
 from operator import attrgetter
 
-from sqlmodel import Session
+from sqlmodel import Session, col
 
 from cashvane.accounts.models import Account, AccountType
 from cashvane.merging import queries
@@ -13,6 +13,8 @@ from cashvane.merging.comparison import Comparison, compare_histories
 from cashvane.merging.matching import MAX_OFFSET, DatedAmount, History
 from cashvane.statements.coverage import Period
 from cashvane.statements.import_options import get_import_options
+from cashvane.statements.reader.results import DatedBalance
+from cashvane.transactions.models import Transaction
 
 # Only the newest rows are compared, which bounds the work that each sync repeats.
 FILE_SAMPLE_SIZE = 1000
@@ -20,7 +22,8 @@ BANK_SAMPLE_SIZE = 3000
 # Two accounts can pay the same subscriptions, so only amounts that do not recur are evidence.
 MIN_UNIQUE_AMOUNT_COUNT = 8
 RECURRENCE_WINDOW = timedelta(days=100)
-MIN_AMOUNT_COUNT_WITH_MASK = 3
+# With equal last digits or an equal balance, recurring amounts count too.
+MIN_CONFIRMED_AMOUNT_COUNT = 3
 
 
 @dataclass(frozen=True, slots=True)
@@ -30,15 +33,18 @@ class ImportedHistory(History):
     type: AccountType
     currency: str | None
     mask: str | None
+    balance: DatedBalance | None
 
 
 def load_imported_history(session: Session, account: Account) -> ImportedHistory:
+    balance_date = max(filter(None, [account.balance_date, account.data_end_date]), default=None)
     return ImportedHistory(
         rows=queries.load_posted_rows(session, account, limit=FILE_SAMPLE_SIZE),
         periods=get_import_options(account).periods,
         type=account.type,
         currency=account.currency,
         mask=account.mask,
+        balance=DatedBalance(account.current_balance, balance_date) if balance_date else None,
     )
 
 
@@ -69,14 +75,23 @@ def _is_same_account(session: Session, history: ImportedHistory, account: Accoun
     if not is_compatible(history, account) or (has_masks and history.mask != account.mask):
         return False
     comparison = _compare_with_account(session, history, account)
-    if not (comparison.is_consistent and comparison.matched_amounts):
+    if not comparison.is_consistent or len(comparison.matched_amounts) < MIN_CONFIRMED_AMOUNT_COUNT:
         return False
-    if has_masks:
-        return len(comparison.matched_amounts) >= MIN_AMOUNT_COUNT_WITH_MASK
+    if has_masks or _has_balance(session, account, history.balance):
+        return True
     dates = [row.posted_date for row in history.rows if row.amount in comparison.matched_amounts]
     period = Period(min(dates) - RECURRENCE_WINDOW, max(dates) + RECURRENCE_WINDOW)
     unique_count = queries.count_unique_amounts(session, account, comparison.unique_amounts, period)
     return unique_count >= MIN_UNIQUE_AMOUNT_COUNT
+
+
+def _has_balance(session: Session, account: Account, balance: DatedBalance | None) -> bool:
+    """Return whether the bank had `balance` on its date. A balance of zero proves nothing."""
+    if balance is None or balance.amount == 0:
+        return False
+    is_later = col(Transaction.posted_date) > balance.balance_date
+    change = queries.sum_balance_change(session, account, queries.IS_FROM_BANK, is_later)
+    return balance.amount + change == account.current_balance
 
 
 def _compare_with_account(session: Session, history: History, account: Account) -> Comparison:

@@ -1,12 +1,11 @@
 """Keeps the rows that came from statements when their connection is removed."""
 
 from datetime import date, timedelta
-from decimal import Decimal
 
 import sqlalchemy as sa
 from sqlmodel import Session, col, select
 
-from cashvane.accounts.models import Account, AccountType
+from cashvane.accounts.models import Account
 from cashvane.bank_link.interface import BankTransaction
 from cashvane.connections.models import Connection
 from cashvane.ingestion.batches import TransactionBatch
@@ -56,22 +55,20 @@ def _detach_account(session: Session, runtime: Runtime, account: Account) -> Non
 
 
 def _revert_balance(session: Session, account: Account, end_date: date) -> None:
-    """Take the bank's rows since `end_date` out of the balance, as far back as the bank has any."""
+    """Move the bank's balance to `end_date`, or as close to it as the bank's rows reach."""
+    account.balance_date = end_date
     bank_periods = queries.load_bank_periods(session, account)
-    bank_start = bank_periods[0].start_date if bank_periods else end_date
-    later_rows = queries.load_posted_rows(
-        session, account, ~queries.IS_ON_STATEMENT, col(Transaction.posted_date) >= end_date
+    if not bank_periods:
+        return
+    posted_date = col(Transaction.posted_date)
+    later_change = queries.sum_balance_change(
+        session, account, ~queries.IS_ON_STATEMENT, posted_date >= end_date
     )
-    # The bank's balance predates these, unless it has supplied them.
-    unsynced_rows = queries.load_posted_rows(
-        session,
-        account,
-        queries.IS_FILE_ONLY,
-        col(Transaction.posted_date) >= (bank_periods[-1].end_date if bank_periods else date.max),
+    unsynced_change = queries.sum_balance_change(
+        session, account, queries.IS_FILE_ONLY, posted_date >= bank_periods[-1].end_date
     )
-    change = sum(row.amount for row in unsynced_rows) - sum(row.amount for row in later_rows)
-    account.current_balance += Decimal(-change if account.type == AccountType.CREDIT else change)
-    account.balance_date = max(end_date, bank_start - timedelta(days=1))
+    account.current_balance += unsynced_change - later_change
+    account.balance_date = max(end_date, bank_periods[0].start_date - timedelta(days=1))
 
 
 def _load_file_versions(session: Session, account: Account) -> list[BankTransaction]:

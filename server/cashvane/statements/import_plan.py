@@ -55,6 +55,7 @@ def plan_import(
         type=uploaded.account_type,
         currency=statement.currency,
         mask=get_account_mask(statement),
+        balance=statement.balance,
     )
     if account and account.connection_id:
         return _plan_connected_import(session, history, statement.rows, account, None)
@@ -78,6 +79,7 @@ def _extend_history(
         rows=[*stored_history.rows, *new_rows],
         periods=[*stored_history.periods, *history.periods],
         mask=stored_history.mask or history.mask,
+        balance=history.balance or stored_history.balance,
     )
 
 

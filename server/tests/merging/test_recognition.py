@@ -112,6 +112,19 @@ def test_equal_account_number_needs_only_a_few_rows(owner, connect_bank):
     assert list_imported_accounts(owner) == []
 
 
+@pytest.mark.parametrize(("balance", "imported_count"), [("10000.00", 0), ("10000.01", 1)])
+def test_equal_balance_confirms_an_account_with_only_recurring_amounts(
+    owner, connect_bank, balance, imported_count
+):
+    may_spend = -sum(row.amount for row in create_subscriptions(5))
+    content = format_csv(create_subscriptions(3, 4))
+    import_new_account(owner, content, balance=str(10_000 + may_spend))
+
+    connect_bank(build_checking(*create_feed(create_subscriptions(3, 4, 5)), balance=balance))
+
+    assert len(list_imported_accounts(owner)) == imported_count
+
+
 def test_overlap_larger_than_the_samples_is_recognized(owner, connect_bank, monkeypatch):
     monkeypatch.setattr("cashvane.merging.recognition.FILE_SAMPLE_SIZE", 30)
     monkeypatch.setattr("cashvane.merging.recognition.BANK_SAMPLE_SIZE", 25)
