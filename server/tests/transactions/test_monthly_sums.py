@@ -6,7 +6,7 @@ from uuid import UUID
 
 import pytest
 from alembic import command
-from sqlalchemy import create_engine, make_url, select
+from sqlalchemy import create_engine, make_url, select, update
 
 from cashvane.migrate import create_alembic_config
 from cashvane.months import get_month
@@ -116,3 +116,14 @@ def test_rows_stored_before_the_migration_are_unchanged_and_summed(empty_databas
         sums = connection.exec_driver_sql("SELECT pending, amount, row_count FROM monthly_sums")
         assert set(sums) == {(False, -20, 2), (True, -10, 1)}
     engine.dispose()
+
+
+def test_checksum_changes_when_the_one_time_flag_moves_to_another_row(connection):
+    transaction_ids = connection.scalars(select(Transaction.id)).all()
+    checksums = set()
+
+    for transaction_id in transaction_ids:
+        connection.execute(update(Transaction).values(is_one_time=Transaction.id == transaction_id))
+        checksums.add(connection.exec_driver_sql(SELECT_CHECKSUM).scalar())
+
+    assert len(checksums) == len(transaction_ids)

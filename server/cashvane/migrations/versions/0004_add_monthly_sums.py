@@ -6,13 +6,18 @@ from alembic import op
 revision = "0004"
 down_revision = "0003"
 
+# hash_record_extended is linear in its fields, so a sum of it would miss two rows that exchange a
+# value. The outer hash removes that linearity.
 COLUMNS = """
     account_id, posted_date, category_id, amount, pending, is_transfer, is_one_time, review_state,
-    hash_record_extended(
-        ROW(
-            id, posted_date, amount, description, merchant_key, merchant_name, pending,
-            is_transfer, is_one_time, transfer_pair_id
-        ),
+    hashtextextended(
+        hash_record_extended(
+            ROW(
+                id, posted_date, amount, description, merchant_key, merchant_name, pending,
+                is_transfer, is_one_time, transfer_pair_id
+            ),
+            0
+        )::text,
         0
     ) >> 20 AS row_hash
 """
