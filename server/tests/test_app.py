@@ -12,6 +12,8 @@ from cashvane.settings import ProductionSettings
 def read_logs(capsys):
     def read_logs(action):
         configure_logging()
+        # The test client runs in this process, and logs its URLs at INFO.
+        logging.getLogger("httpx2").setLevel(logging.WARNING)
         action()
         return capsys.readouterr().err
 
