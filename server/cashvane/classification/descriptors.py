@@ -2,6 +2,7 @@
 
 import re
 from dataclasses import dataclass
+from functools import lru_cache
 
 from cashvane.classification.text import compact_text, limit_description
 
@@ -70,6 +71,8 @@ class Descriptor:
     is_direct_payment: bool
 
 
+# Ingestion, the categorizer and the classifier each parse one description, in quick succession.
+@lru_cache(maxsize=64)
 def parse_descriptor(description: str) -> Descriptor:
     text = payee_text = limit_description(description)
     if channel := _CHANNEL_PREFIX.match(payee_text):
