@@ -4,12 +4,14 @@ Most counterparties have no schedule, and a user has hundreds. The search theref
 of integers, and its result is cached by the content of the postings.
 """
 
+from bisect import bisect_right
 from collections import Counter, defaultdict
-from collections.abc import Callable, Container, Mapping, Sequence
+from collections.abc import Callable, Container, Iterable, Mapping, Sequence
 from dataclasses import dataclass
 from datetime import date
 from decimal import Decimal
 from functools import lru_cache
+from itertools import pairwise
 from operator import itemgetter
 
 import numpy as np
@@ -118,7 +120,7 @@ def _partition_payments(payments: list[Payment], one_time_payments: list[Payment
         extended_payments = sorted([*payments, payment])
         extended_parts = _find_best_parts(extended_payments, splitters)
         # An unusual amount long before the due date is a separate purchase or a deposit.
-        is_unusual = _are_separate_clusters(*sorted((amount, regular_amount)))
+        is_unusual = bool(_list_cluster_starts((amount, regular_amount)))
         if is_unusual and _is_early(payment, extended_parts):
             continue
         settles_due_date = _count_occurrences(extended_parts) > _count_occurrences(parts)
@@ -205,28 +207,32 @@ def _fit_part(payments: list[Payment]) -> Part | None:
     return Part(fit, tuple(payment for payment in payments if payment[0] not in unmatched_days))
 
 
-def _are_separate_clusters(smaller_amount: int, larger_amount: int) -> bool:
-    return larger_amount * 100 > smaller_amount * CLUSTER_GAP_PERCENT
+def _list_cluster_starts(amounts: Iterable[int]) -> list[int]:
+    """Return the smallest amount of each cluster but the first, ascending."""
+    return [
+        larger
+        for smaller, larger in pairwise(sorted(amounts))
+        if larger * 100 > smaller * CLUSTER_GAP_PERCENT
+    ]
 
 
 def _split_by_amount_cluster(payments: list[Payment]) -> list[list[Payment]]:
-    clusters: list[list[Payment]] = []
-    previous_amount = 0
-    for payment in sorted(payments, key=itemgetter(1)):
-        if _are_separate_clusters(previous_amount, payment[1]):
-            clusters.append([])
-        clusters[-1].append(payment)
-        previous_amount = payment[1]
-    return [payments] if len(clusters) == 1 else [sorted(cluster) for cluster in clusters]
+    cluster_starts = _list_cluster_starts(map(itemgetter(1), payments))
+    if not cluster_starts:
+        return [payments]
+    clusters: list[list[Payment]] = [[] for _ in range(len(cluster_starts) + 1)]
+    for payment in payments:
+        clusters[bisect_right(cluster_starts, payment[1])].append(payment)
+    return clusters
 
 
 def _split_by_exact_amount(payments: list[Payment]) -> list[list[Payment]]:
     """Return one subset per repeated amount, and one subset with all other payments."""
-    amounts = list(map(itemgetter(1), payments))
-    if len(set(amounts)) > len(amounts) - (MIN_OCCURRENCE_COUNT - 1):
+    counts = Counter(map(itemgetter(1), payments))
+    if max(counts.values()) < MIN_OCCURRENCE_COUNT:
         return [payments]
-    counts = Counter(amounts)
     subsets: dict[int | None, list[Payment]] = defaultdict(list)
-    for amount, payment in zip(amounts, payments, strict=True):
+    for payment in payments:
+        amount = payment[1]
         subsets[amount if counts[amount] >= MIN_OCCURRENCE_COUNT else None].append(payment)
     return list(subsets.values())

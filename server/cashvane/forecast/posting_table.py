@@ -15,8 +15,8 @@ from cashvane.forecast.schedule_fitting import MIN_OCCURRENCE_COUNT
 RECURRING_KINDS = (EntryKind.ORDINARY, EntryKind.EXTERNAL_TRANSFER, EntryKind.ONE_TIME)
 # A counterparty with more rows than this, about two a day, is an everyday flow.
 MAX_COUNTERPARTY_ROW_COUNT = 1400
-# Bounds the time of recurrence detection. Rows beyond it count as everyday flows.
-MAX_CANDIDATE_ROW_COUNT = 10_000
+# Bounds the time of recurrence detection. The other counterparties count as everyday flows.
+MAX_CANDIDATE_COUNT = 2000
 
 
 @dataclass(frozen=True, slots=True)
@@ -58,20 +58,14 @@ class PostingTable:
         )
 
     def _select_candidate_ids(self, row_counts: NDArray[np.int64]) -> list[int]:
-        """Return the counterparties within the row limits, largest mean amount first."""
+        """Return the counterparties within the limits, largest mean amount first."""
         totals = np.bincount(self.counterparty_ids, np.abs(self.postings["hundredths"]))
         ids = np.argsort(-totals / row_counts, kind="stable")
-        selected_ids: list[int] = []
-        remaining_count = MAX_CANDIDATE_ROW_COUNT
-        for counterparty_id, row_count in zip(ids.tolist(), row_counts[ids].tolist(), strict=True):
-            if (
-                MIN_OCCURRENCE_COUNT
-                <= row_count
-                <= min(MAX_COUNTERPARTY_ROW_COUNT, remaining_count)
-            ):
-                selected_ids.append(counterparty_id)
-                remaining_count -= row_count
-        return selected_ids
+        can_recur = (row_counts >= MIN_OCCURRENCE_COUNT) & (
+            row_counts <= MAX_COUNTERPARTY_ROW_COUNT
+        )
+        candidate_ids: list[int] = ids[can_recur[ids]][:MAX_CANDIDATE_COUNT].tolist()
+        return candidate_ids
 
 
 def build_posting_table(ledger: Ledger) -> PostingTable:

@@ -216,7 +216,7 @@ def test_payments_to_a_closed_card_leave_cash(owner, checking):
 
 
 def test_rows_beyond_the_detection_limit_count_as_everyday_flows(owner, checking, monkeypatch):
-    monkeypatch.setattr(posting_table, "MAX_CANDIDATE_ROW_COUNT", 4)
+    monkeypatch.setattr(posting_table, "MAX_CANDIDATE_COUNT", 1)
     add_series(owner, checking, "RENT", "-3000")
     add_series(owner, checking, "LINEN", "-70", list_interval_dates("06-10", 7, 16))
 
