@@ -58,7 +58,7 @@ class Account(TableModel, table=True):
     # The answers about the statements' format, and their periods.
     import_options: dict[str, object] = Field(default_factory=dict, sa_type=JSONB)
 
-    # Connected accounts with statements only; see merging.coverage.
+    # Connected accounts with statements only; see the package merging.
     imported_row_count: int | None = None
     has_older_statements: bool = Field(default=False, sa_column_kwargs={"server_default": "false"})
     merged_gap_end_date: date | None = None

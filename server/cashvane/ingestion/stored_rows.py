@@ -8,19 +8,13 @@ from sqlmodel import Session, col
 
 from cashvane.ingestion.batches import StoredTransaction, TransactionBatch
 from cashvane.ingestion.models import DroppedTransaction
+from cashvane.transactions.flows import IS_EDITED
 from cashvane.transactions.models import Transaction
 
 # Above this many references, reading all of the accounts' rows costs less than looking each one up.
 MAX_LOOKUP_REFERENCE_COUNT = 2000
 
 _ACCOUNT_IDS = sa.bindparam("account_ids", type_=sa.ARRAY(sa.Uuid))
-_IS_EDITED = sa.func.coalesce(
-    Transaction.category_edited_at,
-    Transaction.review_edited_at,
-    Transaction.transfer_edited_at,
-    Transaction.one_time_edited_at,
-    Transaction.note_edited_at,
-).is_not(None)
 
 # Each statement selects the 1-based index of the row's batch, then the fields of StoredTransaction.
 _ALL_ROWS = sa.select(
@@ -32,7 +26,7 @@ _ALL_ROWS = sa.select(
     col(Transaction.description),
     col(Transaction.pending),
     col(Transaction.merchant_category_code),
-    _IS_EDITED,
+    IS_EDITED,
     col(Transaction.was_pending),
     sa.false().label("is_dropped"),
 ).where(col(Transaction.account_id) == sa.any_(_ACCOUNT_IDS))

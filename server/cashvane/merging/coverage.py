@@ -17,11 +17,10 @@ from cashvane.statements.queries import load_posted_dates
 
 
 def update_coverage(session: Session, account: Account) -> None:
-    """Derive the columns that describe the statements of the connected `account`."""
+    """Store how the statements of the connected `account` extend the bank's history."""
     periods = get_import_options(account).periods
     bank_periods = queries.load_bank_periods(session, account)
     bank_start = bank_periods[0].start_date if bank_periods else date.max
-    account.imported_row_count = queries.count_imported_rows(session, account)
     account.has_older_statements = any(start < bank_start - MAX_OFFSET for start, _ in periods)
     account.merged_gap_end_date = find_merged_gap_end(
         periods, bank_periods, load_posted_dates(session, account)

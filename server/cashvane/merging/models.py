@@ -2,7 +2,6 @@ from datetime import date
 from decimal import Decimal
 from uuid import UUID, uuid4
 
-from sqlalchemy import Index
 from sqlmodel import Field
 
 from cashvane.columns import TableModel
@@ -16,16 +15,13 @@ class ImportedRow(TableModel, table=True):
     """A statement's row as the file stated it, and the transaction that represents it."""
 
     __tablename__ = "imported_rows"
-    __table_args__ = (
-        Index("ix_imported_rows_account_transaction", "account_id", "transaction_id"),
-    )
 
     # The id that the row had as a transaction, which a queued edit can still name.
     id: UUID = Field(default_factory=uuid4, primary_key=True)
     user_id: UUID
-    account_id: UUID = Field(foreign_key="accounts.id", ondelete="CASCADE")
+    account_id: UUID = Field(foreign_key="accounts.id", ondelete="CASCADE", index=True)
     # Not a foreign key, whose trigger would run for every deleted transaction of every user.
-    transaction_id: UUID
+    transaction_id: UUID = Field(index=True)
     posted_date: date
     amount: Decimal = Field(max_digits=14, decimal_places=2)
     description: str = Field(max_length=MAX_DESCRIPTION_LENGTH)

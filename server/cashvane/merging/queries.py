@@ -18,9 +18,15 @@ from cashvane.transactions.models import Transaction
 # For the rows of a connected account.
 IS_FILE_ONLY = col(Transaction.provider_txn_ref).startswith(FILE_REFERENCE_PREFIX)
 IS_FROM_BANK = ~IS_FILE_ONLY
-IS_ON_STATEMENT = sa.exists().where(
-    col(ImportedRow.account_id) == Transaction.account_id,
-    col(ImportedRow.transaction_id) == Transaction.id,
+# One index lookup per row. EXISTS becomes a join, which is quadratic when the planner's statistics
+# predate the account.
+IS_ON_STATEMENT = (
+    select(ImportedRow.id)
+    .where(ImportedRow.transaction_id == Transaction.id)
+    .correlate(Transaction)
+    .limit(1)
+    .scalar_subquery()
+    .is_not(None)
 )
 # The bank can still change or drop a pending row, so it is matched only once it has posted.
 IS_POSTED = ~col(Transaction.pending)

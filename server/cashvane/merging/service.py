@@ -13,6 +13,7 @@ from cashvane.errors import ApiError, ErrorCode
 from cashvane.events.schemas import Resource
 from cashvane.merging import queries, writes
 from cashvane.merging.coverage import update_coverage
+from cashvane.merging.edits import merge_edits
 from cashvane.merging.matching import MAX_OFFSET, History, match_rows
 from cashvane.merging.queries import PostedRow
 from cashvane.merging.recognition import (
@@ -83,14 +84,18 @@ def merge_account(
     bank_periods = queries.load_bank_periods(session, target)
     kept_ids = _match_ids(rows, source_options.periods, stored_rows, bank_periods)
 
+    writes.record_imported_account(session, source, target)
+    has_edits = merge_edits(session, source, kept_ids)
+    writes.delete_duplicates(session, kept_ids)
     writes.move_rows(session, source, target)
-    writes.merge_duplicates(session, target, kept_ids)
     target.import_options = target_options.merge_options(source_options).model_dump(mode="json")
+    target.imported_row_count = queries.count_imported_rows(session, target)
     session.delete(source)
     update_coverage(session, target)
-    # The owner's categories are now the history of the merchants as the bank names them.
-    is_in_target = col(Transaction.account_id) == target.id
-    refresh_suggestions(session, classifier, profile, is_in_target, IS_UNCATEGORIZED)
+    if has_edits:
+        # The owner's categories are now the history of the merchants as the bank names them.
+        is_in_target = col(Transaction.account_id) == target.id
+        refresh_suggestions(session, classifier, profile, is_in_target, IS_UNCATEGORIZED)
     session.flush()
     match_transfers(session, profile.user_id)
     record_change(session, profile.user_id, Resource.ACCOUNTS, Resource.TRANSACTIONS)
@@ -113,7 +118,8 @@ def _merge_supplied_rows(session: Session, profile: Profile, account: Account) -
         )
         periods = get_import_options(account).periods
         if kept_ids := _match_ids(rows, periods, bank_rows, bank_periods):
-            writes.merge_duplicates(session, account, kept_ids)
+            merge_edits(session, account, kept_ids)
+            writes.delete_duplicates(session, kept_ids)
             amounts = {row.amount for row in rows if row.id in kept_ids}
             match_transfers(session, profile.user_id, amounts)
             record_change(session, profile.user_id, Resource.TRANSACTIONS)

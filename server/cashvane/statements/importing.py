@@ -15,8 +15,9 @@ from cashvane.ingestion.batches import TransactionBatch
 from cashvane.ingestion.service import ingest_transactions
 from cashvane.merging.coverage import update_coverage
 from cashvane.merging.models import FILE_REFERENCE_PREFIX
+from cashvane.merging.queries import count_imported_rows
 from cashvane.merging.service import check_no_conflict, merge_account
-from cashvane.merging.writes import record_file_rows, record_supplied_rows
+from cashvane.merging.writes import record_file_only_rows, record_supplied_rows
 from cashvane.profiles.models import Profile
 from cashvane.runtime import Runtime
 from cashvane.statements import queries
@@ -87,11 +88,12 @@ def _store_in_connected_account(
 ) -> None:
     """The account's balance and data end stay the bank's."""
     _insert_rows(session, runtime, profile, account, plan.new_rows)
-    record_file_rows(session, account)
+    record_file_only_rows(session, account)
     record_supplied_rows(session, account, plan.supplied_rows)
     new_options = uploaded.import_options.model_copy(update={"periods": plan.history.periods})
     import_options = get_import_options(account).merge_options(new_options)
     account.import_options = import_options.model_dump(mode="json")
+    account.imported_row_count = count_imported_rows(session, account)
     update_coverage(session, account)
 
 

@@ -5,7 +5,7 @@ A query that uses `IS_INCOME` must outer-join Category on `CATEGORY_JOIN`.
 
 from decimal import Decimal
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, and_, case, not_, or_
+from sqlalchemy import ColumnElement, SQLColumnExpression, and_, case, func, not_, or_
 from sqlmodel import col
 
 from cashvane.categories.models import Category, CategoryKind
@@ -41,5 +41,13 @@ def build_review_condition(table: type[Transaction] | type[MonthlySum]) -> Colum
     """Match the rows of `table` that are in the Review queue."""
     return and_(col(table.review_state) == ReviewState.UNREVIEWED, not_(col(table.is_transfer)))
 
+
+IS_EDITED = func.coalesce(
+    Transaction.category_edited_at,
+    Transaction.review_edited_at,
+    Transaction.transfer_edited_at,
+    Transaction.one_time_edited_at,
+    Transaction.note_edited_at,
+).is_not(None)
 
 NEEDS_REVIEW = build_review_condition(Transaction)

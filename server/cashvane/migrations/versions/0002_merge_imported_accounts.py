@@ -32,9 +32,8 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_imported_rows")),
     )
-    op.create_index(
-        "ix_imported_rows_account_transaction", "imported_rows", ["account_id", "transaction_id"]
-    )
+    op.create_index(op.f("ix_imported_rows_account_id"), "imported_rows", ["account_id"])
+    op.create_index(op.f("ix_imported_rows_transaction_id"), "imported_rows", ["transaction_id"])
 
 
 def downgrade() -> None:
