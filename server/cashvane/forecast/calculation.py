@@ -8,6 +8,7 @@ from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID
 
+from cashvane.forecast.bank_holidays import mark_bank_holidays
 from cashvane.forecast.card_matching import attribute_card_payments
 from cashvane.forecast.dismissals import KeyedItem, apply_dismissals
 from cashvane.forecast.ledger import ZERO, Ledger, LedgerAccount
@@ -62,7 +63,7 @@ def list_keyed_items(ledger: Ledger, dismissed_keys: Iterable[str], today: date)
 
 
 def _get_current_ledger(ledger: Ledger, today: date) -> Ledger:
-    return attribute_card_payments(_drop_outdated_accounts(ledger, today))
+    return mark_bank_holidays(attribute_card_payments(_drop_outdated_accounts(ledger, today)))
 
 
 def _list_cash_accounts(ledger: Ledger) -> list[LedgerAccount]:

@@ -1,67 +1,95 @@
-"""Estimates the inflow and outflow that belong to no recurring item, by weekday."""
+"""Projects the inflow and outflow that belong to no recurring item."""
 
-from datetime import timedelta
+from collections import defaultdict
+from dataclasses import dataclass
+from datetime import date, timedelta
 from decimal import Decimal
-from itertools import pairwise
 
 import numpy as np
+from numpy.typing import NDArray
 
-from cashvane.forecast.ledger import ZERO, EverydayRows, LedgerAccount
-
-MAX_WEEK_COUNT = 39
-RECENT_WEEK_COUNT = 4
-# The expected relative difference between the recent and the long-run level (season, growth).
-LEVEL_DRIFT = Decimal("0.1")
-# The largest daily total is capped at this multiple of the second largest.
-OUTLIER_RATIO = 2
-
-
-def estimate_weekday_flows(account: LedgerAccount, rows: EverydayRows) -> list[Decimal]:
-    """Return the account's expected net amount for each weekday, Monday first."""
-    history_week_count = (account.data_end - account.data_start).days // 7
-    week_count = max(RECENT_WEEK_COUNT, min(MAX_WEEK_COUNT, history_week_count))
-    # data_end is left out because the bank can still add rows to it.
-    start, day_count = account.data_end - timedelta(weeks=week_count), week_count * 7
-    offsets = rows.days - start.toordinal()
-
-    def sum_by_day(sign: int) -> list[Decimal]:
-        mask = (offsets >= 0) & (offsets < day_count) & (rows.amounts * sign > 0)
-        totals = np.bincount(offsets[mask], rows.amounts[mask] * sign * 100, day_count)
-        return [Decimal(round(total)) / 100 for total in totals.tolist()]
-
-    weekday_inflows = _estimate_week(sum_by_day(1))
-    weekday_outflows = _estimate_week(sum_by_day(-1))
-    indexes = [(weekday - start.weekday()) % 7 for weekday in range(7)]
-    return [weekday_inflows[index] - weekday_outflows[index] for index in indexes]
+from cashvane.forecast.amount_projection import (
+    EVERYDAY_ELASTICITY,
+    project_amounts,
+    round_to_hundredths,
+)
+from cashvane.forecast.ledger import ZERO, LedgerAccount
+from cashvane.forecast.regression import Floats
+from cashvane.forecast.sales_index import SalesIndex
+from cashvane.forecast.schedules import WeekendShift, list_days, shift_to_banking_day
+from cashvane.forecast.streams import Stream
 
 
-def _estimate_week(daily_totals: list[Decimal]) -> list[Decimal]:
-    """Return the next seven totals after daily_totals, which are unsigned and span whole weeks."""
-    # The cap keeps a single loan or equipment purchase from being projected every week.
-    cap = sorted(daily_totals)[-2] * OUTLIER_RATIO
-    totals = [min(total, cap) for total in daily_totals]
-    grand_total = sum(totals, ZERO)
-    if not grand_total:
-        return [ZERO] * 7
-    weekly_totals = [sum(totals[start : start + 7], ZERO) for start in range(0, len(totals), 7)]
-    level = _estimate_weekly_level(weekly_totals)
-    return [level * sum(totals[offset::7], ZERO) / grand_total for offset in range(7)]
+@dataclass(frozen=True, slots=True)
+class EverydayFlows:
+    # The expected net amount of each day after the account's data_end.
+    means: dict[date, Decimal]
+    # Move each bank holiday's amount, and turn the mean balance into the median.
+    corrections: dict[date, Decimal]
 
 
-def _estimate_weekly_level(weekly_totals: list[Decimal]) -> Decimal:
-    """Blend the recent and the long-run mean, weighted by the inverse of their variances.
+@dataclass(frozen=True, slots=True)
+class StreamProjection:
+    # Signed, one per projected day.
+    amounts: Floats
+    # Moments of the past daily amounts about their expected values.
+    variance: float
+    third_moment: float
 
-    Steady flows, such as daily card sales, follow the recent weeks. For a few large payments the
-    recent mean is mostly noise, so they follow the long-run mean.
+
+def project_everyday_flows(
+    account: LedgerAccount, streams: list[Stream], sales_index: SalesIndex, end: date
+) -> EverydayFlows:
+    dates = list_days(account.data_end + timedelta(1), end)
+    if not streams:
+        return EverydayFlows(dict.fromkeys(dates, ZERO), {})
+    days = np.arange(dates[0].toordinal(), end.toordinal() + 1)
+    projections = [_project_stream(stream, days, sales_index) for stream in streams]
+    net_amounts = np.sum([projection.amounts for projection in projections], axis=0)
+    means = dict(zip(dates, round_to_hundredths(net_amounts), strict=True))
+    median_steps = round_to_hundredths(np.trim_zeros(_compute_median_steps(projections), "b"))
+    corrections = defaultdict(Decimal, zip(dates, median_steps, strict=False))
+    for holiday in account.bank_holidays.intersection(dates):
+        amount = means[holiday] + corrections[holiday]
+        next_day = shift_to_banking_day(holiday, WeekendShift.NEXT_WEEKDAY, account.bank_holidays)
+        corrections[holiday] -= amount
+        corrections[next_day] += amount
+    return EverydayFlows(means, corrections)
+
+
+def _project_stream(
+    stream: Stream, days: NDArray[np.int64], sales_index: SalesIndex
+) -> StreamProjection:
+    """days are ascending date ordinals."""
+    past_levels, future_levels = project_amounts(
+        stream.get_week_days(),
+        stream.get_weekly_totals(),
+        days.astype(np.float64),
+        sales_index,
+        EVERYDAY_ELASTICITY,
+    )
+    weekday_shares = stream.totals.sum(axis=0) / stream.totals.sum()
+    residuals = stream.sign * (stream.totals - np.outer(past_levels, weekday_shares))
+    squares = residuals * residuals
+    return StreamProjection(
+        amounts=stream.sign * future_levels * weekday_shares[(days - stream.first_day) % 7],
+        variance=float(squares.mean()),
+        third_moment=float((squares * residuals).mean()),
+    )
+
+
+def _compute_median_steps(projections: list[StreamProjection]) -> Floats:
+    """Return the daily changes of the median balance minus the mean balance.
+
+    A few large payments skew the balance. The median of a sum of independent days is its mean
+    minus third_moment / (6 * variance), whatever their number (the Cornish-Fisher expansion).
+    The difference cannot exceed what the most skewed stream has contributed so far.
     """
-    long_run_mean = _compute_mean(weekly_totals)
-    recent_mean = _compute_mean(weekly_totals[-RECENT_WEEK_COUNT:])
-    squared_steps = [(later - earlier) ** 2 for earlier, later in pairwise(weekly_totals)]
-    noise_variance = _compute_mean(squared_steps) / 2 / RECENT_WEEK_COUNT
-    drift_variance = (long_run_mean * LEVEL_DRIFT) ** 2
-    recent_weight = drift_variance / (drift_variance + noise_variance)
-    return long_run_mean + recent_weight * (recent_mean - long_run_mean)
-
-
-def _compute_mean(values: list[Decimal]) -> Decimal:
-    return sum(values, ZERO) / len(values)
+    variance = sum(projection.variance for projection in projections)
+    if not variance:
+        return np.zeros(0)
+    difference = -sum(projection.third_moment for projection in projections) / (6 * variance)
+    most_skewed = min(projections, key=lambda projection: projection.third_moment * difference)
+    limits = np.abs(most_skewed.amounts.cumsum())
+    steps: Floats = np.diff(np.clip(difference, -limits, limits), prepend=0)
+    return steps

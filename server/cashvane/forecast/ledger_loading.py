@@ -50,6 +50,7 @@ def load_ledger(
             data_end=end_dates.get(account.id, context.today),
             last_statement_date=account.last_statement_date,
             payment_due_date=account.payment_due_date,
+            currency=account.currency,
         )
         for account in accounts
         if account.id in rates and account.id in histories

@@ -9,10 +9,14 @@ from enum import StrEnum
 from uuid import UUID
 
 from cashvane.forecast.card_payments import project_card_payments
-from cashvane.forecast.everyday import estimate_weekday_flows
+from cashvane.forecast.everyday import project_everyday_flows
+from cashvane.forecast.item_projection import ItemProjection, project_item
+from cashvane.forecast.late_income import compute_delay_corrections
 from cashvane.forecast.ledger import ZERO, Entry, EverydayRows, Ledger, LedgerAccount, OrdinaryRows
 from cashvane.forecast.recurring import RecurringItem
+from cashvane.forecast.sales_index import fit_sales_index
 from cashvane.forecast.schedules import list_days
+from cashvane.forecast.streams import build_streams
 
 HORIZON_DAYS = 91
 LARGEST_BILL_HORIZON_DAYS = 14
@@ -76,49 +80,57 @@ def project_cash(
 ) -> Projection:
     """Project each account from its own data_end, so days without data are estimated too."""
     end = today + timedelta(HORIZON_DAYS)
-    entries_by_account = _group_by_account(ledger.entries)
-    everyday_flows: dict[date, Decimal] = defaultdict(Decimal)
+    next_week = list_days(today + timedelta(1), today + timedelta(7))
+    streams = {
+        account.id: build_streams(account, everyday_rows[account.id]) for account in ledger.accounts
+    }
+    sales_index = fit_sales_index(
+        stream
+        for account in ledger.accounts
+        if not account.is_card
+        for stream in streams[account.id]
+    )
+    # The changes in cash that are not listed as events.
+    flows: dict[date, Decimal] = defaultdict(Decimal)
     events: list[CashEvent] = []
+    weekly_everyday_flow = ZERO
 
     for account in ledger.accounts:
-        weekday_flows = estimate_weekday_flows(account, everyday_rows[account.id])
-        future_days = list_days(account.data_end + timedelta(1), end)
-        flows = {day: weekday_flows[day.weekday()] for day in future_days}
-        item_events = _list_item_events(account, items, end)
-        entries = entries_by_account[account.id]
+        entries = [entry for entry in ledger.entries if entry.account_id == account.id]
+        everyday = project_everyday_flows(account, streams[account.id], sales_index, end)
+        item_projections = [
+            project_item(item, sales_index, end) for item in items if item.account.id == account.id
+        ]
+        item_events = _list_item_events(item_projections)
         if account.is_card:
             rows = ledger.get_ordinary_rows(account.id)
-            events += _list_card_events(account, entries, rows, flows, item_events, end)
+            events += _list_card_events(account, entries, rows, everyday.means, item_events, end)
         else:
             events += item_events + _list_pending_events(entries, today)
-            for day, amount in flows.items():
-                everyday_flows[day] += amount
+            weekly_everyday_flow += sum(everyday.means[day] for day in next_week)
+            corrections = [compute_delay_corrections(projection) for projection in item_projections]
+            for amounts in (everyday.means, everyday.corrections, *corrections):
+                for day, amount in amounts.items():
+                    flows[day] += amount
 
     start = min(today, *(account.data_end for account in ledger.accounts))
-    return _accumulate_balances(opening_cash, everyday_flows, events, list_days(start, end), today)
+    balances, upcoming_events = _accumulate_balances(
+        opening_cash, flows, events, list_days(start, end), today
+    )
+    return Projection(balances, upcoming_events, weekly_everyday_flow)
 
 
-def _group_by_account(entries: list[Entry]) -> dict[UUID, list[Entry]]:
-    entries_by_account: dict[UUID, list[Entry]] = defaultdict(list)
-    for entry in entries:
-        entries_by_account[entry.account_id].append(entry)
-    return entries_by_account
-
-
-def _list_item_events(
-    account: LedgerAccount, items: list[RecurringItem], end: date
-) -> list[CashEvent]:
+def _list_item_events(projections: list[ItemProjection]) -> list[CashEvent]:
     return [
         CashEvent(
             occurrence.expected_date,
             EventKind.RECURRING,
-            item.name,
-            item.amount,
+            projection.item.name,
+            amount,
             occurrence.is_overdue,
         )
-        for item in items
-        if item.account.id == account.id
-        for occurrence in item.list_occurrences(end)
+        for projection in projections
+        for occurrence, amount in projection.amounts.items()
     ]
 
 
@@ -155,12 +167,12 @@ def _list_card_events(
 
 def _accumulate_balances(
     opening_cash: Decimal,
-    everyday_flows: dict[date, Decimal],
+    flows: dict[date, Decimal],
     events: list[CashEvent],
     days: list[date],
     today: date,
-) -> Projection:
-    """Within a day, everyday flows apply first, then income, then bills from the largest."""
+) -> tuple[dict[date, Decimal], list[UpcomingEvent]]:
+    """Within a day, flows apply first, then income, then bills from the largest."""
     events_by_date: dict[date, list[CashEvent]] = defaultdict(list)
     for event in sorted(events, key=lambda event: (event.amount < 0, -abs(event.amount))):
         events_by_date[event.expected_date].append(event)
@@ -169,13 +181,11 @@ def _accumulate_balances(
     balances: dict[date, Decimal] = {}
     upcoming_events: list[UpcomingEvent] = []
     for day in days:
-        balance += everyday_flows.get(day, ZERO)
+        balance += flows.get(day, ZERO)
         for event in events_by_date[day]:
             balance += event.amount
             if day >= today:
                 upcoming_events.append(UpcomingEvent(event, balance))
         if day >= today:
             balances[day] = balance
-    next_week = list_days(today + timedelta(1), today + timedelta(7))
-    weekly_everyday_flow = sum((everyday_flows.get(day, ZERO) for day in next_week), ZERO)
-    return Projection(balances, upcoming_events, weekly_everyday_flow)
+    return balances, upcoming_events

@@ -1,7 +1,7 @@
 """Detects recurring bills and income, and lists their expected occurrences."""
 
 from collections.abc import Mapping
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from datetime import date, timedelta
 from decimal import Decimal
 from uuid import UUID
@@ -13,16 +13,22 @@ from cashvane.forecast.ledger import EverydayRows, Ledger, LedgerAccount
 from cashvane.forecast.partitioning import Series, partition_postings
 from cashvane.forecast.posting_table import build_posting_table
 from cashvane.forecast.schedule_fitting import FREQUENCY_LIMITS, ScheduleFit
-from cashvane.forecast.schedules import OCCURRENCES_PER_YEAR
+from cashvane.forecast.schedules import (
+    OCCURRENCES_PER_YEAR,
+    MonthlySchedule,
+    WeekendShift,
+    shift_to_banking_day,
+)
 
-# Overdue income is not counted on for this many days; an overdue bill is expected at once.
-OVERDUE_INCOME_DELAY_DAYS = 7
+# Overdue income is not counted on for this long; an overdue bill is expected at once.
+OVERDUE_INCOME_DELAY = timedelta(7)
 # Longer than the gap to the next due date of any frequency, even after an early payment.
 NEXT_DATE_SEARCH_DAYS = 120
 
 
 @dataclass(frozen=True, slots=True)
 class Occurrence:
+    due_date: date
     expected_date: date
     is_overdue: bool
 
@@ -50,14 +56,26 @@ class RecurringItem:
     def list_occurrences(self, end: date) -> list[Occurrence]:
         """Return the occurrences that have not posted by the account's data_end, up to end."""
         occurrences = list_open_occurrences(self.fit, self.account.data_end, end)
-        if self.amount < 0:
-            return occurrences
-        delayed = Occurrence(self.account.data_end + timedelta(OVERDUE_INCOME_DELAY_DAYS), True)
-        return [delayed if occurrence.is_overdue else occurrence for occurrence in occurrences]
+        return [self._adjust_occurrence(occurrence) for occurrence in occurrences]
 
     def get_next_occurrence(self, today: date) -> Occurrence:
         occurrences = self.list_occurrences(today + timedelta(NEXT_DATE_SEARCH_DAYS))
         return next(occurrence for occurrence in occurrences if occurrence.expected_date >= today)
+
+    def get_holiday_shift(self) -> WeekendShift:
+        """With no weekends to learn from, a bill is expected earlier and income later."""
+        if isinstance(self.fit.schedule, MonthlySchedule):
+            return self.fit.schedule.weekend_shift
+        return WeekendShift.PREVIOUS_WEEKDAY if self.amount < 0 else WeekendShift.NEXT_WEEKDAY
+
+    def _adjust_occurrence(self, occurrence: Occurrence) -> Occurrence:
+        data_end, bank_holidays = self.account.data_end, self.account.bank_holidays
+        if occurrence.is_overdue and self.amount > 0:
+            return replace(occurrence, expected_date=data_end + OVERDUE_INCOME_DELAY)
+        if occurrence.due_date in bank_holidays:
+            day = shift_to_banking_day(occurrence.due_date, self.get_holiday_shift(), bank_holidays)
+            return replace(occurrence, expected_date=max(day, data_end))
+        return occurrence
 
 
 @dataclass(frozen=True, slots=True)
@@ -97,7 +115,7 @@ def list_open_occurrences(fit: ScheduleFit, data_end: date, end: date) -> list[O
     oldest_overdue_date = data_end - timedelta(FREQUENCY_LIMITS[fit.frequency].overdue)
     start = max(fit.last_due_date + timedelta(1), oldest_overdue_date)
     return [
-        Occurrence(max(due_date, data_end), is_overdue=due_date < data_end)
+        Occurrence(due_date, max(due_date, data_end), is_overdue=due_date < data_end)
         for due_date in fit.schedule.list_dates(start, end)
     ]
 

@@ -2,7 +2,7 @@
 
 from bisect import bisect_left
 from calendar import SATURDAY, monthrange
-from collections.abc import Iterator, Sequence
+from collections.abc import Container, Iterator, Sequence
 from dataclasses import dataclass
 from datetime import date, timedelta
 from enum import IntEnum, StrEnum
@@ -64,13 +64,16 @@ class MonthlySchedule:
     weekend_shift: WeekendShift = WeekendShift.NONE
     interval_months: int = 1
     anchor_month: int = 1
+    # Added before the weekend shift, for a payment that follows a statement by a fixed period.
+    offset_days: int = 0
 
     def list_dates(self, start: date, end: date) -> list[date]:
         """Return the due dates from start to end, both inclusive."""
         # A weekend shift can move a date across a month boundary, hence the adjacent months.
-        month_indexes = range(_get_month_index(start) - 1, _get_month_index(end) + 2)
+        first_month_index = _get_month_index(start - timedelta(self.offset_days)) - 1
+        month_indexes = range(first_month_index, _get_month_index(end) + 2)
         due_dates = (
-            _get_due_date(month_index, day_of_month, self.weekend_shift)
+            _get_due_date(month_index, day_of_month, self.offset_days, self.weekend_shift)
             for month_index in month_indexes
             if (month_index + 1 - self.anchor_month) % self.interval_months == 0
             for day_of_month in self.days_of_month
@@ -93,6 +96,14 @@ def list_days(start: date, end: date) -> list[date]:
     return [start + timedelta(offset) for offset in range((end - start).days + 1)]
 
 
+def shift_to_banking_day(
+    day: date, shift: WeekendShift, bank_holidays: Container[date] = ()
+) -> date:
+    while shift is not WeekendShift.NONE and (day.weekday() >= SATURDAY or day in bank_holidays):
+        day += timedelta(shift)
+    return day
+
+
 def _get_month_index(day: date) -> int:
     return day.year * 12 + day.month - 1
 
@@ -106,9 +117,9 @@ def _list_due_ordinals(schedule: MonthlySchedule, first_year: int, last_year: in
 
 
 @lru_cache(maxsize=8192)
-def _get_due_date(month_index: int, day_of_month: int, weekend_shift: WeekendShift) -> date:
+def _get_due_date(
+    month_index: int, day_of_month: int, offset_days: int, weekend_shift: WeekendShift
+) -> date:
     year, month = month_index // 12, month_index % 12 + 1
     due_date = date(year, month, min(day_of_month, monthrange(year, month)[1]))
-    while weekend_shift is not WeekendShift.NONE and due_date.weekday() >= SATURDAY:
-        due_date += timedelta(weekend_shift)
-    return due_date
+    return shift_to_banking_day(due_date + timedelta(offset_days), weekend_shift)

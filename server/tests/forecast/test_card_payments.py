@@ -1,3 +1,5 @@
+from datetime import timedelta
+
 from cashvane.forecast.ledger import EntryKind
 from tests.forecast.builders import (
     CARD_ID,
@@ -61,6 +63,16 @@ def test_uses_the_day_on_which_the_owner_usually_pays():
     forecast = compute_with_card(HOSTING + create_payments(list_monthly_dates("05-18"), 1000), 2000)
 
     assert list_events(forecast)[0] == ("06-18", -1000)
+
+
+def test_follows_payments_that_are_a_fixed_period_after_each_statement():
+    statement_dates = list_monthly_dates("04-20", 12)
+    payments = create_payments([day + timedelta(20) for day in statement_dates], 1000)
+    payments += create_payments(parse_dates("06-09"), 1000)
+
+    forecast = compute_with_card(HOSTING + payments, 1000, last_statement_date=parse_date("05-20"))
+
+    assert [day for day, _ in list_events(forecast)] == ["07-10", "08-09", "09-09"]
 
 
 def test_a_one_time_purchase_on_a_card_is_still_paid():

@@ -1,0 +1,55 @@
+"""Projects a varying amount, such as hourly payroll or weekly purchases, from the sales index."""
+
+from dataclasses import dataclass
+from decimal import Decimal
+
+import numpy as np
+
+from cashvane.forecast.regression import Floats, predict_values
+from cashvane.forecast.sales_index import SalesIndex
+
+# Standard deviation of the weekly change that sales do not explain, relative to the mean amount.
+WEEKLY_DRIFT = 0.004
+
+
+@dataclass(frozen=True, slots=True)
+class SalesElasticity:
+    """The prior for the relative change of an amount per relative change of sales."""
+
+    mean: float
+    standard_deviation: float
+
+
+EVERYDAY_ELASTICITY = SalesElasticity(0.9, 0.3)
+RECURRING_ELASTICITY = SalesElasticity(0.5, 0.4)
+
+
+def project_amounts(
+    days: Floats,
+    amounts: Floats,
+    future_days: Floats,
+    sales_index: SalesIndex,
+    elasticity: SalesElasticity,
+) -> tuple[Floats, Floats]:
+    """Return the expected amounts on days and on future_days.
+
+    days and future_days are ascending date ordinals. amounts are unsigned, with a positive sum.
+    """
+    count = len(amounts)
+    all_days = np.concatenate([days, future_days])
+    levels = sales_index.get_levels(all_days)
+    sales_changes = levels / levels[:count].mean() - 1
+    prior = 1 + elasticity.mean * sales_changes
+    deviations = amounts / amounts.mean() - prior[:count]
+
+    weeks = (all_days - days[0]) / 7
+    random_walk = np.minimum.outer(weeks, weeks[:count])
+    linear = 1 + elasticity.standard_deviation**2 * np.outer(sales_changes, sales_changes[:count])
+    shares = prior + predict_values(deviations, linear + WEEKLY_DRIFT**2 * random_walk)
+    expected_amounts: Floats = np.maximum(shares, 0) * amounts.mean()
+    return expected_amounts[:count], expected_amounts[count:]
+
+
+def round_to_hundredths(amounts: Floats) -> list[Decimal]:
+    """Estimates are floats. Balances are summed from them as decimals."""
+    return [Decimal(round(amount * 100)) / 100 for amount in amounts.tolist()]

@@ -1,0 +1,51 @@
+"""Projects the amount of each occurrence of a recurring item."""
+
+from dataclasses import dataclass
+from datetime import date
+from decimal import Decimal
+
+import numpy as np
+
+from cashvane.forecast.amount_projection import (
+    RECURRING_ELASTICITY,
+    project_amounts,
+    round_to_hundredths,
+)
+from cashvane.forecast.amounts import SAMPLE_COUNT
+from cashvane.forecast.recurring import Occurrence, RecurringItem
+from cashvane.forecast.regression import Floats, compute_moving_median
+from cashvane.forecast.sales_index import SalesIndex
+
+MAX_SAMPLE_COUNT = 52
+# An amount that differs from the median of its neighbors by more than this factor is an outlier.
+OUTLIER_RATIO = 2
+
+
+@dataclass(frozen=True, slots=True)
+class ItemProjection:
+    item: RecurringItem
+    # Negative for a bill.
+    amounts: dict[Occurrence, Decimal]
+
+
+def project_item(item: RecurringItem, sales_index: SalesIndex, end: date) -> ItemProjection:
+    occurrences = item.list_occurrences(end)
+    if item.is_amount_fixed or len(item.past_amounts) < SAMPLE_COUNT:
+        return ItemProjection(item, dict.fromkeys(occurrences, item.amount))
+    samples = list(item.past_amounts.items())[-MAX_SAMPLE_COUNT:]
+    _, amounts = project_amounts(
+        days=np.array([day.toordinal() for day, _ in samples], np.float64),
+        amounts=_replace_outliers(np.array([float(amount) for _, amount in samples])),
+        future_days=np.array([each.due_date.toordinal() for each in occurrences], np.float64),
+        sales_index=sales_index,
+        elasticity=RECURRING_ELASTICITY,
+    )
+    signed_amounts = round_to_hundredths(amounts if item.amount > 0 else -amounts)
+    return ItemProjection(item, dict(zip(occurrences, signed_amounts, strict=True)))
+
+
+def _replace_outliers(amounts: Floats) -> Floats:
+    """Replace a bonus run or a partial payment by the median of the nearest amounts."""
+    medians = compute_moving_median(amounts)
+    is_outlier = np.maximum(amounts, medians) > np.minimum(amounts, medians) * OUTLIER_RATIO
+    return np.where(is_outlier, medians, amounts)
