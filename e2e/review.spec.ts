@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { expect, test } from './support/fixtures';
+import { emulateFontScale } from './support/fontScale';
 import {
   buildCharge,
   dragReviewCard,
@@ -135,4 +136,34 @@ test('accepting the confident rows leaves the uncertain ones', async ({
       (await listTransactions(owner)).map(row => row.review_state),
     )
     .toEqual(['reviewed', 'reviewed', 'unreviewed', 'unreviewed']);
+});
+
+test('the card truncates no text on a small phone with large text', async ({
+  app,
+  createOwner,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await emulateFontScale(page, 1.3);
+  const owner = await createOwner({ business_type: 'hospitality' });
+  const transactions = [buildCharge('SYSCO FOOD SUPPLY 0482 ACH', 1)];
+  await owner.linkBank({ accounts: [{ transactions }] });
+  await app.launch(owner);
+
+  await page.getByTestId('tab-Review').click();
+
+  const card = page.getByTestId('review-card');
+  await expect(card).toContainText('Sysco Food Supply');
+  const truncatedTexts = await card
+    .getByText(/sysco|checking/i)
+    .evaluateAll(elements =>
+      elements
+        .filter(
+          element =>
+            element.scrollWidth > element.clientWidth ||
+            element.scrollHeight > element.clientHeight,
+        )
+        .map(element => element.textContent),
+    );
+  expect(truncatedTexts).toEqual([]);
 });

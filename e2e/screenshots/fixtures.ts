@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 
 import { ROOT_DIRECTORY } from '../../dev/scripts/paths';
 import { test as base } from '../support/fixtures';
-import { emulateFontScale } from './fontScale';
+import { emulateFontScale } from '../support/fontScale';
 import { seedRestaurant, type Restaurant } from './restaurant';
 
 const TRANSITION_DELAY_MS = 500;

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { spacing, typography } from '../../theme';
+import { spacing } from '../../theme';
 import { FittedText } from '../ui/FittedText';
 import {
   estimateLabelWidth,
@@ -31,6 +31,8 @@ interface Props {
 }
 
 const PAN_THRESHOLD = 8;
+/** A no-break space keeps the readout's height at any text size. */
+const BLANK_READOUT = '\u00a0';
 
 export function LineChart({
   series,
@@ -86,18 +88,9 @@ export function LineChart({
 
   return (
     <View accessible role="img" aria-label={summary} testID={testID}>
-      <View style={styles.readout}>
-        {cursorX !== undefined && (
-          <FittedText
-            isTabular
-            variant="captionStrong"
-            align="right"
-            allowFontScaling={false}
-          >
-            {formatReadout(cursorX)}
-          </FittedText>
-        )}
-      </View>
+      <FittedText isTabular variant="captionStrong" align="right">
+        {cursorX === undefined ? BLANK_READOUT : formatReadout(cursorX)}
+      </FittedText>
       <GestureDetector gesture={gesture}>
         <View collapsable={false} style={{ height }}>
           <Plot
@@ -123,7 +116,3 @@ export function LineChart({
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  readout: { height: typography.captionStrong.lineHeight },
-});

@@ -12,12 +12,7 @@ export function DetailRow({ label, value }: Props) {
   return (
     <View accessible style={styles.row}>
       <AppText color="textSecondary">{label}</AppText>
-      <AppText
-        selectable
-        variant="bodyMedium"
-        align="right"
-        style={styles.value}
-      >
+      <AppText selectable variant="bodyMedium" style={styles.value}>
         {value}
       </AppText>
     </View>
@@ -25,6 +20,13 @@ export function DetailRow({ label, value }: Props) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.lg, paddingVertical: spacing.md },
-  value: { flex: 1 },
+  // A value that does not fit beside its label moves below it.
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  value: { flexShrink: 1 },
 });

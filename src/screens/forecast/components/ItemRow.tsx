@@ -51,7 +51,11 @@ export function ItemRow({
       {!isNarrow && <IconCircle {...ITEM_ICONS[icon]} size={36} />}
       <View style={styles.lines}>
         <View style={styles.line}>
-          <AppText variant="bodyMedium" numberOfLines={2} style={styles.name}>
+          <AppText
+            variant="bodyMedium"
+            numberOfLines={isNarrow ? 3 : 2}
+            style={styles.name}
+          >
             {name}
           </AppText>
           <AmountText

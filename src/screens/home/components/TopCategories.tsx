@@ -56,11 +56,7 @@ export function TopCategories({ report }: { report: HomeReport }) {
           <CategoryIcon category={category} />
           <View style={styles.details}>
             <View style={styles.labels}>
-              <AppText
-                variant="bodyMedium"
-                numberOfLines={1}
-                style={styles.name}
-              >
+              <AppText variant="bodyMedium" style={styles.name}>
                 {getCategoryName(category)}
               </AppText>
               <TotalText total={spend} currency={report.base_currency} />
@@ -77,9 +73,14 @@ export function TopCategories({ report }: { report: HomeReport }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.xs,
+  },
   details: { flex: 1, gap: spacing.xs },
   labels: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-  name: { flexGrow: 1, flexShrink: 1, flexBasis: 80 },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: 112 },
   compare: { justifyContent: 'flex-end' },
 });

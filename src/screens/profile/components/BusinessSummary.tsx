@@ -24,7 +24,7 @@ export function BusinessSummary({ profile, onPress }: Props) {
         <AppText variant="section" numberOfLines={2}>
           {profile.business_name}
         </AppText>
-        <AppText variant="secondary" color="textSecondary" numberOfLines={1}>
+        <AppText variant="secondary" color="textSecondary">
           {profile.email}
         </AppText>
       </View>

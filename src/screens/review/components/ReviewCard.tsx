@@ -19,6 +19,8 @@ import { SuggestionBox } from './SuggestionBox';
 
 /** Below this window height the full card would push the buttons off the screen. */
 const MIN_FULL_CARD_WINDOW_HEIGHT = 760;
+/** A description can have 500 characters; the detail screen shows all of it. */
+const MAX_LINE_COUNT = 3;
 
 interface Props {
   transaction: Transaction;
@@ -32,7 +34,6 @@ export function ReviewCard({ transaction, category, onOpenDetail }: Props) {
   const { formatShortDate } = useFormat();
   const isCompact = useWindowDimensions().height < MIN_FULL_CARD_WINDOW_HEIGHT;
   const title = getTransactionTitle(transaction);
-  const isDescriptionRedundant = transaction.description === title;
   return (
     <View style={isCompact ? styles.compactCard : styles.card}>
       {!isCompact && (
@@ -40,25 +41,26 @@ export function ReviewCard({ transaction, category, onOpenDetail }: Props) {
           <CategoryIcon category={category} size={64} />
         </View>
       )}
-      <View style={isCompact && styles.besideButton}>
+      <View>
         <AppText
           role="heading"
-          variant="metric"
+          variant={isCompact ? 'section' : 'metric'}
           align="center"
-          numberOfLines={1}
+          numberOfLines={MAX_LINE_COUNT}
+          style={isCompact && styles.besideButton}
         >
           {title}
         </AppText>
-        <AppText
-          variant="secondary"
-          color="textSecondary"
-          align="center"
-          numberOfLines={1}
-          aria-hidden={isDescriptionRedundant}
-          style={isDescriptionRedundant && styles.invisible}
-        >
-          {transaction.description}
-        </AppText>
+        {transaction.description !== title && (
+          <AppText
+            variant="secondary"
+            color="textSecondary"
+            align="center"
+            numberOfLines={MAX_LINE_COUNT}
+          >
+            {transaction.description}
+          </AppText>
+        )}
       </View>
       <View style={!isCompact && styles.amount}>
         <AmountText
@@ -68,12 +70,7 @@ export function ReviewCard({ transaction, category, onOpenDetail }: Props) {
           amount={transaction.amount}
           currency={transaction.currency}
         />
-        <AppText
-          variant="secondary"
-          color="textSecondary"
-          align="center"
-          numberOfLines={1}
-        >
+        <AppText variant="secondary" color="textSecondary" align="center">
           {joinDetails([
             transaction.pending && t('transactions.status.pending'),
             formatShortDate(transaction.posted_date),
@@ -90,19 +87,18 @@ export function ReviewCard({ transaction, category, onOpenDetail }: Props) {
         size={20}
         label={t('review.openDetail')}
         onPress={onOpenDetail}
-        style={styles.detailButton}
+        style={isCompact ? styles.compactDetailButton : styles.detailButton}
       />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  // Keeps every card the same height, so that the buttons below do not move.
-  invisible: { opacity: 0 },
   card: { gap: spacing.md, padding: spacing.xl },
   compactCard: { gap: spacing.sm, padding: spacing.md },
   icon: { alignItems: 'center' },
-  besideButton: { paddingHorizontal: spacing.xxl },
+  besideButton: { paddingHorizontal: spacing.xl + spacing.xs },
   amount: { marginBottom: spacing.md },
   detailButton: { position: 'absolute', top: spacing.sm, right: spacing.sm },
+  compactDetailButton: { position: 'absolute', top: spacing.xs, right: 0 },
 });

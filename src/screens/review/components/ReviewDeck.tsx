@@ -160,6 +160,7 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   thirdEdge: { bottom: 0, left: spacing.xl, right: spacing.xl, opacity: 0.6 },
-  buttons: { flexDirection: 'row', gap: spacing.md },
+  // At the bottom, the buttons stay in place when the next card has another height.
+  buttons: { flexDirection: 'row', gap: spacing.md, marginTop: 'auto' },
   button: { flex: 1 },
 }));

@@ -90,15 +90,14 @@ export function SuggestionBox(props: Props) {
 
 const styles = StyleSheet.create({
   box: {
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
+    padding: spacing.md,
     borderRadius: radius.control,
   },
   heading: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: 6,
+    columnGap: spacing.xs,
     marginBottom: spacing.xs,
   },
   label: { flexGrow: 1 },

@@ -122,7 +122,7 @@ export function CashChartPanel({ report, chart, burn }: Props) {
 
 const styles = StyleSheet.create({
   panel: { paddingTop: spacing.sm },
-  figures: { flexDirection: 'row', gap: spacing.md },
+  figures: { flexDirection: 'row', gap: spacing.xl },
   // The last label is centered on the chart's edge.
   wideLabels: { paddingRight: spacing.sm },
   legend: { alignItems: 'center', marginTop: spacing.xs },

@@ -78,16 +78,14 @@ function Row({ transaction, category, isFirst, isLast, onPress }: Props) {
         onPress={() => onPress(transaction.id)}
         style={styles.row}
       >
-        <CategoryIcon
-          category={category}
-          isTransfer={isTransfer}
-          size={isNarrow ? 32 : 40}
-        />
+        {!isNarrow && (
+          <CategoryIcon category={category} isTransfer={isTransfer} size={40} />
+        )}
         <View style={styles.lines}>
           <View style={[styles.line, styles.wrappingLine]}>
             <AppText
               variant="bodyMedium"
-              numberOfLines={1}
+              numberOfLines={isNarrow ? 2 : 1}
               style={styles.title}
             >
               {getTransactionTitle(transaction)}
@@ -145,6 +143,6 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', columnGap: spacing.sm },
   // An amount that would leave the title less than its basis moves to its own line.
   wrappingLine: { flexWrap: 'wrap' },
-  title: { flexGrow: 1, flexBasis: 72 },
+  title: { flexGrow: 1, flexBasis: 112 },
   subtitle: { flex: 1 },
 });
