@@ -13,6 +13,7 @@ BROKER_TIMEOUT_SECONDS = 2
 class JobName(StrEnum):
     SYNC_CONNECTION = "sync_connection"
     REVOKE_LINK = "revoke_link"
+    RECLASSIFY_TRANSACTIONS = "reclassify_transactions"
     REFRESH_STATISTICS = "refresh_statistics"
     ENQUEUE_DUE_JOBS = "enqueue_due_jobs"
     DELETE_EXPIRED_ROWS = "delete_expired_rows"

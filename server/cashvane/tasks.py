@@ -8,6 +8,7 @@ from uuid import UUID
 import structlog
 from celery import Celery, signals
 
+from cashvane.categories.reclassification import continue_reclassification
 from cashvane.connections.revocations import revoke_link
 from cashvane.ingestion.statistics import refresh_statistics
 from cashvane.jobs import JobName
@@ -49,6 +50,11 @@ def create_worker(runtime: Runtime) -> Celery:
 
     _register_job(celery, JobName.SYNC_CONNECTION, run_sync)
     _register_job(celery, JobName.REVOKE_LINK, lambda row_id: revoke_link(runtime, UUID(row_id)))
+    _register_job(
+        celery,
+        JobName.RECLASSIFY_TRANSACTIONS,
+        lambda user_id: continue_reclassification(runtime, UUID(user_id)),
+    )
     _register_job(celery, JobName.REFRESH_STATISTICS, lambda: refresh_statistics(runtime))
     _register_job(celery, JobName.ENQUEUE_DUE_JOBS, lambda: enqueue_due_jobs(runtime))
     _register_job(celery, JobName.DELETE_EXPIRED_ROWS, lambda: delete_expired_rows(runtime))

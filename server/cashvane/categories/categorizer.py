@@ -23,6 +23,8 @@ from cashvane.classification.merchants import parse_merchant
 from cashvane.profiles.models import BusinessType, Profile
 from cashvane.transactions.search import fold_search_text
 
+RULE_CONFIDENCE = 1.0
+
 _USER_CATEGORIES = select(Category).where(Category.user_id == bindparam("user_id"))
 _USER_RULES = select(CategoryRule.match_text, CategoryRule.category_id).where(
     CategoryRule.user_id == bindparam("user_id")
@@ -104,7 +106,7 @@ class Categorizer:
         category_id = self._rule_category_ids.get(merchant_key) if merchant_key else None
         if category_id is None or category_id not in self._active_ids:
             return None
-        return CategorySuggestion(category_id, 1.0, SuggestionReason.RULE)
+        return CategorySuggestion(category_id, RULE_CONFIDENCE, SuggestionReason.RULE)
 
     def _suggest_from_history(
         self, merchant_key: str | None, is_inflow: bool, classification: Suggestion | None

@@ -5,7 +5,7 @@ from sqlalchemy.orm import aliased
 from sqlmodel import Session, col, exists, update
 
 from cashvane.categories.models import Category, CategoryRule
-from cashvane.categories.suggestions import refresh_suggestions
+from cashvane.categories.reclassification import start_reclassification
 from cashvane.categories.taxonomy import (
     PRIME_COST_GROUP,
     PRIME_COST_KEYS,
@@ -13,12 +13,11 @@ from cashvane.categories.taxonomy import (
     get_category_kind,
     get_taxonomy,
 )
-from cashvane.classification.interface import Classifier
 from cashvane.events.schemas import Resource
 from cashvane.profiles.models import BusinessType, Profile
+from cashvane.runtime import Runtime
 from cashvane.transactions.flows import HAS_OWNER_CATEGORY
 from cashvane.transactions.models import Transaction
-from cashvane.transfers.service import match_transfers
 from cashvane.unit_of_work import record_change
 
 
@@ -38,7 +37,7 @@ def add_category_set(session: Session, profile: Profile) -> None:
 
 
 def switch_category_set(
-    session: Session, classifier: Classifier, profile: Profile, previous_business_type: BusinessType
+    session: Session, runtime: Runtime, profile: Profile, previous_business_type: BusinessType
 ) -> None:
     """Add the new set, archive the old set's unused categories and recompute suggestions."""
     previous_keys = set(get_category_keys(previous_business_type))
@@ -70,7 +69,5 @@ def switch_category_set(
             ~(is_used_by_owner | is_used_by_rule | is_used_by_merge),
         ).values(archived=True)
     )
-    refresh_suggestions(session, classifier, profile)
-    # Which merchants the classifier recognizes depends on the business type.
-    match_transfers(session, profile.user_id)
+    start_reclassification(session, runtime, profile)
     record_change(session, profile.user_id, Resource.CATEGORIES, Resource.TRANSACTIONS)

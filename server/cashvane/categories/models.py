@@ -1,3 +1,4 @@
+from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID, uuid4
 
@@ -60,3 +61,15 @@ class CategoryRule(TableModel, table=True):
     replaced_category_id: UUID | None = Field(
         default=None, foreign_key="categories.id", ondelete="SET NULL", index=True
     )
+
+
+class PendingReclassification(TableModel, table=True):
+    """The user's unreviewed rows before the cursor still have another business type's results."""
+
+    __tablename__ = "pending_reclassifications"
+
+    user_id: UUID = Field(foreign_key="users.id", ondelete="CASCADE", primary_key=True)
+    # The posted_date and id of the last reclassified transaction.
+    cursor_date: date
+    cursor_id: UUID
+    next_attempt_at: datetime

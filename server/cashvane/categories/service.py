@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, true
+from sqlalchemy import ColumnElement, case, or_, true
 from sqlmodel import Session, col, func, select, update
 
 from cashvane.accounts.models import Account
@@ -120,9 +120,17 @@ def merge_category(session: Session, user_id: UUID, source_id: UUID, target_id: 
     if target.id == source.id or target.kind != source.kind or target.archived:
         message = f"target_id={target_id} must be another active category of kind {source.kind}."
         raise ApiError(409, ErrorCode.CATEGORY_MERGE_INVALID, message)
+    # One statement, because a second update of a row checks all of its foreign keys again.
+    columns = (col(Transaction.category_id), col(Transaction.suggested_category_id))
+    session.exec(
+        update(Transaction)
+        .where(or_(*(column == source.id for column in columns)))
+        .values(
+            {column: case((column == source.id, target.id), else_=column) for column in columns}
+        )
+        .execution_options(synchronize_session=False)
+    )
     references = (
-        (Transaction, col(Transaction.category_id)),
-        (Transaction, col(Transaction.suggested_category_id)),
         (DroppedTransaction, col(DroppedTransaction.category_id)),
         (CategoryRule, col(CategoryRule.category_id)),
         (CategoryRule, col(CategoryRule.replaced_category_id)),

@@ -2,11 +2,12 @@
 
 from collections.abc import Collection
 
-from sqlalchemy import ColumnElement, select, text
+from sqlalchemy import ColumnElement, case, or_, select, text, update
 from sqlmodel import Session, col
 
-from cashvane.categories.categorizer import load_categorizer
-from cashvane.classification.interface import CONFIDENCE_THRESHOLD, Classifier
+from cashvane.categories.categorizer import RULE_CONFIDENCE, load_categorizer
+from cashvane.categories.models import Category, CategoryRule
+from cashvane.classification.interface import CONFIDENCE_THRESHOLD, Classifier, SuggestionReason
 from cashvane.events.schemas import Resource
 from cashvane.profiles.models import Profile
 from cashvane.transactions.models import ReviewState, Transaction
@@ -97,4 +98,31 @@ def refresh_suggestions(
         columns = map(list, zip(*changed_rows, strict=True))
         parameters = dict(zip(UPDATE_PARAMETER_NAMES, columns, strict=True))
         session.connection().execute(UPDATE_SUGGESTIONS, parameters)
+        record_change(session, profile.user_id, Resource.TRANSACTIONS)
+
+
+def apply_rule(
+    session: Session, classifier: Classifier, profile: Profile, rule: CategoryRule
+) -> None:
+    """Refresh the rows of the rule's merchant. A rule always wins, so none is classified again."""
+    if session.get_one(Category, rule.category_id).archived:
+        refresh_suggestions(session, classifier, profile, merchant_keys=[rule.match_text])
+        return
+    is_automatic = col(Transaction.category_edited_at).is_(None)
+    values = {
+        col(Transaction.category_id): case(
+            (is_automatic, rule.category_id), else_=col(Transaction.category_id)
+        ),
+        col(Transaction.suggested_category_id): rule.category_id,
+        col(Transaction.suggestion_confidence): RULE_CONFIDENCE,
+        col(Transaction.suggestion_reason): SuggestionReason.RULE.value,
+    }
+    statement = update(Transaction).where(
+        col(Transaction.user_id) == profile.user_id,
+        col(Transaction.merchant_key) == rule.match_text,
+        col(Transaction.review_state) == ReviewState.UNREVIEWED,
+        or_(*(column.is_distinct_from(value) for column, value in values.items())),
+    )
+    session.flush()
+    if session.connection().execute(statement.values(values)).rowcount:
         record_change(session, profile.user_id, Resource.TRANSACTIONS)

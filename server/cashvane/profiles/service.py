@@ -46,7 +46,7 @@ def update_profile(
     session.refresh(profile)
     previous_business_type = profile.business_type
     profile.sqlmodel_update(update.model_dump(exclude_none=True))
-    switch_category_set(session, runtime.classifier, profile, previous_business_type)
+    switch_category_set(session, runtime, profile, previous_business_type)
     record_change(session, profile.user_id, Resource.PROFILE)
     return profile
 

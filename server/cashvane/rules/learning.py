@@ -7,7 +7,7 @@ from sqlmodel import Session, col, func, select, update
 
 from cashvane.categories.categorizer import load_categorizer
 from cashvane.categories.models import REQUIRED_CORRECTION_COUNT, CategoryRule
-from cashvane.categories.suggestions import refresh_suggestions
+from cashvane.categories.suggestions import apply_rule
 from cashvane.classification.interface import Classifier
 from cashvane.events.schemas import Resource
 from cashvane.profiles.models import Profile
@@ -39,9 +39,8 @@ def learn_rules(
         if correction.category_id
         and count_equal_corrections(session, correction) >= REQUIRED_CORRECTION_COUNT
     ]
-    if rules:
-        merchant_keys = [rule.match_text for rule in rules]
-        refresh_suggestions(session, classifier, profile, merchant_keys=merchant_keys)
+    for rule in rules:
+        apply_rule(session, classifier, profile, rule)
         record_change(session, profile.user_id, Resource.RULES)
     return rules
 

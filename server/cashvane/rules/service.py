@@ -5,7 +5,7 @@ from sqlmodel import Session, col, select
 
 from cashvane.categories.models import CategoryRule
 from cashvane.categories.service import resolve_category
-from cashvane.categories.suggestions import refresh_suggestions
+from cashvane.categories.suggestions import apply_rule, refresh_suggestions
 from cashvane.classification.interface import Classifier
 from cashvane.database import lock_user_data
 from cashvane.errors import NotFoundError
@@ -34,19 +34,15 @@ def update_rule(
     rule = get_rule_for_update(session, profile.user_id, rule_id)
     rule.category_id = resolve_category(session, profile.user_id, category_id).id
     rule.source_transaction_id = rule.replaced_category_id = None
-    propagate_rule_change(session, classifier, profile, rule)
+    clear_corrections(session, rule, keep_rule_category=False)
+    apply_rule(session, classifier, profile, rule)
+    record_change(session, profile.user_id, Resource.RULES)
     return rule
 
 
 def delete_rule(session: Session, classifier: Classifier, profile: Profile, rule_id: UUID) -> None:
     rule = get_rule_for_update(session, profile.user_id, rule_id)
     session.delete(rule)
-    propagate_rule_change(session, classifier, profile, rule)
-
-
-def propagate_rule_change(
-    session: Session, classifier: Classifier, profile: Profile, rule: CategoryRule
-) -> None:
     clear_corrections(session, rule, keep_rule_category=False)
     refresh_suggestions(session, classifier, profile, merchant_keys=[rule.match_text])
     record_change(session, profile.user_id, Resource.RULES)

@@ -3,6 +3,7 @@
 from sqlmodel import col, select
 
 from cashvane.auth.service import delete_expired_records
+from cashvane.categories.models import PendingReclassification
 from cashvane.connections.linking import delete_expired_link_sessions
 from cashvane.connections.models import Connection, PendingRevocation
 from cashvane.ingestion.dropped_rows import delete_expired_dropped_rows
@@ -15,10 +16,15 @@ MAX_ENQUEUED_JOB_COUNT = 500
 
 
 def enqueue_due_jobs(runtime: Runtime) -> None:
-    """A duplicate of a queued or running job is harmless: each job checks that it is due."""
+    """A duplicate of a queued or running job is harmless: each job checks what is left to do."""
     schedules = (
         (JobName.SYNC_CONNECTION, Connection.id, col(Connection.next_sync_at)),
         (JobName.REVOKE_LINK, PendingRevocation.id, col(PendingRevocation.next_attempt_at)),
+        (
+            JobName.RECLASSIFY_TRANSACTIONS,
+            PendingReclassification.user_id,
+            col(PendingReclassification.next_attempt_at),
+        ),
     )
     now = runtime.clock()
     with open_session(runtime) as session:

@@ -5,7 +5,7 @@ from datetime import UTC, datetime
 from uuid import UUID
 
 from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import Session, col, select
+from sqlmodel import Session, col, select, update
 
 from cashvane.categories.models import CategoryRule
 from cashvane.categories.service import resolve_category
@@ -48,17 +48,17 @@ def apply_edit(
 
     now = runtime.clock()
     edited_at = max(EARLIEST_EDIT_TIME, min(edit.updated_at, now))
+    accepted_ids = apply_review_state(session, transactions, edit, edited_at, now)
     categorized_transactions = []
     restored_transactions = []
     for transaction in transactions:
         transaction.updated_at = now
         apply_flags_and_note(session, transaction, edit, edited_at)
-        is_accepted = apply_review_state(transaction, edit, edited_at)
         if edit.restore_automatic_category:
             if is_latest_write(edited_at, transaction.category_edited_at):
                 transaction.category_edited_at = None
                 restored_transactions.append(transaction)
-        elif apply_category(transaction, edit, edited_at) or is_accepted:
+        elif apply_category(transaction, edit, edited_at) or transaction.id in accepted_ids:
             categorized_transactions.append(transaction)
 
     record_change(session, profile.user_id, Resource.TRANSACTIONS)
@@ -111,14 +111,26 @@ def apply_category(transaction: Transaction, edit: TransactionEdit, edited_at: d
 
 
 def apply_review_state(
-    transaction: Transaction, edit: TransactionEdit, edited_at: datetime
-) -> bool:
-    """Return whether the row was marked reviewed, which accepts its category."""
-    if edit.review_state is None or not is_latest_write(edited_at, transaction.review_edited_at):
-        return False
-    transaction.review_state = edit.review_state
-    transaction.review_edited_at = edited_at
-    return edit.review_state is ReviewState.REVIEWED
+    session: Session,
+    transactions: Sequence[Transaction],
+    edit: TransactionEdit,
+    edited_at: datetime,
+    now: datetime,
+) -> set[UUID]:
+    """Return the ids of the rows that were marked reviewed, which accepts their categories.
+
+    A flush would send one statement per row, and run the table's triggers for each.
+    """
+    if edit.review_state is None:
+        return set()
+    row_ids = {row.id for row in transactions if is_latest_write(edited_at, row.review_edited_at)}
+    session.exec(
+        update(Transaction)
+        .where(col(Transaction.id).in_(row_ids))
+        .values(review_state=edit.review_state, review_edited_at=edited_at, updated_at=now)
+        .execution_options(synchronize_session="fetch")
+    )
+    return row_ids if edit.review_state is ReviewState.REVIEWED else set()
 
 
 def apply_flags_and_note(

@@ -125,6 +125,18 @@ def test_changing_a_rule_recategorizes_unreviewed_rows(owner):
     assert get_stored_category_id(owner, unreviewed) == labor_id
 
 
+def test_changing_a_rule_to_an_archived_category_does_not_assign_it(owner):
+    transaction = owner.add_transaction("BLUE OAK")
+    correct_twice(owner, "BLUE OAK", "marketing")
+    [rule] = owner.get_json("/rules")["items"]
+    archived_id = owner.get_category_id("labor")
+    owner.patch(f"/categories/{archived_id}", json={"archived": True}).raise_for_status()
+
+    owner.patch(f"/rules/{rule['id']}", json={"category_id": archived_id}).raise_for_status()
+
+    assert get_stored_category_id(owner, transaction) != archived_id
+
+
 def test_one_correction_does_not_bring_back_a_deleted_rule(owner):
     correct_twice(owner, "BLUE OAK", "marketing")
     [rule] = owner.get_json("/rules")["items"]
