@@ -2,10 +2,11 @@
 
 from dataclasses import dataclass
 from decimal import Decimal
+from functools import lru_cache
 
 import numpy as np
 
-from cashvane.forecast.regression import Floats, predict_values
+from cashvane.forecast.regression import Floats, Kernel, create_kernel, predict_values
 from cashvane.forecast.sales_index import SalesIndex
 
 # Standard deviation of the weekly change that sales do not explain, relative to the mean amount.
@@ -42,12 +43,18 @@ def project_amounts(
     prior = 1 + elasticity.mean * sales_changes
     deviations = amounts / amounts.mean() - prior[:count]
 
-    weeks = (all_days - days[0]) / 7
-    random_walk = np.minimum.outer(weeks, weeks[:count])
-    linear = 1 + elasticity.standard_deviation**2 * np.outer(sales_changes, sales_changes[:count])
-    shares = prior + predict_values(deviations, linear + WEEKLY_DRIFT**2 * random_walk)
+    kernel = _build_drift_kernel(tuple((all_days - days[0]).tolist()), count)
+    features = [elasticity.standard_deviation * sales_changes]
+    shares = prior + predict_values(deviations, kernel, features)
     expected_amounts: Floats = np.maximum(shares, 0) * amounts.mean()
     return expected_amounts[:count], expected_amounts[count:]
+
+
+@lru_cache(maxsize=128)
+def _build_drift_kernel(day_offsets: tuple[float, ...], count: int) -> Kernel:
+    """Return an unknown level plus a random walk. The first count of day_offsets have values."""
+    weeks = np.array(day_offsets) / 7
+    return create_kernel(1 + WEEKLY_DRIFT**2 * np.minimum.outer(weeks, weeks[:count]))
 
 
 def round_to_hundredths(amounts: Floats) -> list[Decimal]:

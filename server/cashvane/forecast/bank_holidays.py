@@ -5,7 +5,6 @@ from dataclasses import replace
 from datetime import date
 from functools import lru_cache
 
-import numpy as np
 from holidays import country_holidays
 
 from cashvane.forecast.ledger import Ledger, LedgerAccount
@@ -39,9 +38,11 @@ def mark_bank_holidays(ledger: Ledger) -> Ledger:
 def _find_bank_holidays(ledger: Ledger, account: LedgerAccount) -> frozenset[date]:
     """Banks differ, so a holiday counts only if the account had no rows on it in the past."""
     calendar = CALENDAR_BY_CURRENCY.get(account.currency)
+    if account.is_card or calendar is None:
+        return frozenset()
     entry_days = [e.posted_date.toordinal() for e in ledger.entries if e.account_id == account.id]
-    posted_days = {*entry_days, *np.unique(ledger.get_ordinary_rows(account.id).days).tolist()}
-    if account.is_card or calendar is None or not posted_days:
+    posted_days = {*entry_days, *ledger.get_ordinary_rows(account.id).days.tolist()}
+    if not posted_days:
         return frozenset()
     start = max(account.data_start, date.fromordinal(min(posted_days)))
     holidays = _list_weekday_holidays(calendar, start.year, account.data_end.year + 1)

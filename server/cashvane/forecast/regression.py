@@ -1,5 +1,8 @@
 """Gaussian process regression, which separates the pattern of a series from its noise."""
 
+from collections.abc import Sequence
+from dataclasses import dataclass
+
 import numpy as np
 from numpy.typing import NDArray
 from threadpoolctl import threadpool_limits
@@ -19,24 +22,53 @@ MAX_STEP_COUNT = 4
 threadpool_limits(1, user_api="blas")
 
 
-def predict_values(values: Floats, covariance: Floats) -> Floats:
+@dataclass(frozen=True, slots=True)
+class Kernel:
+    """A covariance that many series share. Its eigenvectors invert it for any noise variance."""
+
+    # One column per value, and one row per value followed by one per later point.
+    covariance: Floats
+    # Of the rows of the values.
+    eigenvalues: Floats
+    eigenvectors: Floats
+
+
+def create_kernel(covariance: Floats) -> Kernel:
+    eigenvalues, eigenvectors = np.linalg.eigh(covariance[: covariance.shape[1]])
+    return Kernel(covariance, eigenvalues, eigenvectors)
+
+
+def predict_values(values: Floats, kernel: Kernel, features: Sequence[Floats] = ()) -> Floats:
     """Return the posterior mean, with the significant steps in values added to the model.
 
-    values are relative to their series' mean. covariance has one column per value, and one row per
-    value followed by one per later point. The result has one element per row.
+    values are relative to their series' mean. Each of features adds its outer product to the
+    covariance. A feature and the result have one element per row of kernel.covariance.
     """
     count = len(values)
-    noise = estimate_noise_variance(values) * np.eye(count)
+    variances = kernel.eigenvalues + estimate_noise_variance(values)
+    precision = (kernel.eigenvectors / variances) @ kernel.eigenvectors.T
+    for feature in features:
+        precision = _add_feature(precision, feature[:count])
     # One or two large values are not a step.
     medians = compute_moving_median(values)
-    covariance = covariance.copy()
-    for step_count in range(MAX_STEP_COUNT + 1):
-        precision = np.linalg.inv(covariance[:count] + noise).astype(np.float64, copy=False)
+    steps: list[Floats] = []
+    while len(steps) < MAX_STEP_COUNT:
         step_index = _find_step_index(medians, precision)
-        if step_index is None or step_count == MAX_STEP_COUNT:
+        if step_index is None:
             break
-        covariance[step_index:, step_index:] += STEP_VARIANCE
-    return covariance @ (precision @ values)
+        steps.append(STEP_VARIANCE**0.5 * (np.arange(len(kernel.covariance)) >= step_index))
+        precision = _add_feature(precision, steps[-1][:count])
+    weights = precision @ values
+    means: Floats = kernel.covariance @ weights
+    for feature in (*features, *steps):
+        means += feature * (feature[:count] @ weights)
+    return means
+
+
+def _add_feature(precision: Floats, feature: Floats) -> Floats:
+    """Return the precision after feature joins the covariance (the Sherman-Morrison formula)."""
+    product = precision @ feature
+    return precision - np.outer(product, product / (1 + feature @ product))
 
 
 def estimate_noise_variance(values: Floats) -> float:

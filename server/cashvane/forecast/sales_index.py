@@ -9,6 +9,8 @@ import numpy as np
 from cashvane.forecast.excursions import find_excursions
 from cashvane.forecast.regression import (
     Floats,
+    Kernel,
+    create_kernel,
     estimate_noise_variance,
     predict_values,
 )
@@ -50,7 +52,7 @@ def fit_sales_index(streams: Iterable[Stream]) -> SalesIndex:
     deviations = weekly_totals / weekly_totals.mean() - 1
     week_count = len(deviations)
     excursions = find_excursions(deviations, week_count + FUTURE_WEEK_COUNT)
-    baseline = predict_values(deviations - excursions[:week_count], _build_covariance(week_count))
+    baseline = predict_values(deviations - excursions[:week_count], _build_kernel(week_count))
     levels = 1 + baseline + excursions
     days = sales.get_week_days()[0] + 7 * np.arange(len(levels))
     return SalesIndex(days, np.maximum(levels, MIN_LEVEL))
@@ -64,15 +66,15 @@ def _score_inflow(stream: Stream) -> float:
 
 
 @lru_cache(maxsize=16)
-def _build_covariance(week_count: int) -> Floats:
+def _build_kernel(week_count: int) -> Kernel:
     rows = np.arange(week_count + FUTURE_WEEK_COUNT, dtype=np.float64)
     columns = rows[:week_count]
     distances = np.abs(rows[:, None] - columns)
     years = (rows - columns.mean()) / WEEKS_PER_YEAR
-    covariance: Floats = (
+    covariance = (
         1
         + YEARLY_GROWTH**2 * np.outer(years, years[:week_count])
         + SEASON_AMPLITUDE**2 * np.cos(2 * np.pi * distances / WEEKS_PER_YEAR)
         + FLUCTUATION**2 * FLUCTUATION_PERSISTENCE**distances
     )
-    return covariance
+    return create_kernel(covariance)
