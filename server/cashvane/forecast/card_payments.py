@@ -2,17 +2,15 @@
 
 from collections import defaultdict
 from collections.abc import Mapping
-from dataclasses import dataclass, replace
+from dataclasses import dataclass
 from datetime import date, timedelta
 from decimal import Decimal
-from itertools import product
-from statistics import median_low
 
 from cashvane.forecast.amounts import estimate_amount
 from cashvane.forecast.ledger import ZERO, Entry, EntryKind, LedgerAccount, OrdinaryRows
 from cashvane.forecast.recurring import Occurrence, has_stopped, list_open_occurrences
-from cashvane.forecast.schedule_fitting import MAX_FITTED_DATE_COUNT, ScheduleFit, fit_schedule
-from cashvane.forecast.schedules import Frequency, MonthlySchedule, Schedule, WeekendShift
+from cashvane.forecast.schedule_fitting import ScheduleFit, fit_schedule
+from cashvane.forecast.schedules import Frequency, MonthlySchedule
 
 # Days from a statement to its due date, where the bank reports only one of them or neither.
 DEFAULT_GRACE_DAYS = 25
@@ -50,8 +48,6 @@ def project_card_payments(
     fit = fit_schedule(list(past_payments))
     if fit and has_stopped(fit, card.data_end):
         fit = None
-    if fit and fit.frequency is Frequency.MONTHLY and card.last_statement_date:
-        fit = _align_with_statements(fit, list(past_payments), card.last_statement_date)
     pending_total = sum((entry.amount for entry in entries if entry.pending), ZERO)
     final_balance = card.balance - pending_total - sum(future_flows.values(), ZERO)
 
@@ -87,29 +83,6 @@ def _sum_after(amounts: Mapping[date, Decimal], day: date) -> Decimal:
     return sum((amount for amount_date, amount in amounts.items() if amount_date > day), ZERO)
 
 
-def _align_with_statements(
-    fit: ScheduleFit, payment_dates: list[date], last_statement_date: date
-) -> ScheduleFit:
-    """Use a fixed period after each statement if that fits better than a fixed day of month."""
-    dates = payment_dates[-MAX_FITTED_DATE_COUNT:]
-    statements = MonthlySchedule((last_statement_date.day,))
-    offset_days = median_low((day - _get_previous_date(statements, day)).days for day in dates)
-    # A weekend shift can move the median by a day.
-    candidates = [
-        replace(statements, weekend_shift=shift, offset_days=offset_days + correction)
-        for correction, shift in product((0, -1, 1), WeekendShift)
-    ]
-    schedules: list[Schedule] = [fit.schedule, *candidates]
-    schedule = min(schedules, key=lambda schedule: sum(schedule.generate_distances(dates)))
-    last_due_date = _get_previous_date(schedule, fit.last_due_date + timedelta(MAX_CYCLE_DAYS // 2))
-    return replace(fit, schedule=schedule, last_due_date=last_due_date)
-
-
-def _get_previous_date(monthly_schedule: Schedule, day: date) -> date:
-    """Return the schedule's latest date before day."""
-    return monthly_schedule.list_dates(day - timedelta(2 * MAX_CYCLE_DAYS), day - timedelta(1))[-1]
-
-
 def _list_payment_occurrences(
     card: LedgerAccount, fit: ScheduleFit | None, end: date
 ) -> list[Occurrence]:
@@ -124,8 +97,10 @@ def _list_payment_occurrences(
 
 def _get_closing_date(card: LedgerAccount, fit: ScheduleFit | None, payment_date: date) -> date:
     """Return the last date whose charges the payment on payment_date settles."""
+    previous_date = payment_date - timedelta(1)
     if fit and fit.frequency is not Frequency.MONTHLY:
-        return payment_date - timedelta(1)
+        return previous_date
     if card.last_statement_date is None:
         return payment_date - timedelta(DEFAULT_GRACE_DAYS)
-    return _get_previous_date(MonthlySchedule((card.last_statement_date.day,)), payment_date)
+    statements = MonthlySchedule((card.last_statement_date.day,))
+    return statements.list_dates(previous_date - timedelta(MAX_CYCLE_DAYS), previous_date)[-1]

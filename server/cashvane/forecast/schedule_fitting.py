@@ -7,7 +7,7 @@ from dataclasses import dataclass
 from datetime import date, timedelta
 from functools import lru_cache
 from itertools import pairwise, product
-from statistics import median, median_low
+from statistics import median, median_low, mode
 
 from cashvane.forecast.schedules import (
     LAST_DAY_OF_MONTH,
@@ -37,6 +37,10 @@ MIN_REGULAR_GAP_SHARE = 0.6
 # Few dates fit a schedule by chance, so below this count the tolerance is narrower.
 ESTABLISHED_DATE_COUNT = 5
 NEW_ITEM_TOLERANCE_DAYS = 4
+# A payment that follows a statement or an invoice by a fixed period moves with the length of the
+# month. Counting that period from the last day that every month has covers any statement day.
+OFFSET_ORIGIN_DAY = 28
+MIN_OFFSET_DATE_COUNT = 6
 
 
 @dataclass(frozen=True, slots=True)
@@ -168,6 +172,9 @@ def _generate_schedules(frequency: Frequency, dates: Sequence[date]) -> Iterator
         case Frequency.MONTHLY:
             for day, shift in product(_list_days_of_month(dates), shifts):
                 yield MonthlySchedule((day,), shift)
+            if len(dates) >= MIN_OFFSET_DATE_COUNT:
+                for offset_days, shift in product(_list_offsets(dates), shifts):
+                    yield MonthlySchedule((OFFSET_ORIGIN_DAY,), shift, offset_days=offset_days)
         case Frequency.QUARTERLY:
             for day, shift, month in product(_list_days_of_month(dates), shifts, (1, 2, 3)):
                 yield MonthlySchedule((day,), shift, interval_months=3, anchor_month=month)
@@ -177,6 +184,14 @@ def _list_days_of_month(dates: Sequence[date]) -> list[int]:
     """Return the candidate due days, the most typical first."""
     observed_days = [day.day for day in dates]
     return list(dict.fromkeys([median_low(observed_days), *observed_days, 1, LAST_DAY_OF_MONTH]))
+
+
+def _list_offsets(dates: Sequence[date]) -> list[int]:
+    """Return the candidate numbers of days from OFFSET_ORIGIN_DAY to the due date."""
+    # Each of these dates is in the month of the latest origin before the posting.
+    month_dates = [day - timedelta(day.day if day.day <= OFFSET_ORIGIN_DAY else 0) for day in dates]
+    origins = [day.replace(day=OFFSET_ORIGIN_DAY) for day in month_dates]
+    return [mode((day - origin).days for day, origin in zip(dates, origins, strict=True))]
 
 
 def _match_dates(

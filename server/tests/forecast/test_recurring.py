@@ -210,3 +210,12 @@ def test_finds_a_client_who_often_pays_the_same_amount_late():
     [item] = detect_items(create_entries("Client", dates, 5000))
 
     assert item.get_next_occurrence(TODAY).expected_date == parse_date("07-06")
+
+
+def test_detects_a_bill_that_is_due_a_fixed_period_after_each_statement():
+    dates = [day + timedelta(20) for day in list_monthly_dates("05-20", 12)]
+
+    (item,) = detect_items(create_entries("Supplier", dates, -900))
+
+    next_dates = [each.expected_date for each in item.list_occurrences(parse_date("08-31"))]
+    assert next_dates == parse_dates("07-10 08-09")
