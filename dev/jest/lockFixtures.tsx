@@ -35,6 +35,7 @@ export async function renderAppContent(runtime: TestRuntime): Promise<void> {
   await waitForReplies(runtime);
   // The tab navigator ends its first transition from a timer, with no visible change to wait for.
   await act(
-    () => new Promise(resolve => setTimeout(resolve, TRANSITION_DURATION_MS)),
+    () =>
+      new Promise<void>(resolve => setTimeout(resolve, TRANSITION_DURATION_MS)),
   );
 }

@@ -1,8 +1,8 @@
 // Testing Library registers its own cleanup when it is imported. That one yields to the event loop
 // first, which lets a finished test's timers and replies update its tree outside act().
-afterEach(() => cleanup());
+afterEach(() => cleanupAsync());
 
-const { cleanup, configure } = require('@testing-library/react-native');
+const { cleanupAsync, configure } = require('@testing-library/react-native');
 const { ScrollView } = require('react-native');
 const {
   configureReanimatedLogger,

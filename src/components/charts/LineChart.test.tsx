@@ -25,9 +25,10 @@ beforeEach(async () => {
     />,
     { wrapper: GestureHandlerRootView },
   );
+  // The readout also measures itself, in a horizontal scroll view.
   const [canvasContainer] = screen
     .getByRole('img', { name: 'Cash is falling' })
-    .findAll(node => node.props.onLayout);
+    .findAll(node => node.props.onLayout && !node.props.horizontal);
   await act(async () =>
     fireEvent(canvasContainer!, 'layout', { nativeEvent: { layout: LAYOUT } }),
   );
