@@ -72,19 +72,24 @@ def partition_postings(serialized_postings: bytes) -> tuple[Series, ...]:
     and the partition that explains the most postings is used.
     """
     postings = np.frombuffer(serialized_postings, POSTING_DTYPE)
-    days, amounts = postings["day"].tolist(), postings["hundredths"].tolist()
     one_time_indexes = set(postings["is_one_time"].nonzero()[0].tolist())
-    all_payments = sorted(zip(days, map(abs, amounts), range(len(days)), strict=True))
     series: list[Series] = []
-    for sign in (-1, 1):
-        payments = [payment for payment in all_payments if amounts[payment[2]] * sign > 0]
+    for is_income, mask in (
+        (False, postings["hundredths"] < 0),
+        (True, postings["hundredths"] > 0),
+    ):
+        indexes = mask.nonzero()[0]
+        if len(indexes) < MIN_OCCURRENCE_COUNT:
+            continue
+        days, amounts = postings["day"][indexes], np.abs(postings["hundredths"][indexes])
+        payments = sorted(zip(days.tolist(), amounts.tolist(), indexes.tolist(), strict=True))
         one_time_payments: list[Payment] = []
         if one_time_indexes:
             one_time_payments = [payment for payment in payments if payment[2] in one_time_indexes]
             payments = [payment for payment in payments if payment[2] not in one_time_indexes]
         if payments:
             parts = _partition_payments(payments, one_time_payments)
-            series += (_create_series(part, sign > 0, one_time_indexes) for part in parts)
+            series += (_create_series(part, is_income, one_time_indexes) for part in parts)
     return tuple(item for item in series if item.amounts_by_date)
 
 
