@@ -16,9 +16,7 @@ ItemKey = Annotated[str, Path(pattern=ITEM_KEY_PATTERN)]
 
 
 @router.get("/forecast", response_model=ForecastReport)
-def get_forecast(
-    context: CurrentReportContext, user: CurrentUser, runtime: AppRuntime
-) -> Response:
+def get_forecast(context: CurrentReportContext, user: CurrentUser, runtime: AppRuntime) -> Response:
     create_report = partial(service.create_forecast_report, context)
     return get_cached_report(runtime, user, context.today, ForecastReport, create_report)
 
