@@ -42,8 +42,6 @@ class Account(TableModel, table=True):
     credit_limit: Decimal | None = Field(default=None, max_digits=14, decimal_places=2)
     last_statement_date: date | None = None
     payment_due_date: date | None = None
-    # Written only by triggers on `transactions`.
-    transaction_count: int = Field(default=0, sa_column_kwargs={"server_default": "0"})
     is_closed: bool = False
     # The bank lists the account but refused to return it in the last sync.
     is_unavailable: bool = False

@@ -10,10 +10,17 @@ from cashvane.connections.models import Connection
 from cashvane.database import lock_user_data
 from cashvane.errors import ApiError, ErrorCode, NotFoundError
 from cashvane.events.schemas import Resource
+from cashvane.transactions.models import MonthlySum
 from cashvane.transfers.service import match_transfers
 from cashvane.unit_of_work import record_change
 
 _CONNECTION_FIELDS = ConnectionSummary.model_fields.keys() - {"accounts", "transaction_count"}
+_ACCOUNT_FIELDS = AccountSummary.model_fields.keys() - {"transaction_count"}
+_TRANSACTION_COUNT = (
+    sa.select(sa.func.coalesce(sa.func.sum(MonthlySum.row_count), 0))
+    .where(col(MonthlySum.account_id) == Account.id)
+    .label("transaction_count")
+)
 _USER_CONNECTIONS = (
     sa.select(*(getattr(Connection, name) for name in _CONNECTION_FIELDS))
     .where(col(Connection.user_id) == sa.bindparam("user_id"))
@@ -22,7 +29,8 @@ _USER_CONNECTIONS = (
 _USER_ACCOUNTS = (
     sa.select(
         col(Account.connection_id),
-        *(getattr(Account, name) for name in AccountSummary.model_fields),
+        *(getattr(Account, name) for name in _ACCOUNT_FIELDS),
+        _TRANSACTION_COUNT,
     )
     .where(col(Account.user_id) == sa.bindparam("user_id"))
     .order_by(

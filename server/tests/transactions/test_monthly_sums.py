@@ -12,7 +12,7 @@ from cashvane.migrate import create_alembic_config
 from cashvane.months import get_month
 from cashvane.settings import DatabaseSettings
 from cashvane.transactions.models import MonthlySum, Transaction
-from tests.accounts.test_transaction_counts import INSERT_RELEASED_ROWS
+from tests.fixtures.released_rows import INSERT_RELEASED_ROWS
 
 KEY_NAMES = [column.name for column in MonthlySum.__table__.primary_key]
 SELECT_CHECKSUM = "SELECT sum(checksum) FROM monthly_sums"
