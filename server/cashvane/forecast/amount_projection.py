@@ -10,7 +10,7 @@ from cashvane.forecast.regression import Floats, Kernel, create_kernel, predict_
 from cashvane.forecast.sales_index import SalesIndex
 
 # Standard deviation of the weekly change that sales do not explain, relative to the mean amount.
-WEEKLY_DRIFT = 0.004
+WEEKLY_DRIFT = 0.002
 
 
 @dataclass(frozen=True, slots=True)
@@ -21,7 +21,7 @@ class SalesElasticity:
     standard_deviation: float
 
 
-EVERYDAY_ELASTICITY = SalesElasticity(0.9, 0.3)
+EVERYDAY_ELASTICITY = SalesElasticity(1.0, 0.15)
 RECURRING_ELASTICITY = SalesElasticity(0.5, 0.4)
 
 

@@ -14,7 +14,9 @@ MIN_NOISE_VARIANCE = 1e-9
 MEDIAN_WINDOW = 5
 # A step is a lasting change of level, such as a lost customer or a second location.
 STEP_VARIANCE = 1.0
-MIN_STEP_LOG_LIKELIHOOD_GAIN = 7.0
+# The log-likelihood that a step must add. Amounts are skewed, so chance produces rises more often.
+MIN_FALL_GAIN = 5.0
+MIN_RISE_GAIN = 12.0
 MIN_STEP_LENGTH = 3
 MAX_STEP_COUNT = 4
 
@@ -49,11 +51,10 @@ def predict_values(values: Floats, kernel: Kernel, features: Sequence[Floats] = 
     precision = (kernel.eigenvectors / variances) @ kernel.eigenvectors.T
     for feature in features:
         precision = _add_feature(precision, feature[:count])
-    # One or two large values are not a step.
     medians = compute_moving_median(values)
     steps: list[Floats] = []
     while len(steps) < MAX_STEP_COUNT:
-        step_index = _find_step_index(medians, precision)
+        step_index = _find_step_index(values, medians, precision)
         if step_index is None:
             break
         steps.append(STEP_VARIANCE**0.5 * (np.arange(len(kernel.covariance)) >= step_index))
@@ -85,7 +86,7 @@ def compute_moving_median(values: Floats, max_window: int = MEDIAN_WINDOW) -> Fl
     return medians
 
 
-def _find_step_index(values: Floats, precision: Floats) -> int | None:
+def _find_step_index(values: Floats, medians: Floats, precision: Floats) -> int | None:
     """Return the start of the step that raises the log-likelihood most, if it is significant.
 
     A step is a rank-one update, so its gain follows from the Sherman-Morrison formula.
@@ -93,6 +94,12 @@ def _find_step_index(values: Floats, precision: Floats) -> int | None:
     # Row i of tail_sums is the sum of the rows of precision from i on.
     tail_sums = precision[::-1].cumsum(axis=0)[::-1]
     scales = 1 + STEP_VARIANCE * np.abs(np.triu(tail_sums).sum(axis=1))
-    gains = (STEP_VARIANCE * (tail_sums @ values) ** 2 / scales - np.log(scales)) / 2
-    index = int(gains[: len(values) - MIN_STEP_LENGTH + 1].argmax())
-    return index if gains[index] >= MIN_STEP_LOG_LIKELIHOOD_GAIN else None
+    # One or two low values are not a fall, and one or two high values are not a rise.
+    falls = np.minimum(tail_sums @ np.maximum(values, medians), 0)
+    rises = np.maximum(tail_sums @ np.minimum(values, medians), 0)
+    fall_gains, rise_gains = (
+        STEP_VARIANCE * np.square([falls, rises]) / scales - np.log(scales)
+    ) / 2
+    margins = np.maximum(fall_gains - MIN_FALL_GAIN, rise_gains - MIN_RISE_GAIN)
+    index = int(margins[: len(values) - MIN_STEP_LENGTH + 1].argmax())
+    return index if margins[index] >= 0 else None

@@ -30,6 +30,15 @@ def create_sales(get_level, today=TODAY, name="Card sales"):
     ]
 
 
+def create_invoices(count, min_age_days):
+    """Return payments of 10,000 from different clients on random days."""
+    ages = Random(1).sample(range(min_age_days, HISTORY_DAYS), count)
+    return [
+        Entry(CHECKING_ID, TODAY - timedelta(age), Decimal(10_000), f"client {age}", "Client")
+        for age in ages
+    ]
+
+
 def project_daily_flow(entries, first_offset=0, last_offset=28, today=TODAY):
     """Return the mean daily change of the balance between two offsets from today."""
     checking = create_checking(data_start=today - timedelta(HISTORY_DAYS), data_end=today)
@@ -132,14 +141,15 @@ def test_purchases_follow_the_peak_of_sales():
 
 
 def test_does_not_count_on_a_rare_invoice_in_the_next_days():
-    random = Random(1)
-    ages = random.sample(range(1, HISTORY_DAYS), 24)
-    invoices = [
-        Entry(CHECKING_ID, TODAY - timedelta(age), Decimal(10_000), f"client {age}", "Client")
-        for age in ages
-    ]
+    invoices = create_invoices(count=24, min_age_days=1)
 
     assert project_daily_flow(invoices, 0, 2) == 0
+
+
+def test_irregular_income_that_stopped_is_not_projected():
+    invoices = create_invoices(count=180, min_age_days=84)
+
+    assert project_daily_flow(invoices, 0, 91) == pytest.approx(0, abs=300)
 
 
 def test_a_yearly_loan_is_not_projected():
