@@ -6,7 +6,8 @@ from functools import lru_cache
 
 import numpy as np
 
-from cashvane.forecast.regression import Floats, Kernel, create_kernel, predict_values
+from cashvane.forecast.kernels import Floats, Kernel, create_kernel
+from cashvane.forecast.regression import predict_values
 from cashvane.forecast.sales_index import SalesIndex
 
 # Standard deviation of the weekly change that sales do not explain, relative to the mean amount.

@@ -4,7 +4,9 @@ from calendar import SATURDAY
 from dataclasses import replace
 from datetime import date
 from functools import lru_cache
+from itertools import compress
 
+import numpy as np
 from holidays import country_holidays
 
 from cashvane.forecast.ledger import Ledger, LedgerAccount
@@ -41,13 +43,16 @@ def _find_bank_holidays(ledger: Ledger, account: LedgerAccount) -> frozenset[dat
     if account.is_card or calendar is None:
         return frozenset()
     entry_days = [e.posted_date.toordinal() for e in ledger.entries if e.account_id == account.id]
-    posted_days = {*entry_days, *ledger.get_ordinary_rows(account.id).days.tolist()}
-    if not posted_days:
+    days = np.concatenate(
+        [np.array(entry_days, np.int64), ledger.get_ordinary_rows(account.id).days]
+    )
+    if not len(days):
         return frozenset()
-    start = max(account.data_start, date.fromordinal(min(posted_days)))
+    start = max(account.data_start, date.fromordinal(days.min()))
     holidays = _list_weekday_holidays(calendar, start.year, account.data_end.year + 1)
     past_holidays = [(day, name) for day, name in holidays if start <= day < account.data_end]
-    open_names = {name for day, name in past_holidays if day.toordinal() in posted_days}
+    has_rows = np.isin([day.toordinal() for day, _ in past_holidays], days)
+    open_names = {name for _, name in compress(past_holidays, has_rows)}
     closed_names = {name for _, name in past_holidays} - open_names
     return frozenset(
         day for day, name in holidays if day > account.data_end and name in closed_names

@@ -13,8 +13,8 @@ from cashvane.forecast.amount_projection import (
     project_amounts,
     round_to_hundredths,
 )
+from cashvane.forecast.kernels import Floats
 from cashvane.forecast.ledger import ZERO, LedgerAccount
-from cashvane.forecast.regression import Floats
 from cashvane.forecast.sales_index import SalesIndex
 from cashvane.forecast.schedules import WeekendShift, list_days, shift_to_banking_day
 from cashvane.forecast.streams import Stream

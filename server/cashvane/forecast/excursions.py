@@ -4,9 +4,9 @@ from math import hypot
 
 import numpy as np
 
+from cashvane.forecast.kernels import Floats
 from cashvane.forecast.regression import (
     MIN_STEP_LENGTH,
-    Floats,
     compute_moving_median,
     estimate_noise_variance,
 )

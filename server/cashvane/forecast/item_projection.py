@@ -12,8 +12,9 @@ from cashvane.forecast.amount_projection import (
     round_to_hundredths,
 )
 from cashvane.forecast.amounts import SAMPLE_COUNT
+from cashvane.forecast.kernels import Floats
 from cashvane.forecast.recurring import Occurrence, RecurringItem
-from cashvane.forecast.regression import Floats, compute_moving_median
+from cashvane.forecast.regression import compute_moving_median
 from cashvane.forecast.sales_index import SalesIndex
 
 MAX_SAMPLE_COUNT = 52

@@ -7,13 +7,8 @@ from functools import lru_cache
 import numpy as np
 
 from cashvane.forecast.excursions import find_excursions
-from cashvane.forecast.regression import (
-    Floats,
-    Kernel,
-    create_kernel,
-    estimate_noise_variance,
-    predict_values,
-)
+from cashvane.forecast.kernels import Floats, Kernel, create_kernel
+from cashvane.forecast.regression import estimate_noise_variance, predict_values
 from cashvane.forecast.streams import Stream
 
 WEEKS_PER_YEAR = 365.25 / 7

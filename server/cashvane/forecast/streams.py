@@ -6,8 +6,8 @@ from math import ceil
 import numpy as np
 from numpy.typing import NDArray
 
+from cashvane.forecast.kernels import Floats
 from cashvane.forecast.ledger import EverydayRows, LedgerAccount
-from cashvane.forecast.regression import Floats
 
 MIN_WEEK_COUNT = 4
 MAX_WEEK_COUNT = 104
