@@ -26,6 +26,7 @@ class StoredRow(NamedTuple):
 class RowPartition(NamedTuple):
     new_rows: list[StatementRow]
     duplicate_rows: list[StatementRow]
+    unmatched_stored_rows: list[StoredRow]
 
 
 def partition_rows(rows: Sequence[StatementRow], stored_rows: Iterable[StoredRow]) -> RowPartition:
@@ -50,6 +51,9 @@ def partition_rows(rows: Sequence[StatementRow], stored_rows: Iterable[StoredRow
     return RowPartition(
         new_rows=[row for row, flag in zip(rows, is_duplicate, strict=True) if not flag],
         duplicate_rows=[row for row, flag in zip(rows, is_duplicate, strict=True) if flag],
+        unmatched_stored_rows=[
+            StoredRow(*key, text) for key, texts in descriptions.items() for text in texts
+        ],
     )
 
 

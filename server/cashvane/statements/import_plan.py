@@ -61,7 +61,7 @@ def plan_import(
         return _plan_connected_import(session, history, statement.rows, account, None)
 
     stored_rows = queries.load_stored_rows(session, account, statement.rows) if account else []
-    new_rows, duplicate_rows = partition_rows(statement.rows, stored_rows)
+    new_rows, duplicate_rows, _ = partition_rows(statement.rows, stored_rows)
     if candidates := queries.load_connected_accounts(session, user_id):
         evidence = _extend_history(session, account, history, new_rows) if account else history
         if target := find_connected_account(session, evidence, candidates):
@@ -90,18 +90,17 @@ def _plan_connected_import(
     target: Account,
     imported_account: Account | None,
 ) -> ImportPlan:
-    def remove_stored(rows: list[StatementRow], account: Account) -> list[StatementRow]:
-        return partition_rows(rows, queries.load_stored_rows(session, account, rows)).new_rows
-
-    unstored_rows = remove_stored(rows, target)
-    bank_rows = load_posted_rows(session, target, IS_FROM_BANK, build_near_date_condition(rows))
+    unstored_rows, repeated_ids = _remove_recorded_rows(session, target, rows)
+    near_rows = load_posted_rows(session, target, IS_FROM_BANK, build_near_date_condition(rows))
+    bank_rows = [row for row in near_rows if row.id not in repeated_ids]
     matches = match_rows(
         History(unstored_rows, history.periods),
         History(bank_rows, load_bank_periods(session, target)),
     )
     new_rows = [row for index, row in enumerate(unstored_rows) if index not in matches]
     if imported_account:
-        new_rows = remove_stored(new_rows, imported_account)
+        stored_rows = queries.load_stored_rows(session, imported_account, new_rows)
+        new_rows = partition_rows(new_rows, stored_rows).new_rows
     return ImportPlan(
         history=history,
         new_rows=new_rows,
@@ -111,3 +110,19 @@ def _plan_connected_import(
             bank_rows[match].id: unstored_rows[index] for index, match in matches.items()
         },
     )
+
+
+def _remove_recorded_rows(
+    session: Session, account: Account, rows: list[StatementRow]
+) -> tuple[list[StatementRow], set[UUID]]:
+    """Return the `rows` that no earlier statement held, and the transaction ids of the others."""
+    recorded_rows = queries.load_recorded_rows(session, account, rows)
+    partition = partition_rows(rows, recorded_rows.values())
+    unmatched_counts = Counter(partition.unmatched_stored_rows)
+    repeated_ids = set()
+    for transaction_id, row in recorded_rows.items():
+        if unmatched_counts[row]:
+            unmatched_counts[row] -= 1
+        else:
+            repeated_ids.add(transaction_id)
+    return partition.new_rows, repeated_ids

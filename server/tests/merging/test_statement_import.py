@@ -10,6 +10,7 @@ from tests.merging.histories import (
     BANK_ROWS,
     FILE_ROWS,
     OLD_ROWS,
+    SHARED_ROW,
     create_fares,
     create_feed,
     create_purchases,
@@ -81,6 +82,34 @@ def test_statement_of_a_merged_account_adds_nothing(owner, merged_bank):
     result = import_file(owner, format_csv(FILE_ROWS), get_connected_account(owner)["id"])
 
     assert result["imported_count"] == 0
+
+
+def test_statement_that_ends_before_the_bank_dates_its_rows_adds_nothing(
+    owner, imported_account_id, connect_bank
+):
+    feed = create_feed(create_purchases("2026-02-27", "2026-06-10"), delay_days=2)
+    connect_bank(build_checking(*feed))
+
+    result = import_file(owner, format_csv(OLD_ROWS), get_connected_account(owner)["id"])
+
+    assert result["imported_count"] == 0
+
+
+def test_repeated_statement_adds_nothing_after_the_bank_amended_a_row(owner, merged_bank):
+    (transaction,) = create_feed([SHARED_ROW])
+    transaction.amount -= 5
+    merged_bank.login.put_transactions("checking", [transaction])
+    merged_bank.reconnect()
+
+    result = import_file(owner, format_csv(FILE_ROWS), get_connected_account(owner)["id"])
+
+    assert result["imported_count"] == 0
+
+
+def test_second_identical_purchase_in_a_later_statement_is_added(owner, merged_bank):
+    content = format_csv([*FILE_ROWS, SHARED_ROW])
+
+    assert import_file(owner, content, get_connected_account(owner)["id"])["imported_count"] == 1
 
 
 def test_statement_of_another_account_gets_its_own(owner, account_id):
