@@ -1,7 +1,7 @@
 """The inputs and the result of ingestion."""
 
-from collections.abc import Sequence
-from dataclasses import dataclass
+from collections.abc import Mapping, Sequence
+from dataclasses import dataclass, field
 from datetime import date
 from decimal import Decimal
 from typing import NamedTuple
@@ -47,6 +47,8 @@ class IngestionResult:
     inserted_count: int
     updated_count: int
     deleted_count: int
+    # By the id of a deleted posted row, the edited pending row that replaced it.
+    replacement_ids: Mapping[UUID, UUID] = field(default_factory=dict)
 
     @property
     def has_changes(self) -> bool:

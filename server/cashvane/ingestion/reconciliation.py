@@ -5,6 +5,7 @@ from collections.abc import Iterable, Sequence
 from dataclasses import dataclass, field
 from datetime import date
 from decimal import Decimal
+from uuid import UUID
 
 from cashvane.bank_link.interface import BankTransaction
 from cashvane.ingestion.batches import Match, StoredTransaction, TransactionBatch
@@ -18,6 +19,15 @@ class Reconciliation:
     inserts: list[BankTransaction] = field(default_factory=list)
     updates: list[Match] = field(default_factory=list)
     deletes: list[StoredTransaction] = field(default_factory=list)
+
+    def get_replacement_ids(self) -> dict[UUID, UUID]:
+        """Return the id of the updated row that takes a deleted row's reference, by deleted id."""
+        deleted_ids = {row.reference: row.id for row in self.deletes}
+        return {
+            deleted_ids[item.reference]: row.id
+            for row, item in self.updates
+            if item.reference in deleted_ids
+        }
 
 
 def reconcile_transactions(

@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 from datetime import datetime
 from decimal import Decimal
+from uuid import UUID
 
 from sqlmodel import Session
 
@@ -36,12 +37,14 @@ def ingest_transactions(
     """
     session.flush()
     inserts, updates, deletes = [], [], []
+    replacement_ids: dict[UUID, UUID] = {}
     for batch, stored_rows in zip(batches, load_stored_rows(session, batches), strict=True):
         reconciliation = reconcile_transactions(stored_rows.values(), batch)
         inserts += [(batch.account_id, transaction) for transaction in reconciliation.inserts]
         updates += reconciliation.updates
         deletes += reconciliation.deletes
-    result = IngestionResult(len(inserts), len(updates), len(deletes))
+        replacement_ids |= reconciliation.get_replacement_ids()
+    result = IngestionResult(len(inserts), len(updates), len(deletes), replacement_ids)
     if not result.has_changes:
         return result
 

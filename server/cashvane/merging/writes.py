@@ -75,13 +75,18 @@ def move_rows(session: Session, source: Account, target: Account) -> None:
 
 def delete_duplicates(session: Session, kept_ids: Mapping[UUID, UUID]) -> None:
     """Delete each key of `kept_ids`. Its ImportedRows then name its value."""
+    redirect_imported_rows(session, kept_ids)
+    delete_rows(session, list(kept_ids))
+
+
+def redirect_imported_rows(session: Session, kept_ids: Mapping[UUID, UUID]) -> None:
+    """Make the ImportedRows that name a key of `kept_ids` name its value."""
     pairs = create_pair_table(kept_ids)
     session.connection().execute(
         sa.update(ImportedRow)
         .where(col(ImportedRow.transaction_id) == pairs.c.duplicate_id)
         .values(transaction_id=pairs.c.kept_id)
     )
-    delete_rows(session, list(kept_ids))
 
 
 def create_pair_table(kept_ids: Mapping[UUID, UUID]) -> sa.TableValuedAlias:

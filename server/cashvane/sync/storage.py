@@ -1,6 +1,5 @@
 """Writes one read of a bank to the connection's accounts and transactions."""
 
-from dataclasses import asdict
 from datetime import date
 
 import structlog
@@ -15,6 +14,7 @@ from cashvane.events.schemas import Resource
 from cashvane.ingestion.batches import TransactionBatch
 from cashvane.ingestion.service import ingest_transactions
 from cashvane.merging.service import merge_after_sync
+from cashvane.merging.writes import redirect_imported_rows
 from cashvane.profiles.models import Profile
 from cashvane.runtime import Runtime
 from cashvane.sync.account_matching import match_accounts
@@ -84,11 +84,19 @@ def store_sync_result(
             _update_unread_account(own_account, result, previous_sync_date)
     connection.sync_cursor = result.cursor
 
-    counts = ingest_transactions(session, runtime.classifier, profile, batches, runtime.clock())
-    if counts.has_changes:
+    ingestion = ingest_transactions(session, runtime.classifier, profile, batches, runtime.clock())
+    if ingestion.has_changes:
         record_change(session, connection.user_id, Resource.TRANSACTIONS)
+    if ingestion.replacement_ids:
+        redirect_imported_rows(session, ingestion.replacement_ids)
     merge_after_sync(session, runtime.classifier, profile, synced_accounts, imported_accounts)
-    logger.info("sync_stored", connection_id=str(connection.id), **asdict(counts))
+    logger.info(
+        "sync_stored",
+        connection_id=str(connection.id),
+        inserted_count=ingestion.inserted_count,
+        updated_count=ingestion.updated_count,
+        deleted_count=ingestion.deleted_count,
+    )
     return connection
 
 

@@ -40,6 +40,20 @@ def test_rows_of_a_statement_imported_after_the_link_stay(owner, bank):
     assert list_stored_amounts(owner) == list_row_amounts(FILE_ROWS)
 
 
+def test_row_stays_after_its_edited_pending_version_replaced_it(owner, connect_bank):
+    *older_rows, posted = create_feed(BANK_ROWS)
+    pending = posted.model_copy(update={"reference": "hold", "pending": True})
+    bank = connect_bank(build_checking(*older_rows, pending, posted))
+    bank.edit_row("hold", note="Kept")
+    import_new_account(owner, format_csv(BANK_ROWS))
+    bank.login.drop_transactions("checking", ["hold"])
+    bank.sync()
+
+    bank.remove()
+
+    assert get_transaction(owner, BANK_ROWS[-1])["note"] == "Kept"
+
+
 def test_edits_stay(owner, merged_bank):
     owner.edit_transaction(get_transaction(owner, SHARED_ROW)["id"], note="Kept")
 
