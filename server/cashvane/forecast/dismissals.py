@@ -4,11 +4,13 @@ An item key is "<series digest>-<amount in hundredths>". One counterparty can ha
 so a stored key dismisses the item with the same digest whose amount is closest to the key's.
 """
 
-from collections.abc import Iterable
+from collections.abc import Collection, Iterable, Mapping
 from dataclasses import dataclass
 from hashlib import sha256
+from itertools import product
 
 from cashvane.forecast.recurring import RecurringItem
+from cashvane.forecast.schedules import Frequency
 
 ITEM_KEY_PATTERN = r"^[0-9a-f]{16}-[0-9]{1,20}$"
 # A dismissal does not apply to an item whose amount differs by more than these factors.
@@ -33,9 +35,28 @@ def apply_dismissals(items: list[RecurringItem], dismissed_keys: Iterable[str]) 
     return keyed_items
 
 
+def translate_item_keys(item_keys: Collection[str], aliases: Mapping[str, str]) -> set[str]:
+    """Return the keys that the items of the counterparties in `aliases` have under their alias."""
+    if not item_keys:
+        return set()
+    digests = {
+        _build_digest(key, is_income, frequency): _build_digest(alias, is_income, frequency)
+        for (key, alias), is_income, frequency in product(aliases.items(), (False, True), Frequency)
+    }
+    return {
+        f"{digests[digest]}-{amount}"
+        for digest, amount in map(_parse_key, item_keys)
+        if digest in digests
+    }
+
+
 def _build_key(item: RecurringItem) -> str:
-    identity = f"{item.counterparty_key}|{item.amount > 0}|{item.fit.frequency}"
-    return f"{sha256(identity.encode()).hexdigest()[:16]}-{round(abs(item.amount) * 100)}"
+    digest = _build_digest(item.counterparty_key, item.amount > 0, item.fit.frequency)
+    return f"{digest}-{round(abs(item.amount) * 100)}"
+
+
+def _build_digest(counterparty_key: str, is_income: bool, frequency: Frequency) -> str:
+    return sha256(f"{counterparty_key}|{is_income}|{frequency}".encode()).hexdigest()[:16]
 
 
 def find_item_index(keyed_items: list[KeyedItem], key: str) -> int | None:

@@ -14,6 +14,7 @@ from cashvane.forecast.ledger import NO_ORDINARY_ROWS, Entry, Ledger, LedgerAcco
 from cashvane.forecast.row_blocks import RowBlock
 from cashvane.reports.context import ReportContext
 from cashvane.reports.sources import Source
+from cashvane.statements.import_options import get_import_options
 
 
 def load_ledger(
@@ -63,10 +64,17 @@ def load_ledger(
         for block in histories[account.id].blocks
         for row in block.other_rows
     }
+    aliases = {
+        account.id: get_import_options(account).merchant_aliases
+        for account in accounts
+        if account.has_statements
+    }
     entries: list[Entry] = []
     ordinary_rows: dict[UUID, OrdinaryRows] = {}
     for account in ledger_accounts:
         blocks, rate = histories[account.id].blocks, rates[account.id]
+        if account_aliases := aliases.get(account.id):
+            blocks = [block.rename_counterparties(account_aliases) for block in blocks]
         entries += _generate_entries(account.id, blocks, rate, start_date, card_pair_keys)
         ordinary_rows[account.id] = _join_ordinary_rows(blocks, rate, start_date)
     return Ledger(ledger_accounts, entries, ordinary_rows)

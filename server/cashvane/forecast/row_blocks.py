@@ -2,7 +2,8 @@
 
 import re
 import sys
-from dataclasses import dataclass
+from collections.abc import Mapping
+from dataclasses import dataclass, replace
 from decimal import Decimal
 from functools import lru_cache
 from typing import Any, NamedTuple
@@ -53,6 +54,15 @@ class RowBlock:
     @property
     def row_count(self) -> int:
         return len(self.ordinary_rows.days) + len(self.other_rows)
+
+    def rename_counterparties(self, aliases: Mapping[str, str]) -> "RowBlock":
+        """Return a copy in which each key of `aliases` is replaced by its value."""
+        keys = [aliases.get(key, key) for key in self.ordinary_rows.counterparty_keys]
+        other_rows = [
+            row._replace(counterparty_key=aliases.get(row.counterparty_key, row.counterparty_key))
+            for row in self.other_rows
+        ]
+        return RowBlock(replace(self.ordinary_rows, counterparty_keys=keys), other_rows)
 
 
 def parse_row_block(result: Row[Any], is_on_card: bool) -> RowBlock:

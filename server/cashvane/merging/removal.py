@@ -33,7 +33,8 @@ def detach_imported_rows(session: Session, runtime: Runtime, connection: Connect
 
 
 def _detach_account(session: Session, runtime: Runtime, account: Account) -> None:
-    periods = get_import_options(account).periods
+    options = get_import_options(account)
+    periods = options.periods
     end_date = max((period.end_date for period in periods), default=runtime.clock().date())
     _revert_balance(session, account, end_date)
     session.connection().execute(
@@ -50,6 +51,7 @@ def _detach_account(session: Session, runtime: Runtime, account: Account) -> Non
     account.last_statement_date = account.payment_due_date = None
     account.imported_row_count = account.merged_gap_end_date = account.merged_account_name = None
     account.is_unavailable = account.is_relinked = account.has_older_statements = False
+    account.import_options = options.model_dump(mode="json", exclude={"merchant_aliases"})
     account.data_end_date = end_date
     account.gap_end_date = find_gap_end(periods, load_posted_dates(session, account))
 

@@ -15,6 +15,7 @@ from cashvane.merging import queries, writes
 from cashvane.merging.coverage import update_coverage
 from cashvane.merging.edits import merge_edits
 from cashvane.merging.matching import MAX_OFFSET, History, match_rows
+from cashvane.merging.merchant_aliases import update_merchant_aliases
 from cashvane.merging.queries import PostedRow
 from cashvane.merging.recognition import (
     ImportedHistory,
@@ -92,6 +93,7 @@ def merge_account(
     target.imported_row_count = queries.count_imported_rows(session, target)
     session.delete(source)
     update_coverage(session, target)
+    update_merchant_aliases(session, target)
     if has_edits:
         # The owner's categories are now the history of the merchants as the bank names them.
         is_in_target = col(Transaction.account_id) == target.id
@@ -120,6 +122,7 @@ def _merge_supplied_rows(session: Session, profile: Profile, account: Account) -
         if kept_ids := _match_ids(rows, periods, bank_rows, bank_periods):
             merge_edits(session, account, kept_ids)
             writes.delete_duplicates(session, kept_ids)
+            update_merchant_aliases(session, account)
             amounts = {row.amount for row in rows if row.id in kept_ids}
             match_transfers(session, profile.user_id, amounts)
             record_change(session, profile.user_id, Resource.TRANSACTIONS)

@@ -16,6 +16,8 @@ class ImportOptions(BaseModel):
     encoding: StatementEncoding | None = None
     # What the imported statements cover, sorted.
     periods: list[Period] = []
+    # Connected accounts only: the bank's merchant key, by the statements' key where they differ.
+    merchant_aliases: dict[str, str] = {}
 
     def merge_options(self, newer: "ImportOptions") -> Self:
         return self.model_copy(

@@ -14,6 +14,7 @@ from cashvane.events.schemas import Resource
 from cashvane.ingestion.batches import TransactionBatch
 from cashvane.ingestion.service import ingest_transactions
 from cashvane.merging.coverage import update_coverage
+from cashvane.merging.merchant_aliases import update_merchant_aliases
 from cashvane.merging.models import FILE_REFERENCE_PREFIX
 from cashvane.merging.queries import count_imported_rows
 from cashvane.merging.service import check_no_conflict, merge_account
@@ -95,6 +96,7 @@ def _store_in_connected_account(
     account.import_options = import_options.model_dump(mode="json")
     account.imported_row_count = count_imported_rows(session, account)
     update_coverage(session, account)
+    update_merchant_aliases(session, account)
 
 
 def _save_imported_account(
