@@ -7,12 +7,14 @@ from typing import NamedTuple
 from uuid import UUID
 
 import sqlalchemy as sa
+from sqlalchemy.orm import Mapped
 from sqlmodel import Session, col, select
 
 from cashvane.accounts.models import Account, AccountType
 from cashvane.merging.matching import MAX_OFFSET, DatedAmount
 from cashvane.merging.models import FILE_REFERENCE_PREFIX, ImportedRow
 from cashvane.statements.coverage import Period
+from cashvane.statements.duplicates import StoredRow
 from cashvane.transactions.models import Transaction
 
 # For the rows of a connected account.
@@ -30,6 +32,7 @@ IS_ON_STATEMENT = (
 )
 # The bank can still change or drop a pending row, so it is matched only once it has posted.
 IS_POSTED = ~col(Transaction.pending)
+_POSTED_DATE = col(Transaction.posted_date)
 
 
 class PostedRow(NamedTuple):
@@ -54,12 +57,33 @@ def load_posted_rows(
     return [PostedRow(*row) for row in session.connection().execute(query).all()]
 
 
-def build_near_date_condition(rows: Sequence[DatedAmount]) -> sa.ColumnElement[bool]:
-    """Return the condition that a transaction's date allows a match with one of `rows`."""
+def load_recorded_rows(
+    session: Session, account: Account, rows: Sequence[DatedAmount]
+) -> dict[UUID, StoredRow]:
+    """Return the account's statement rows near `rows`, as a file stated them, by transaction id."""
+    posted_date = col(ImportedRow.posted_date)
+    query = (
+        select(
+            col(ImportedRow.transaction_id),
+            posted_date,
+            col(ImportedRow.amount),
+            col(ImportedRow.description),
+        )
+        .where(ImportedRow.account_id == account.id, build_near_date_condition(rows, posted_date))
+        # Of several versions of a transaction, the last one stays: its own, if it has one.
+        .order_by(col(ImportedRow.id) == ImportedRow.transaction_id)
+    )
+    return {row[0]: StoredRow(*row[1:]) for row in session.connection().execute(query).all()}
+
+
+def build_near_date_condition(
+    rows: Sequence[DatedAmount], column: Mapped[date] = _POSTED_DATE
+) -> sa.ColumnElement[bool]:
+    """Return the condition that the date in `column` allows a match with one of `rows`."""
     if not rows:
         return sa.false()
     dates = [row.posted_date for row in rows]
-    return col(Transaction.posted_date).between(min(dates) - MAX_OFFSET, max(dates) + MAX_OFFSET)
+    return column.between(min(dates) - MAX_OFFSET, max(dates) + MAX_OFFSET)
 
 
 def load_bank_periods(session: Session, account: Account) -> list[Period]:

@@ -80,10 +80,7 @@ def merge_account(
 ) -> None:
     """Move the rows of `source` to `target` and delete it. The caller holds the user's lock."""
     source_options, target_options = get_import_options(source), get_import_options(target)
-    rows = queries.load_posted_rows(session, source)
-    stored_rows = queries.load_posted_rows(session, target, queries.build_near_date_condition(rows))
-    bank_periods = queries.load_bank_periods(session, target)
-    kept_ids = _match_ids(rows, source_options.periods, stored_rows, bank_periods)
+    kept_ids = _match_duplicates(session, source, target)
 
     writes.record_imported_account(session, source, target)
     has_edits = merge_edits(session, source, kept_ids)
@@ -129,11 +126,35 @@ def _merge_supplied_rows(session: Session, profile: Profile, account: Account) -
     update_coverage(session, account)
 
 
+def _match_duplicates(session: Session, source: Account, target: Account) -> dict[UUID, UUID]:
+    """Return the id of the same transaction in `target`, by the id of a row of `source`.
+
+    Earlier statements are compared apart from the bank, whose dates can have another offset.
+    """
+    rows = queries.load_posted_rows(session, source)
+    periods = get_import_options(source).periods
+    recorded_rows = [
+        PostedRow(transaction_id, row.posted_date, row.amount)
+        for transaction_id, row in queries.load_recorded_rows(session, target, rows).items()
+    ]
+    kept_ids = _match_ids(rows, periods, recorded_rows, get_import_options(target).periods)
+
+    matched_ids = {*kept_ids, *kept_ids.values()}
+    is_near = queries.build_near_date_condition(rows)
+    bank_rows = queries.load_posted_rows(session, target, queries.IS_FROM_BANK, is_near)
+    return kept_ids | _match_ids(
+        [row for row in rows if row.id not in matched_ids],
+        periods,
+        [row for row in bank_rows if row.id not in matched_ids],
+        queries.load_bank_periods(session, target),
+    )
+
+
 def _match_ids(
     rows: list[PostedRow],
     periods: list[Period],
     stored_rows: list[PostedRow],
-    bank_periods: list[Period],
+    stored_periods: list[Period],
 ) -> dict[UUID, UUID]:
-    matches = match_rows(History(rows, periods), History(stored_rows, bank_periods))
+    matches = match_rows(History(rows, periods), History(stored_rows, stored_periods))
     return {rows[index].id: stored_rows[match].id for index, match in matches.items()}

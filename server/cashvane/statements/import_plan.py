@@ -14,6 +14,7 @@ from cashvane.merging.queries import (
     build_near_date_condition,
     load_bank_periods,
     load_posted_rows,
+    load_recorded_rows,
 )
 from cashvane.merging.recognition import (
     ImportedHistory,
@@ -116,7 +117,7 @@ def _remove_recorded_rows(
     session: Session, account: Account, rows: list[StatementRow]
 ) -> tuple[list[StatementRow], set[UUID]]:
     """Return the `rows` that no earlier statement held, and the transaction ids of the others."""
-    recorded_rows = queries.load_recorded_rows(session, account, rows)
+    recorded_rows = load_recorded_rows(session, account, rows)
     partition = partition_rows(rows, recorded_rows.values())
     unmatched_counts = Counter(partition.unmatched_stored_rows)
     repeated_ids = set()

@@ -11,7 +11,6 @@ from cashvane.accounts.models import Account
 from cashvane.clock import get_local_date
 from cashvane.connections.models import Connection
 from cashvane.errors import NotFoundError
-from cashvane.merging.models import ImportedRow
 from cashvane.profiles.models import Profile
 from cashvane.statements.duplicates import StoredRow
 from cashvane.statements.reader.results import StatementRow
@@ -63,33 +62,6 @@ def load_stored_rows(
         col(Transaction.posted_date).between(min(dates), max(dates)),
     )
     return [StoredRow(*row) for row in session.connection().execute(query).all()]
-
-
-def load_recorded_rows(
-    session: Session, account: Account, rows: Sequence[StatementRow]
-) -> dict[UUID, StoredRow]:
-    """Return the connected account's statement rows in the date range of `rows`.
-
-    They are as a file stated them, by the id of the transaction that represents each.
-    """
-    if not rows:
-        return {}
-    dates = [row.posted_date for row in rows]
-    query = (
-        select(
-            col(ImportedRow.transaction_id),
-            col(ImportedRow.posted_date),
-            col(ImportedRow.amount),
-            col(ImportedRow.description),
-        )
-        .where(
-            ImportedRow.account_id == account.id,
-            col(ImportedRow.posted_date).between(min(dates), max(dates)),
-        )
-        # Of several versions of a transaction, the last one stays: its own, if it has one.
-        .order_by(col(ImportedRow.id) == ImportedRow.transaction_id)
-    )
-    return {row[0]: StoredRow(*row[1:]) for row in session.connection().execute(query).all()}
 
 
 def load_posted_dates(session: Session, account: Account) -> set[date]:

@@ -22,6 +22,10 @@ from tests.merging.histories import (
 from tests.statements.uploading import import_file, import_new_account
 
 
+def create_daily_rows(start_date, end_date):
+    return create_purchases(start_date, end_date) + create_fares(start_date, end_date)
+
+
 def test_reconnect_with_reissued_references_changes_no_row(owner, merged_bank):
     merged_bank.expire_consent()
     merged_bank.login.reissue_references()
@@ -90,6 +94,17 @@ def test_new_bank_row_with_the_amount_of_a_merged_one_is_added(owner, connect_ba
     assert list_stored_amounts(owner) == list_row_amounts(ALL_ROWS + fares)
 
 
+def test_daily_fare_is_counted_once_from_two_overlapping_imported_accounts(owner, connect_bank):
+    import_new_account(owner, format_csv(create_daily_rows("2026-01-01", "2026-04-10")))
+    import_new_account(owner, format_csv(create_daily_rows("2026-02-01", "2026-05-10")))
+    feed = create_feed(create_daily_rows("2026-03-10", "2026-06-10"), delay_days=2)
+
+    connect_bank(build_checking(*feed))
+
+    expected_rows = create_daily_rows("2026-01-01", "2026-06-10")
+    assert list_stored_amounts(owner) == list_row_amounts(expected_rows)
+
+
 @settings(max_examples=12)
 @given(
     delay_days=st.integers(0, 3),
@@ -100,17 +115,16 @@ def test_new_bank_row_with_the_amount_of_a_merged_one_is_added(owner, connect_ba
 def test_daily_fare_is_counted_once_whatever_the_overlap(
     create_owner, create_bank, delay_days, bank_start_day, file_end_day, is_imported_first
 ):
-    def create_rows(start_date, end_date):
-        return create_purchases(start_date, end_date) + create_fares(start_date, end_date)
-
     owner = create_owner()
-    feed = create_feed(create_rows(f"2026-04-{bank_start_day:02}", "2026-06-10"), delay_days)
+    feed = create_feed(create_daily_rows(f"2026-04-{bank_start_day:02}", "2026-06-10"), delay_days)
     bank = create_bank(build_checking(*feed), owner=owner)
-    content = format_csv(create_rows("2026-03-25", f"2026-05-{file_end_day:02}"))
+    content = format_csv(create_daily_rows("2026-03-25", f"2026-05-{file_end_day:02}"))
     steps = [lambda: import_new_account(owner, content), bank.connect]
 
     for step in steps if is_imported_first else reversed(steps):
         step()
     bank.sync()
 
-    assert list_stored_amounts(owner) == list_row_amounts(create_rows("2026-03-25", "2026-06-10"))
+    assert list_stored_amounts(owner) == list_row_amounts(
+        create_daily_rows("2026-03-25", "2026-06-10")
+    )
