@@ -132,9 +132,14 @@ def has_summary_prefix(text: str) -> bool:
 
 def is_summary_label(text: str) -> bool:
     """Return whether `text` is such a label and names no party, unlike "Balance Forward Gym"."""
-    if not has_summary_prefix(text) or _NAME_WITH_STORE_NUMBER.fullmatch(text):
+    if not has_summary_prefix(text):
         return False
-    remainder = _SUMMARY.sub("", normalize_phrase(text), count=1)
+    phrase = normalize_phrase(text)
+    if not _VALUES["ambiguous_summary"].match(phrase):
+        return True
+    if _NAME_WITH_STORE_NUMBER.fullmatch(text):
+        return False
+    remainder = _SUMMARY.sub("", phrase, count=1)
     return _SUMMARY_QUALIFIERS.issuperset(_ASCII_WORD.findall(remainder))
 
 

@@ -69,6 +69,10 @@ def test_merchant_named_like_a_summary_is_kept(name):
         "Closing balance (GBP)",
         "Opening balance for account 00441234",
         "Previous balance from last statement",
+        "Previous Balance - Visa",
+        "Balance forward from previous page",
+        "Nouveau solde créditeur",
+        "Saldo inicial del periodo",
         "Alter Kontostand vom 28.02.2026",
         "上期應繳總金額",
     ],
@@ -80,7 +84,7 @@ def test_balance_label_with_a_date_or_a_qualifier_is_skipped(label):
 @pytest.mark.parametrize("amount", ["", "0.00", "100.00"])
 def test_balance_label_with_a_name_is_skipped_when_it_moves_no_money(amount):
     content = create_march_file(
-        "Payee,Amount,Balance", f"Opening balance Juniper,{amount},100.00", "Shop,-1.00,99.00"
+        "Payee,Amount,Balance", f"Balance forward Juniper,{amount},100.00", "Shop,-1.00,99.00"
     )
 
     assert read_skip_reasons(content) == [(2, "summary")]
