@@ -125,7 +125,10 @@ def _save_imported_account(
     account.current_balance = balance_amount
     if request.balance is not None or balance.source == BalanceSource.FILE:
         account.balance_date = balance.balance_date
-    account.data_end_date = calculate_data_end(statement, stored_account, today)
+    data_end_date = calculate_data_end(statement, stored_account, today)
+    # An account that remained from a removed connection can be closed; a newer statement opens it.
+    account.is_closed &= data_end_date == account.data_end_date
+    account.data_end_date = data_end_date
     account.gap_end_date = find_gap_end(periods, posted_dates)
     account.import_options = import_options.model_dump(mode="json")
     session.add(account)

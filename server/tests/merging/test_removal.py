@@ -95,6 +95,16 @@ def test_overlapping_statement_afterwards_adds_only_its_new_rows(
     assert result["imported_count"] == 31
 
 
+def test_newer_statement_reopens_an_account_that_the_bank_closed(owner, merged_bank):
+    merged_bank.login.update_account("checking", closed=True)
+    merged_bank.sync()
+    merged_bank.remove()
+
+    import_file(owner, format_csv(ALL_ROWS), list_imported_accounts(owner)[0]["id"])
+
+    assert owner.get_json("/home")["cash"]["amount"] == "10000.00"
+
+
 def test_linking_again_merges_again(owner, imported_account_id, bank):
     row_id = get_transaction(owner, SHARED_ROW)["id"]
     bank.connect()
