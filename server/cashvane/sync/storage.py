@@ -139,18 +139,24 @@ def _apply_snapshot(account: Account, snapshot: AccountSnapshot) -> TransactionB
 
 
 def _copy_account_fields(account: Account, source: BankAccount) -> None:
-    account.provider_account_ref = source.reference
-    account.name = source.name
-    account.mask = source.mask
-    account.type = AccountType(source.type)
-    account.currency = source.currency
-    account.current_balance = source.current_balance
-    account.credit_limit = source.credit_limit
-    account.last_statement_date = source.last_statement_date
-    account.payment_due_date = source.payment_due_date
-    account.is_closed = source.closed
-    account.is_unavailable = False
-    account.data_end_date = None
+    values = {
+        "provider_account_ref": source.reference,
+        "name": source.name,
+        "mask": source.mask,
+        "type": AccountType(source.type),
+        "currency": source.currency,
+        "current_balance": source.current_balance,
+        "credit_limit": source.credit_limit,
+        "last_statement_date": source.last_statement_date,
+        "payment_due_date": source.payment_due_date,
+        "is_closed": source.closed,
+        "is_unavailable": False,
+        "data_end_date": None,
+    }
+    # An assignment to a model is slow, and makes the next flush inspect it.
+    for name, value in values.items():
+        if getattr(account, name) != value:
+            setattr(account, name, value)
 
 
 def _update_unread_account(account: Account, result: SyncResult, previous_sync_date: date) -> None:
