@@ -1,8 +1,10 @@
 """Signed tokens. They name their login and consent, so they stay valid across a restart."""
 
+import math
 import time
 from dataclasses import dataclass
-from typing import Literal
+from functools import lru_cache
+from typing import Any, Literal
 
 import jwt
 
@@ -47,9 +49,8 @@ def issue_tokens(login: Login, client_id: str, consent_id: str) -> dict[str, str
 
 
 def find_token_subject(bank: Bank, token: str, token_type: TokenType) -> TokenSubject | None:
-    try:
-        claims = jwt.decode(token, SIGNING_KEY, algorithms=["HS256"], audience=token_type)
-    except jwt.InvalidTokenError:
+    claims = _decode_token(token, token_type)
+    if claims is None or claims.get("exp", math.inf) <= time.time():
         return None
     login = bank.find_login(claims["sub"])
     if login is None:
@@ -59,3 +60,12 @@ def find_token_subject(bank: Bank, token: str, token_type: TokenType) -> TokenSu
         claims["consent_id"], Consent(claims["generation"], revoked=login.reauthentication_required)
     )
     return TokenSubject(login, claims["client_id"], claims["consent_id"], claims["generation"])
+
+
+# Decoding takes a quarter of a request's time. The caller checks the expiry on every use.
+@lru_cache(maxsize=1024)
+def _decode_token(token: str, token_type: TokenType) -> dict[str, Any] | None:
+    try:
+        return jwt.decode(token, SIGNING_KEY, algorithms=["HS256"], audience=token_type)
+    except jwt.InvalidTokenError:
+        return None
