@@ -12,15 +12,9 @@ from cashvane.forecast.bank_holidays import mark_bank_holidays
 from cashvane.forecast.card_matching import attribute_card_payments
 from cashvane.forecast.dismissals import KeyedItem, apply_dismissals
 from cashvane.forecast.ledger import ZERO, Ledger, LedgerAccount
+from cashvane.forecast.periods import MAX_DATA_AGE_DAYS, MIN_HISTORY_DAYS
 from cashvane.forecast.projection import Projection, project_cash
 from cashvane.forecast.recurring import detect_recurring_items
-
-# 104 weeks. Contracts that have stopped must be recognized to leave the everyday flows.
-LOOKBACK_DAYS = 728
-# With less history, monthly bills have not yet occurred three times.
-MIN_HISTORY_DAYS = 84
-# An account whose data is older is not projected; its balance is held constant.
-MAX_DATA_AGE_DAYS = 45
 
 
 class ForecastStatus(StrEnum):

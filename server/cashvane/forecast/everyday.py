@@ -1,9 +1,9 @@
 """Projects the inflow and outflow that belong to no recurring item."""
 
-from collections import defaultdict
 from dataclasses import dataclass
 from datetime import date, timedelta
 from decimal import Decimal
+from math import sqrt
 
 import numpy as np
 from numpy.typing import NDArray
@@ -15,17 +15,13 @@ from cashvane.forecast.amount_projection import (
 )
 from cashvane.forecast.kernels import Floats
 from cashvane.forecast.ledger import ZERO, LedgerAccount
+from cashvane.forecast.periods import RECENT_WEEK_COUNT
 from cashvane.forecast.sales_index import SalesIndex
 from cashvane.forecast.schedules import WeekendShift, list_days, shift_to_banking_day
 from cashvane.forecast.streams import Stream
 
-
-@dataclass(frozen=True, slots=True)
-class EverydayFlows:
-    # The expected net amount of each day after the account's data_end.
-    means: dict[date, Decimal]
-    # Move each bank holiday's amount, and turn the mean balance into the median.
-    corrections: dict[date, Decimal]
+# In standard errors of the mean of the recent weeks.
+MIN_SHORTFALL_DEVIATION = 2
 
 
 @dataclass(frozen=True, slots=True)
@@ -39,22 +35,20 @@ class StreamProjection:
 
 def project_everyday_flows(
     account: LedgerAccount, streams: list[Stream], sales_index: SalesIndex, end: date
-) -> EverydayFlows:
-    dates = list_days(account.data_end + timedelta(1), end)
+) -> dict[date, Decimal]:
+    """Return the net amount of each day after the account's data_end, up to end."""
     if not streams:
-        return EverydayFlows(dict.fromkeys(dates, ZERO), {})
+        return {}
+    dates = list_days(account.data_end + timedelta(1), end)
     days = np.arange(dates[0].toordinal(), end.toordinal() + 1)
     projections = [_project_stream(stream, days, sales_index) for stream in streams]
-    net_amounts = np.sum([projection.amounts for projection in projections], axis=0)
-    means = dict(zip(dates, round_to_hundredths(net_amounts), strict=True))
-    median_steps = round_to_hundredths(np.trim_zeros(_compute_median_steps(projections), "b"))
-    corrections = defaultdict(Decimal, zip(dates, median_steps, strict=False))
+    amounts = np.sum([projection.amounts for projection in projections], axis=0)
+    amounts -= _compute_median_deductions(projections)
+    flows = dict(zip(dates, round_to_hundredths(amounts), strict=True))
     for holiday in account.bank_holidays.intersection(dates):
-        amount = means[holiday] + corrections[holiday]
         next_day = shift_to_banking_day(holiday, WeekendShift.NEXT_WEEKDAY, account.bank_holidays)
-        corrections[holiday] -= amount
-        corrections[next_day] += amount
-    return EverydayFlows(means, corrections)
+        flows[next_day] = flows.get(next_day, ZERO) + flows.pop(holiday)
+    return flows
 
 
 def _project_stream(
@@ -62,34 +56,48 @@ def _project_stream(
 ) -> StreamProjection:
     """days are ascending date ordinals."""
     past_levels, future_levels = project_amounts(
-        stream.get_week_days(),
+        stream.get_week_midpoints(),
         stream.get_weekly_totals(),
+        stream.sign,
         days.astype(np.float64),
         sales_index,
         EVERYDAY_ELASTICITY,
     )
-    weekday_shares = stream.totals.sum(axis=0) / stream.totals.sum()
+    weekday_shares = stream.compute_weekday_shares()
     residuals = stream.sign * (stream.totals - np.outer(past_levels, weekday_shares))
+    signed_levels = stream.sign * future_levels
+    if not stream.is_steady and _has_recent_shortfall(residuals.sum(axis=1)):
+        recent_level = stream.get_weekly_totals()[-RECENT_WEEK_COUNT:].mean()
+        signed_levels = np.minimum(signed_levels, stream.sign * recent_level)
     squares = residuals * residuals
     return StreamProjection(
-        amounts=stream.sign * future_levels * weekday_shares[(days - stream.first_day) % 7],
+        amounts=signed_levels * weekday_shares[(days - stream.first_day) % 7],
         variance=float(squares.mean()),
         third_moment=float((squares * residuals).mean()),
     )
 
 
-def _compute_median_steps(projections: list[StreamProjection]) -> Floats:
-    """Return the daily changes of the median balance minus the mean balance.
+def _has_recent_shortfall(weekly_residuals: Floats) -> bool:
+    """Return whether the recent weeks left significantly less cash than the fit expects.
 
-    A few large payments skew the balance. The median of a sum of independent days is its mean
-    minus third_moment / (6 * variance), whatever their number (the Cornish-Fisher expansion).
-    The difference cannot exceed what the most skewed stream has contributed so far.
+    A change in rare payments is too sparse to be found as a step.
+    """
+    residuals = weekly_residuals[-RECENT_WEEK_COUNT:]
+    standard_error = float(residuals.std()) / sqrt(len(residuals))
+    return -float(residuals.mean()) > MIN_SHORTFALL_DEVIATION * standard_error
+
+
+def _compute_median_deductions(projections: list[StreamProjection]) -> Floats:
+    """Return the daily amounts that lower the mean balance to the median, where that is lower.
+
+    A few large inflows skew the balance. The median of a sum of independent days is its mean minus
+    third_moment / (6 * variance), whatever their number (the Cornish-Fisher expansion). The
+    deduction cannot exceed what the most skewed inflow has contributed so far.
     """
     variance = sum(projection.variance for projection in projections)
-    if not variance:
-        return np.zeros(0)
-    difference = -sum(projection.third_moment for projection in projections) / (6 * variance)
-    most_skewed = min(projections, key=lambda projection: projection.third_moment * difference)
-    limits = np.abs(most_skewed.amounts.cumsum())
-    steps: Floats = np.diff(np.clip(difference, -limits, limits), prepend=0)
-    return steps
+    third_moment = sum(projection.third_moment for projection in projections)
+    total_deduction = third_moment / (6 * variance) if third_moment > 0 else 0
+    most_skewed = max(projections, key=lambda projection: projection.third_moment)
+    limits = np.maximum(most_skewed.amounts.cumsum(), 0)
+    deductions: Floats = np.diff(np.minimum(total_deduction, limits), prepend=0)
+    return deductions

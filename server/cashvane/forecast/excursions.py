@@ -1,17 +1,20 @@
-"""Finds the weeks in which sales briefly left their level, and which of them repeat every year."""
+"""Finds the excursions of weekly sales from their level: yearly peaks, and outliers.
+
+A yearly peak or trough is expected again. An outlier is only kept from affecting the level.
+"""
 
 from math import hypot
 
 import numpy as np
 
 from cashvane.forecast.kernels import Floats
+from cashvane.forecast.periods import LOOKBACK_WEEK_COUNT, YEAR_WEEK_COUNT
 from cashvane.forecast.regression import (
     MIN_STEP_LENGTH,
     compute_moving_median,
     estimate_noise_variance,
 )
 
-YEAR_WEEK_COUNT = 52
 # Relative to mean sales. Noisier sales, such as a few invoices a month, have no usual week.
 MAX_NOISE = 0.35
 MIN_NOISE = 0.05
@@ -30,10 +33,10 @@ def find_excursions(deviations: Floats, week_count: int) -> Floats:
     noise = hypot(estimate_noise_variance(deviations) ** 0.5, MIN_NOISE)
     if noise > MAX_NOISE:
         return np.zeros(week_count)
-    excursions = _find_yearly_peaks(deviations, MIN_PEAK_DEVIATION * noise)[:week_count]
-    past_excursions = excursions[: len(deviations)]
-    past_excursions += _find_outliers(deviations - past_excursions, MIN_OUTLIER_DEVIATION * noise)
-    return excursions
+    peaks = _find_yearly_peaks(deviations, MIN_PEAK_DEVIATION * noise)
+    past_peaks, future_peaks = np.split(peaks[:week_count], [len(deviations)])
+    outliers = _find_outliers(deviations - past_peaks, MIN_OUTLIER_DEVIATION * noise)
+    return np.concatenate([past_peaks + outliers, future_peaks])
 
 
 def _find_yearly_peaks(deviations: Floats, limit: float) -> Floats:
@@ -42,7 +45,7 @@ def _find_yearly_peaks(deviations: Floats, limit: float) -> Floats:
     signs = np.sign(excursions) * (np.abs(excursions) > limit)
     first_year = np.flatnonzero(signs[:-YEAR_WEEK_COUNT] * signs[YEAR_WEEK_COUNT:] > 0)
     second_year = first_year + YEAR_WEEK_COUNT
-    peaks = np.zeros(3 * YEAR_WEEK_COUNT)
+    peaks = np.zeros(LOOKBACK_WEEK_COUNT + YEAR_WEEK_COUNT)
     peaks[first_year], peaks[second_year] = excursions[first_year], excursions[second_year]
     peaks[second_year + YEAR_WEEK_COUNT] = (peaks[first_year] + peaks[second_year]) / 2
     return peaks

@@ -17,9 +17,11 @@ from cashvane.forecast.recurring import Occurrence, RecurringItem
 from cashvane.forecast.regression import compute_moving_median
 from cashvane.forecast.sales_index import SalesIndex
 
-MAX_SAMPLE_COUNT = 52
+MAX_AMOUNT_COUNT = 52
 # An amount that differs from the median of its neighbors by more than this factor is an outlier.
-OUTLIER_RATIO = 2
+MAX_NEIGHBOR_RATIO = 2
+# A projected amount stays within this factor of the range of the past ones.
+MAX_RANGE_RATIO = 1.25
 
 
 @dataclass(frozen=True, slots=True)
@@ -33,20 +35,26 @@ def project_item(item: RecurringItem, sales_index: SalesIndex, end: date) -> Ite
     occurrences = item.list_occurrences(end)
     if item.is_amount_fixed or len(item.past_amounts) < SAMPLE_COUNT:
         return ItemProjection(item, dict.fromkeys(occurrences, item.amount))
-    samples = list(item.past_amounts.items())[-MAX_SAMPLE_COUNT:]
+    sign = 1 if item.amount > 0 else -1
+    samples = list(item.past_amounts.items())[-MAX_AMOUNT_COUNT:]
+    past_amounts = _replace_outliers(np.array([float(amount) for _, amount in samples]))
     _, amounts = project_amounts(
         days=np.array([day.toordinal() for day, _ in samples], np.float64),
-        amounts=_replace_outliers(np.array([float(amount) for _, amount in samples])),
+        amounts=past_amounts,
+        sign=sign,
         future_days=np.array([each.due_date.toordinal() for each in occurrences], np.float64),
         sales_index=sales_index,
         elasticity=RECURRING_ELASTICITY,
     )
-    signed_amounts = round_to_hundredths(amounts if item.amount > 0 else -amounts)
+    amounts = amounts.clip(
+        past_amounts.min() / MAX_RANGE_RATIO, past_amounts.max() * MAX_RANGE_RATIO
+    )
+    signed_amounts = round_to_hundredths(sign * amounts)
     return ItemProjection(item, dict(zip(occurrences, signed_amounts, strict=True)))
 
 
 def _replace_outliers(amounts: Floats) -> Floats:
     """Replace a bonus run or a partial payment by the median of the nearest amounts."""
     medians = compute_moving_median(amounts)
-    is_outlier = np.maximum(amounts, medians) > np.minimum(amounts, medians) * OUTLIER_RATIO
+    is_outlier = np.maximum(amounts, medians) > np.minimum(amounts, medians) * MAX_NEIGHBOR_RATIO
     return np.where(is_outlier, medians, amounts)

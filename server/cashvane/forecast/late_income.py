@@ -10,7 +10,7 @@ from cashvane.forecast.recurring import OVERDUE_INCOME_DELAY, Occurrence, Recurr
 from cashvane.forecast.schedule_fitting import FREQUENCY_LIMITS
 from cashvane.forecast.schedules import WeekendShift, shift_to_banking_day
 
-MAX_SAMPLE_COUNT = 24
+MAX_DELAY_COUNT = 24
 # A posting that precedes a due date by more than this is a late payment of the previous one.
 MAX_EARLY_DAYS = 6
 # Income that is already overdue can be later than ever before: these count as two more samples.
@@ -35,7 +35,7 @@ def compute_delay_corrections(projection: ItemProjection) -> dict[date, Decimal]
 def _count_past_delays(item: RecurringItem) -> Counter[timedelta]:
     limits = FREQUENCY_LIMITS[item.fit.frequency]
     early_period = timedelta(min(limits.tolerance, MAX_EARLY_DAYS))
-    posting_dates = list(item.past_amounts)[-MAX_SAMPLE_COUNT:]
+    posting_dates = list(item.past_amounts)[-MAX_DELAY_COUNT:]
     due_dates = item.fit.schedule.list_dates(
         posting_dates[0] - timedelta(2 * limits.max_gap), posting_dates[-1] + early_period
     )

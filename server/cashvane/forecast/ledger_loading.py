@@ -9,8 +9,8 @@ import numpy as np
 
 from cashvane.accounts.models import Account, AccountType
 from cashvane.forecast.block_loading import load_histories
-from cashvane.forecast.calculation import LOOKBACK_DAYS, MAX_DATA_AGE_DAYS
 from cashvane.forecast.ledger import NO_ORDINARY_ROWS, Entry, Ledger, LedgerAccount, OrdinaryRows
+from cashvane.forecast.periods import LOOKBACK_DAYS, MAX_DATA_AGE_DAYS
 from cashvane.forecast.row_blocks import RowBlock
 from cashvane.reports.context import ReportContext
 from cashvane.reports.sources import Source

@@ -6,6 +6,7 @@ from dataclasses import dataclass
 from datetime import date, timedelta
 from decimal import Decimal
 from enum import StrEnum
+from itertools import chain
 from uuid import UUID
 
 from cashvane.forecast.card_payments import project_card_payments
@@ -13,12 +14,12 @@ from cashvane.forecast.everyday import project_everyday_flows
 from cashvane.forecast.item_projection import ItemProjection, project_item
 from cashvane.forecast.late_income import compute_delay_corrections
 from cashvane.forecast.ledger import ZERO, Entry, EverydayRows, Ledger, LedgerAccount, OrdinaryRows
+from cashvane.forecast.periods import HORIZON_DAYS, YEAR_WEEK_COUNT
 from cashvane.forecast.recurring import RecurringItem
-from cashvane.forecast.sales_index import fit_sales_index
+from cashvane.forecast.sales_index import SalesIndex, fit_sales_index
 from cashvane.forecast.schedules import list_days
-from cashvane.forecast.streams import build_streams
+from cashvane.forecast.streams import Stream, build_streams
 
-HORIZON_DAYS = 91
 LARGEST_BILL_HORIZON_DAYS = 14
 
 
@@ -48,7 +49,7 @@ class Projection:
     # End-of-day cash for today and each of the next HORIZON_DAYS days, in date order.
     balances: dict[date, Decimal]
     upcoming_events: list[UpcomingEvent]
-    # Net everyday flow of the checking and savings accounts in the next seven days.
+    # Mean net everyday flow of the checking and savings accounts in a week of the horizon.
     weekly_everyday_flow: Decimal
 
     def find_lowest_date(self) -> date:
@@ -80,20 +81,14 @@ def project_cash(
 ) -> Projection:
     """Project each account from its own data_end, so days without data are estimated too."""
     end = today + timedelta(HORIZON_DAYS)
-    next_week = list_days(today + timedelta(1), today + timedelta(7))
     streams = {
         account.id: build_streams(account, everyday_rows[account.id]) for account in ledger.accounts
     }
-    sales_index = fit_sales_index(
-        stream
-        for account in ledger.accounts
-        if not account.is_card
-        for stream in streams[account.id]
-    )
+    sales_index = _fit_ledger_index(ledger, streams, items)
     # The changes in cash that are not listed as events.
     flows: dict[date, Decimal] = defaultdict(Decimal)
     events: list[CashEvent] = []
-    weekly_everyday_flow = ZERO
+    everyday_total = ZERO
 
     for account in ledger.accounts:
         entries = [entry for entry in ledger.entries if entry.account_id == account.id]
@@ -104,12 +99,12 @@ def project_cash(
         item_events = _list_item_events(item_projections)
         if account.is_card:
             rows = ledger.get_ordinary_rows(account.id)
-            events += _list_card_events(account, entries, rows, everyday.means, item_events, end)
+            events += _list_card_events(account, entries, rows, everyday, item_events, end)
         else:
             events += item_events + _list_pending_events(entries, today)
-            weekly_everyday_flow += sum(everyday.means[day] for day in next_week)
+            everyday_total += sum(amount for day, amount in everyday.items() if today < day <= end)
             corrections = [compute_delay_corrections(projection) for projection in item_projections]
-            for amounts in (everyday.means, everyday.corrections, *corrections):
+            for amounts in (everyday, *corrections):
                 for day, amount in amounts.items():
                     flows[day] += amount
 
@@ -117,7 +112,18 @@ def project_cash(
     balances, upcoming_events = _accumulate_balances(
         opening_cash, flows, events, list_days(start, end), today
     )
-    return Projection(balances, upcoming_events, weekly_everyday_flow)
+    return Projection(balances, upcoming_events, everyday_total * 7 / HORIZON_DAYS)
+
+
+def _fit_ledger_index(
+    ledger: Ledger, streams: Mapping[UUID, list[Stream]], items: list[RecurringItem]
+) -> SalesIndex:
+    monthly_bills = -float(sum(item.monthly_amount for item in items if item.amount < 0))
+    weekly_outflow = monthly_bills * 12 / YEAR_WEEK_COUNT + sum(
+        stream.get_weekly_mean() for stream in chain(*streams.values()) if stream.sign < 0
+    )
+    cash_streams = (streams[account.id] for account in ledger.accounts if not account.is_card)
+    return fit_sales_index(chain(*cash_streams), weekly_outflow)
 
 
 def _list_item_events(projections: list[ItemProjection]) -> list[CashEvent]:

@@ -59,7 +59,9 @@ class RecurringItem:
         return [self._adjust_occurrence(occurrence) for occurrence in occurrences]
 
     def get_next_occurrence(self, today: date) -> Occurrence:
-        occurrences = self.list_occurrences(today + timedelta(NEXT_DATE_SEARCH_DAYS))
+        # A statement can hold rows that are dated in the future.
+        start = max(today, self.fit.last_due_date)
+        occurrences = self.list_occurrences(start + timedelta(NEXT_DATE_SEARCH_DAYS))
         return next(occurrence for occurrence in occurrences if occurrence.expected_date >= today)
 
     def get_holiday_shift(self) -> WeekendShift:

@@ -7,11 +7,12 @@ from sqlmodel import Session, col, delete
 from cashvane.database import lock_user_data
 from cashvane.errors import NotFoundError
 from cashvane.events.schemas import Resource
-from cashvane.forecast.calculation import MIN_HISTORY_DAYS, compute_forecast, list_keyed_items
+from cashvane.forecast.calculation import compute_forecast, list_keyed_items
 from cashvane.forecast.dismissals import KeyedItem, find_item_index
 from cashvane.forecast.ledger import ZERO, Ledger
 from cashvane.forecast.ledger_loading import load_ledger
 from cashvane.forecast.models import RecurringDismissal
+from cashvane.forecast.periods import MIN_HISTORY_DAYS
 from cashvane.forecast.queries import DISMISSED_KEYS_QUERY
 from cashvane.forecast.responses import create_cash_projection, create_recurring_item
 from cashvane.forecast.schemas import ForecastReport, RecurringItemsReport

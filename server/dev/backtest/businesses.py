@@ -6,8 +6,8 @@ from decimal import Decimal
 from random import Random
 from uuid import UUID
 
-from cashvane.forecast.calculation import LOOKBACK_DAYS
 from cashvane.forecast.ledger import ZERO, Entry, EntryKind, Ledger, LedgerAccount
+from cashvane.forecast.periods import LOOKBACK_DAYS
 from dev.backtest.business_kinds import BUSINESS_KINDS
 from dev.backtest.simulation import (
     START_DATE,

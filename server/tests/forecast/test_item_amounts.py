@@ -56,3 +56,12 @@ def test_a_bill_that_follows_sales_rises_with_their_yearly_peak():
 
     expected_amounts = [float(amount) for _, amount in list_events(forecast)]
     assert expected_amounts == pytest.approx([-5000, -10_000, -10_000], rel=0.05)
+
+
+def test_first_sales_do_not_inflate_payroll():
+    sales = create_entries("Sales", list_interval_dates("06-14", 1, 28), 15_000)
+    payroll = create_entries("Payroll", list_interval_dates("06-05", 14, 10), USUAL_AMOUNTS)
+
+    _, amount = list_events(compute_test_forecast(sales + payroll))[0]
+
+    assert float(amount) == pytest.approx(-6000, rel=0.1)

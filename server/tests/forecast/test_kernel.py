@@ -1,7 +1,8 @@
 import numpy as np
 import pytest
 
-from cashvane.forecast.regression import create_kernel, estimate_noise_variance, predict_values
+from cashvane.forecast.kernels import create_kernel
+from cashvane.forecast.regression import estimate_noise_variance, predict_values
 
 
 def test_a_kernel_with_a_feature_equals_the_direct_posterior_mean():

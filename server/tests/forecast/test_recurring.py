@@ -219,3 +219,9 @@ def test_detects_a_bill_that_is_due_a_fixed_period_after_each_statement():
 
     next_dates = [each.expected_date for each in item.list_occurrences(parse_date("08-31"))]
     assert next_dates == parse_dates("07-10 08-09")
+
+
+def test_an_item_with_rows_far_in_the_future_has_a_next_date():
+    (item,) = detect_items(create_entries("Rent", list_monthly_dates("11-02", 12), -5000))
+
+    assert item.get_next_occurrence(TODAY).expected_date == parse_date("12-02")
