@@ -3,6 +3,7 @@
 A yearly peak or trough is expected again. An outlier is only kept from affecting the level.
 """
 
+from itertools import pairwise
 from math import hypot
 
 import numpy as np
@@ -23,31 +24,46 @@ MIN_PEAK_DEVIATION = 3
 MIN_OUTLIER_DEVIATION = 4
 # A peak is measured against the median of this many weeks.
 PEAK_BASELINE_WEEK_COUNT = 51
+# Lunar New Year affects sales for this long before and after it.
+NEW_YEAR_RADIUS_WEEKS = 3
 
 
-def find_excursions(deviations: Floats, week_count: int) -> Floats:
+def find_excursions(deviations: Floats, week_count: int, new_year_weeks: Floats) -> Floats:
     """Return the excursion of each of week_count weeks, which continue past those of deviations.
 
-    deviations are weekly sales relative to their mean, for at most two years.
+    deviations are weekly sales relative to their mean, for at most two years. new_year_weeks
+    holds the fractional week index of each Lunar New Year that the business observes.
     """
     noise = hypot(estimate_noise_variance(deviations) ** 0.5, MIN_NOISE)
     if noise > MAX_NOISE:
         return np.zeros(week_count)
-    peaks = _find_yearly_peaks(deviations, MIN_PEAK_DEVIATION * noise)
+    excursions = deviations - compute_moving_median(deviations, PEAK_BASELINE_WEEK_COUNT)
+    excursions[np.abs(excursions) <= MIN_PEAK_DEVIATION * noise] = 0
+    peaks = _align_with_new_year(_find_yearly_peaks(excursions), excursions, new_year_weeks)
     past_peaks, future_peaks = np.split(peaks[:week_count], [len(deviations)])
     outliers = _find_outliers(deviations - past_peaks, MIN_OUTLIER_DEVIATION * noise)
     return np.concatenate([past_peaks + outliers, future_peaks])
 
 
-def _find_yearly_peaks(deviations: Floats, limit: float) -> Floats:
+def _find_yearly_peaks(excursions: Floats) -> Floats:
     """Return three years of weeks. A peak or trough that both past years had is expected again."""
-    excursions = deviations - compute_moving_median(deviations, PEAK_BASELINE_WEEK_COUNT)
-    signs = np.sign(excursions) * (np.abs(excursions) > limit)
-    first_year = np.flatnonzero(signs[:-YEAR_WEEK_COUNT] * signs[YEAR_WEEK_COUNT:] > 0)
+    first_year = np.flatnonzero(excursions[:-YEAR_WEEK_COUNT] * excursions[YEAR_WEEK_COUNT:] > 0)
     second_year = first_year + YEAR_WEEK_COUNT
     peaks = np.zeros(LOOKBACK_WEEK_COUNT + YEAR_WEEK_COUNT)
     peaks[first_year], peaks[second_year] = excursions[first_year], excursions[second_year]
     peaks[second_year + YEAR_WEEK_COUNT] = (peaks[first_year] + peaks[second_year]) / 2
+    return peaks
+
+
+def _align_with_new_year(peaks: Floats, excursions: Floats, new_year_weeks: Floats) -> Floats:
+    """Return peaks, with the future weeks near a Lunar New Year repeating the previous one."""
+    weeks = np.arange(len(peaks))
+    past_weeks = weeks[: len(excursions)]
+    for previous_week, new_year_week in pairwise(new_year_weeks):
+        previous_weeks = weeks - new_year_week + previous_week
+        aligned = np.interp(previous_weeks, past_weeks, excursions, left=0, right=0)
+        aligned[past_weeks] = excursions
+        peaks = np.where(np.abs(weeks - new_year_week) <= NEW_YEAR_RADIUS_WEEKS, aligned, peaks)
     return peaks
 
 

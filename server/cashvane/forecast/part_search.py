@@ -62,7 +62,7 @@ def find_cluster_starts(amounts: NDArray[np.int64]) -> NDArray[np.int64]:
 
 
 def _find_best_parts(payments: Payments, splitters: Sequence[Splitter]) -> list[Part]:
-    if len(payments) < MIN_OCCURRENCE_COUNT:
+    if len(payments) < MIN_OCCURRENCE_COUNT or payments[0, DAY] == payments[-1, DAY]:
         return []
     whole = _fit_part(payments)
     parts = _find_split_parts(payments, splitters)

@@ -14,6 +14,7 @@ from cashvane.forecast.everyday import project_everyday_flows
 from cashvane.forecast.item_projection import ItemProjection, project_item
 from cashvane.forecast.late_income import compute_delay_corrections
 from cashvane.forecast.ledger import ZERO, Entry, EverydayRows, Ledger, LedgerAccount, OrdinaryRows
+from cashvane.forecast.lunar_new_year import list_lunar_new_years
 from cashvane.forecast.periods import HORIZON_DAYS, YEAR_WEEK_COUNT
 from cashvane.forecast.recurring import RecurringItem
 from cashvane.forecast.sales_index import SalesIndex, fit_sales_index
@@ -84,7 +85,7 @@ def project_cash(
     streams = {
         account.id: build_streams(account, everyday_rows[account.id]) for account in ledger.accounts
     }
-    sales_index = _fit_ledger_index(ledger, streams, items)
+    sales_index = _fit_ledger_index(ledger, streams, items, today)
     # The changes in cash that are not listed as events.
     flows: dict[date, Decimal] = defaultdict(Decimal)
     events: list[CashEvent] = []
@@ -116,14 +117,15 @@ def project_cash(
 
 
 def _fit_ledger_index(
-    ledger: Ledger, streams: Mapping[UUID, list[Stream]], items: list[RecurringItem]
+    ledger: Ledger, streams: Mapping[UUID, list[Stream]], items: list[RecurringItem], today: date
 ) -> SalesIndex:
     monthly_bills = -float(sum(item.monthly_amount for item in items if item.amount < 0))
     weekly_outflow = monthly_bills * 12 / YEAR_WEEK_COUNT + sum(
         stream.get_weekly_mean() for stream in chain(*streams.values()) if stream.sign < 0
     )
     cash_streams = (streams[account.id] for account in ledger.accounts if not account.is_card)
-    return fit_sales_index(chain(*cash_streams), weekly_outflow)
+    new_years = list_lunar_new_years((account.currency for account in ledger.accounts), today)
+    return fit_sales_index(chain(*cash_streams), weekly_outflow, new_years)
 
 
 def _list_item_events(projections: list[ItemProjection]) -> list[CashEvent]:

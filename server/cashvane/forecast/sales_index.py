@@ -2,6 +2,7 @@
 
 from collections.abc import Iterable
 from dataclasses import dataclass
+from datetime import date
 from functools import lru_cache
 
 import numpy as np
@@ -44,7 +45,9 @@ class SalesIndex:
         return np.interp(days, self.days, self.levels)
 
 
-def fit_sales_index(streams: Iterable[Stream], weekly_outflow: float) -> SalesIndex:
+def fit_sales_index(
+    streams: Iterable[Stream], weekly_outflow: float, lunar_new_years: list[date]
+) -> SalesIndex:
     """Fit the index to the inflow that is largest in relation to its noise."""
     inflows = (
         stream
@@ -57,12 +60,14 @@ def fit_sales_index(streams: Iterable[Stream], weekly_outflow: float) -> SalesIn
     weekly_totals = sales.get_weekly_totals()
     deviations = weekly_totals / weekly_totals.mean() - 1
     week_count = len(deviations)
-    excursions = find_excursions(deviations, week_count + FUTURE_WEEK_COUNT)
+    first_day = sales.get_week_midpoints()[0]
+    new_year_weeks = (np.array([day.toordinal() for day in lunar_new_years]) - first_day) / 7
+    excursions = find_excursions(deviations, week_count + FUTURE_WEEK_COUNT, new_year_weeks)
     usual_deviations = deviations - excursions[:week_count]
     baseline = 1 + predict_values(usual_deviations, _build_kernel(week_count))
     future_baseline = _decay_unconfirmed_rise(baseline, 1 + usual_deviations)
     levels = np.concatenate([baseline[:week_count], future_baseline]) + excursions
-    days = sales.get_week_midpoints()[0] + 7 * np.arange(len(levels))
+    days = first_day + 7 * np.arange(len(levels))
     return SalesIndex(days, np.maximum(levels, MIN_LEVEL))
 
 

@@ -1,3 +1,4 @@
+from dataclasses import replace
 from datetime import date, timedelta
 from decimal import Decimal
 from math import cos, pi
@@ -39,9 +40,10 @@ def create_invoices(count, min_age_days, amount=10_000, max_age_days=HISTORY_DAY
     ]
 
 
-def project_daily_flow(entries, first_offset=0, last_offset=28, today=TODAY):
+def project_daily_flow(entries, first_offset=0, last_offset=28, today=TODAY, currency="USD"):
     """Return the mean daily change of the balance between two offsets from today."""
     checking = create_checking(data_start=today - timedelta(HISTORY_DAYS), data_end=today)
+    checking = replace(checking, currency=currency)
     balances = compute_test_forecast(entries, [checking], today=today).projection.balances
     change = balances[today + timedelta(last_offset)] - balances[today + timedelta(first_offset)]
     return float(change) / (last_offset - first_offset)
@@ -158,6 +160,17 @@ def test_expects_a_seasonal_business_to_close():
     sales = create_sales(lambda day: 1000 if 5 <= day.month <= 9 else 0, today)
 
     assert project_daily_flow(sales, 35, 91, today) == pytest.approx(0, abs=30)
+
+
+def test_expects_a_closure_at_lunar_new_year_although_its_date_moves():
+    today, new_years = date(2027, 1, 25), (date(2025, 1, 29), date(2026, 2, 17))
+
+    def get_level(day):
+        return 0 if any(-2 <= (day - new_year).days < 12 for new_year in new_years) else 1000
+
+    flow = project_daily_flow(create_sales(get_level, today), 0, 35, today, "TWD")
+
+    assert flow == pytest.approx(1000 * 21 / 35, rel=0.1)
 
 
 def test_purchases_follow_the_peak_of_sales():
