@@ -48,7 +48,7 @@ def create_api() -> FastAPI:
     """Create the application without a Runtime, which is enough to generate its OpenAPI file."""
     app = FastAPI(
         title="Cashvane",
-        version="1.0.0",
+        version="1.1.0",
         # The documentation pages load scripts from a third-party host.
         docs_url=None,
         redoc_url=None,

@@ -32,7 +32,7 @@ class CashProjection(ResponseModel):
         description="The largest bill of the next 14 days, with the balance at the end of its day."
     )
     upcoming_items: list[UpcomingItem]
-    weekly_everyday_flow: Amount = Field(description="Net flow per week outside upcoming_items.")
+    weekly_everyday_flow: Amount = Field(description="Mean weekly flow outside upcoming_items.")
 
 
 class ForecastReport(Report):
