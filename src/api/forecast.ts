@@ -40,7 +40,13 @@ export function useRecurringItems() {
   const api = useApi();
   return useQuery({
     queryKey: RECURRING_ITEMS_QUERY_KEY,
-    queryFn: ({ signal }) => unwrap(api.GET('/recurring-items', { signal })),
+    queryFn: ({ signal }) =>
+      unwrap(
+        api.GET('/recurring-items', {
+          params: { query: { include_long_intervals: true } },
+          signal,
+        }),
+      ),
   });
 }
 

@@ -10,12 +10,16 @@ from hashlib import sha256
 from itertools import product
 
 from cashvane.forecast.recurring import RecurringItem
-from cashvane.forecast.schedules import Frequency
+from cashvane.forecast.schedule_fitting import ScheduleFit
+from cashvane.forecast.schedules import Frequency, MonthlySchedule
 
 ITEM_KEY_PATTERN = r"^[0-9a-f]{16}-[0-9]{1,20}$"
 # A dismissal does not apply to an item whose amount differs by more than these factors.
 MAX_FIXED_AMOUNT_DRIFT = 1.1
 MAX_VARIABLE_AMOUNT_DRIFT = 1.5
+# One counterparty can have equal yearly bills in different months, so their digests name the month.
+ANNUAL_LABEL_BY_MONTH = {month: f"{Frequency.ANNUAL}|{month}" for month in range(1, 13)}
+SCHEDULE_LABELS = (*Frequency, *ANNUAL_LABEL_BY_MONTH.values())
 
 
 @dataclass(frozen=True, slots=True)
@@ -40,8 +44,10 @@ def translate_item_keys(item_keys: Collection[str], aliases: Mapping[str, str]) 
     if not item_keys:
         return set()
     digests = {
-        _build_digest(key, is_income, frequency): _build_digest(alias, is_income, frequency)
-        for (key, alias), is_income, frequency in product(aliases.items(), (False, True), Frequency)
+        _build_digest(key, is_income, label): _build_digest(alias, is_income, label)
+        for (key, alias), is_income, label in product(
+            aliases.items(), (False, True), SCHEDULE_LABELS
+        )
     }
     return {
         f"{digests[digest]}-{amount}"
@@ -51,12 +57,18 @@ def translate_item_keys(item_keys: Collection[str], aliases: Mapping[str, str]) 
 
 
 def _build_key(item: RecurringItem) -> str:
-    digest = _build_digest(item.counterparty_key, item.amount > 0, item.fit.frequency)
+    digest = _build_digest(item.counterparty_key, item.amount > 0, _get_schedule_label(item.fit))
     return f"{digest}-{round(abs(item.amount) * 100)}"
 
 
-def _build_digest(counterparty_key: str, is_income: bool, frequency: Frequency) -> str:
-    return sha256(f"{counterparty_key}|{is_income}|{frequency}".encode()).hexdigest()[:16]
+def _get_schedule_label(fit: ScheduleFit) -> str:
+    if fit.frequency is Frequency.ANNUAL and isinstance(fit.schedule, MonthlySchedule):
+        return ANNUAL_LABEL_BY_MONTH[fit.schedule.anchor_month]
+    return fit.frequency
+
+
+def _build_digest(counterparty_key: str, is_income: bool, schedule_label: str) -> str:
+    return sha256(f"{counterparty_key}|{is_income}|{schedule_label}".encode()).hexdigest()[:16]
 
 
 def find_item_index(keyed_items: list[KeyedItem], key: str) -> int | None:

@@ -4,12 +4,15 @@ from collections import defaultdict
 from collections.abc import Iterator
 from dataclasses import dataclass
 from itertools import count
+from typing import NamedTuple
 
 import numpy as np
 from numpy.typing import NDArray
 
 from cashvane.forecast.ledger import EntryKind, EverydayRows, Ledger
+from cashvane.forecast.long_interval_fitting import MIN_YEARLY_OCCURRENCE_COUNT
 from cashvane.forecast.partitioning import POSTING_DTYPE
+from cashvane.forecast.periods import LOOKBACK_DAYS
 from cashvane.forecast.schedule_fitting import MIN_OCCURRENCE_COUNT
 
 RECURRING_KINDS = (EntryKind.ORDINARY, EntryKind.EXTERNAL_TRANSFER, EntryKind.ONE_TIME)
@@ -17,6 +20,17 @@ RECURRING_KINDS = (EntryKind.ORDINARY, EntryKind.EXTERNAL_TRANSFER, EntryKind.ON
 MAX_COUNTERPARTY_ROW_COUNT = 1400
 # Bounds the time of recurrence detection. The other counterparties count as everyday flows.
 MAX_CANDIDATE_COUNT = 2000
+# A yearly or half-yearly bill is at least this share of the outflow of an average month.
+MIN_MATERIAL_SHARE = 0.02
+DAYS_PER_MONTH = 30
+
+
+class Candidate(NamedTuple):
+    counterparty_key: str
+    row_indexes: NDArray[np.int64]
+    serialized_postings: bytes
+    # It has enough material outflows for a yearly bill.
+    is_material: bool
 
 
 @dataclass(frozen=True, slots=True)
@@ -33,19 +47,32 @@ class PostingTable:
     # Posted and ORDINARY.
     can_be_everyday: NDArray[np.bool_]
 
-    def generate_candidates(self) -> Iterator[tuple[str, NDArray[np.int64], bytes]]:
-        """Yield the key, row indexes and serialized postings of each counterparty to search."""
+    def compute_material_amount(self) -> float:
+        """Return the smallest yearly or half-yearly bill to detect, in unsigned hundredths."""
+        days, hundredths = self.postings["day"], self.postings["hundredths"]
+        if not len(days):
+            return 0
+        outflow = -np.minimum(hundredths, 0).sum(where=~self.postings["is_one_time"])
+        day_count = min(np.ptp(days) + 1, LOOKBACK_DAYS)
+        return float(outflow / day_count * DAYS_PER_MONTH * MIN_MATERIAL_SHARE)
+
+    def generate_candidates(self, material_amount: float) -> Iterator[Candidate]:
+        """Yield each counterparty to search."""
         row_counts = np.bincount(self.counterparty_ids)
+        material_ids = self.counterparty_ids[self.postings["hundredths"] <= -material_amount]
+        material_counts = np.bincount(material_ids, minlength=len(row_counts))
+        is_material = material_counts >= MIN_YEARLY_OCCURRENCE_COUNT
         ends = np.cumsum(row_counts)
         starts, stops = (ends - row_counts).tolist(), ends.tolist()
         # numpy sorts integers of up to 16 bits in linear time.
         sort_keys = self.counterparty_ids.astype(np.min_scalar_type(len(row_counts)))
         indexes = np.argsort(sort_keys, kind="stable")
         serialized, size = self.postings.take(indexes).tobytes(), POSTING_DTYPE.itemsize
-        for counterparty_id in self._select_candidate_ids(row_counts):
+        for counterparty_id in self._select_candidate_ids(row_counts, is_material):
             start, stop = starts[counterparty_id], stops[counterparty_id]
             key = self.counterparty_keys[counterparty_id]
-            yield key, indexes[start:stop], serialized[start * size : stop * size]
+            postings = serialized[start * size : stop * size]
+            yield Candidate(key, indexes[start:stop], postings, is_material.item(counterparty_id))
 
     def select_everyday_rows(
         self, account_index: int, is_in_series: NDArray[np.bool_]
@@ -57,13 +84,14 @@ class PostingTable:
             counterparty_ids=self.counterparty_ids[mask],
         )
 
-    def _select_candidate_ids(self, row_counts: NDArray[np.int64]) -> list[int]:
+    def _select_candidate_ids(
+        self, row_counts: NDArray[np.int64], is_material: NDArray[np.bool_]
+    ) -> list[int]:
         """Return the counterparties within the limits, largest mean amount first."""
         totals = np.bincount(self.counterparty_ids, np.abs(self.postings["hundredths"]))
         ids = np.argsort(-totals / row_counts, kind="stable")
-        can_recur = (row_counts >= MIN_OCCURRENCE_COUNT) & (
-            row_counts <= MAX_COUNTERPARTY_ROW_COUNT
-        )
+        has_enough_rows = is_material | (row_counts >= MIN_OCCURRENCE_COUNT)
+        can_recur = has_enough_rows & (row_counts <= MAX_COUNTERPARTY_ROW_COUNT)
         candidate_ids: list[int] = ids[can_recur[ids]][:MAX_CANDIDATE_COUNT].tolist()
         return candidate_ids
 

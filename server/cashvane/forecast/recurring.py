@@ -10,10 +10,13 @@ import numpy as np
 
 from cashvane.forecast.amounts import estimate_amount, find_price_before_rise, has_fixed_amount
 from cashvane.forecast.ledger import EverydayRows, Ledger, LedgerAccount
+from cashvane.forecast.long_interval_search import partition_material_postings
+from cashvane.forecast.lunar_new_year import observes_lunar_new_year
 from cashvane.forecast.partitioning import Series, partition_postings
 from cashvane.forecast.posting_table import build_posting_table
 from cashvane.forecast.schedule_fitting import FREQUENCY_LIMITS, ScheduleFit
 from cashvane.forecast.schedules import (
+    LONG_INTERVAL_FREQUENCIES,
     OCCURRENCES_PER_YEAR,
     MonthlySchedule,
     WeekendShift,
@@ -22,8 +25,8 @@ from cashvane.forecast.schedules import (
 
 # Overdue income is not counted on for this long; an overdue bill is expected at once.
 OVERDUE_INCOME_DELAY = timedelta(7)
-# Longer than the gap to the next due date of any frequency, even after an early payment.
-NEXT_DATE_SEARCH_DAYS = 120
+# The next due date is within the frequency's longest gap plus this, even after an early payment.
+NEXT_DATE_MARGIN_DAYS = 60
 
 
 @dataclass(frozen=True, slots=True)
@@ -61,7 +64,8 @@ class RecurringItem:
     def get_next_occurrence(self, today: date) -> Occurrence:
         # A statement can hold rows that are dated in the future.
         start = max(today, self.fit.last_due_date)
-        occurrences = self.list_occurrences(start + timedelta(NEXT_DATE_SEARCH_DAYS))
+        search_days = FREQUENCY_LIMITS[self.fit.frequency].max_gap + NEXT_DATE_MARGIN_DAYS
+        occurrences = self.list_occurrences(start + timedelta(search_days))
         return next(occurrence for occurrence in occurrences if occurrence.expected_date >= today)
 
     def get_holiday_shift(self) -> WeekendShift:
@@ -91,8 +95,16 @@ def detect_recurring_items(ledger: Ledger) -> Detection:
     table = build_posting_table(ledger)
     items: list[RecurringItem] = []
     is_in_series = np.zeros(len(table.postings), np.bool_)
-    for counterparty_key, row_indexes, postings in table.generate_candidates():
-        for series in partition_postings(postings):
+    material_amount = table.compute_material_amount()
+    is_lunar = observes_lunar_new_year(account.currency for account in ledger.accounts)
+    candidates = table.generate_candidates(material_amount)
+    for counterparty_key, row_indexes, postings, is_material in candidates:
+        counterparty_series = (
+            partition_material_postings(postings, material_amount, is_lunar)
+            if is_material
+            else partition_postings(postings)
+        )
+        for series in counterparty_series:
             series_indexes = row_indexes[series.posting_indexes]
             is_in_series[series_indexes] = True
             latest_index = series_indexes[-1]
@@ -127,7 +139,8 @@ def _build_item(
 ) -> RecurringItem:
     amounts = list(series.amounts_by_date.values())
     previous_price = None if series.is_income else find_price_before_rise(amounts)
-    amount = estimate_amount(amounts) if previous_price is None else amounts[-1]
+    uses_latest = previous_price is not None or series.fit.frequency in LONG_INTERVAL_FREQUENCIES
+    amount = amounts[-1] if uses_latest else estimate_amount(amounts)
     return RecurringItem(
         counterparty_key=counterparty_key,
         name=name,

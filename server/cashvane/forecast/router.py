@@ -1,7 +1,7 @@
 from functools import partial
 from typing import Annotated
 
-from fastapi import APIRouter, Path, Response
+from fastapi import APIRouter, Path, Query, Response
 
 from cashvane.dependencies import AppRuntime, CurrentUser, DatabaseSession
 from cashvane.forecast import service
@@ -13,6 +13,9 @@ from cashvane.reports.context import CurrentReportContext
 router = APIRouter(tags=["forecast"])
 
 ItemKey = Annotated[str, Path(pattern=ITEM_KEY_PATTERN)]
+IncludeLongIntervals = Annotated[
+    bool, Query(description="Also list and total the semiannual and annual items.")
+]
 
 
 @router.get("/forecast", response_model=ForecastReport)
@@ -23,10 +26,15 @@ def get_forecast(context: CurrentReportContext, user: CurrentUser, runtime: AppR
 
 @router.get("/recurring-items", response_model=RecurringItemsReport)
 def list_recurring_items(
-    context: CurrentReportContext, user: CurrentUser, runtime: AppRuntime
+    context: CurrentReportContext,
+    user: CurrentUser,
+    runtime: AppRuntime,
+    include_long_intervals: IncludeLongIntervals = False,
 ) -> Response:
-    create_report = partial(service.create_recurring_items_report, context)
-    return get_cached_report(runtime, user, context.today, RecurringItemsReport, create_report)
+    create_report = partial(service.create_recurring_items_report, context, include_long_intervals)
+    return get_cached_report(
+        runtime, user, context.today, RecurringItemsReport, create_report, include_long_intervals
+    )
 
 
 @router.put("/recurring-items/{item_key}/dismissal", status_code=204)

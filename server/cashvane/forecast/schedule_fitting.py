@@ -9,8 +9,10 @@ from functools import lru_cache
 from itertools import pairwise, product
 from statistics import median, median_low, mode
 
+from cashvane.forecast.lunar_new_year import LunarNewYearSchedule
 from cashvane.forecast.schedules import (
     LAST_DAY_OF_MONTH,
+    LONG_INTERVAL_FREQUENCIES,
     Frequency,
     IntervalSchedule,
     MonthlySchedule,
@@ -68,13 +70,16 @@ FREQUENCY_LIMITS = {
     Frequency.SEMIMONTHLY: FrequencyLimits(13, 18, tolerance=3, overdue=6, stopped=19),
     Frequency.MONTHLY: FrequencyLimits(25, 37, tolerance=10, overdue=25, stopped=25),
     Frequency.QUARTERLY: FrequencyLimits(84, 98, tolerance=10, overdue=25, stopped=25),
+    Frequency.SEMIANNUAL: FrequencyLimits(181, 184, tolerance=10, overdue=30, stopped=30),
+    # A lunar year has 353 to 385 days.
+    Frequency.ANNUAL: FrequencyLimits(353, 385, tolerance=14, overdue=30, stopped=30),
 }
 
 
 @dataclass(frozen=True, slots=True)
 class ScheduleFit:
     frequency: Frequency
-    schedule: Schedule
+    schedule: Schedule | LunarNewYearSchedule
     # The due date that the most recent posting settled.
     last_due_date: date
     # Fitted posting dates that settle no due date, such as an off-cycle payroll run.
@@ -115,7 +120,9 @@ def _list_possible_frequencies(days: Sequence[int]) -> list[Frequency]:
     return [
         frequency
         for frequency, limits in FREQUENCY_LIMITS.items()
-        if limits.min_gap <= median_gap <= limits.max_gap and limits.allows_gaps(gaps)
+        if limits.min_gap <= median_gap <= limits.max_gap
+        and frequency not in LONG_INTERVAL_FREQUENCIES
+        and limits.allows_gaps(gaps)
     ]
 
 
@@ -229,7 +236,7 @@ def _match_on_time_postings(
     due_dates: Sequence[date], posting_dates: Sequence[date], tolerance: int
 ) -> dict[date, date]:
     """Return the posting date of each due date that has one within tolerance days."""
-    nearest_dates = {due: _find_nearest_date(posting_dates, due) for due in due_dates}
+    nearest_dates = {due: find_nearest_date(posting_dates, due) for due in due_dates}
     return {
         due: posted
         for due, posted in nearest_dates.items()
@@ -256,6 +263,6 @@ def _match_late_postings(
     return late
 
 
-def _find_nearest_date(dates: Sequence[date], target: date) -> date:
+def find_nearest_date(dates: Sequence[date], target: date) -> date:
     index = bisect_left(dates, target)
     return min(dates[max(index - 1, 0) : index + 1], key=lambda day: abs(day - target))

@@ -17,7 +17,12 @@ class Frequency(StrEnum):
     SEMIMONTHLY = "semimonthly"
     MONTHLY = "monthly"
     QUARTERLY = "quarterly"
+    SEMIANNUAL = "semiannual"
+    ANNUAL = "annual"
 
+
+# Too rare for the search of schedule_fitting; long_interval_search finds them.
+LONG_INTERVAL_FREQUENCIES = frozenset({Frequency.SEMIANNUAL, Frequency.ANNUAL})
 
 OCCURRENCES_PER_YEAR = {
     Frequency.WEEKLY: 52,
@@ -25,6 +30,8 @@ OCCURRENCES_PER_YEAR = {
     Frequency.SEMIMONTHLY: 24,
     Frequency.MONTHLY: 12,
     Frequency.QUARTERLY: 4,
+    Frequency.SEMIANNUAL: 2,
+    Frequency.ANNUAL: 1,
 }
 
 

@@ -15,6 +15,7 @@ from cashvane.forecast.models import RecurringDismissal
 from cashvane.forecast.periods import MIN_HISTORY_DAYS
 from cashvane.forecast.queries import DISMISSED_KEYS_QUERY
 from cashvane.forecast.responses import create_cash_projection, create_recurring_item
+from cashvane.forecast.schedules import LONG_INTERVAL_FREQUENCIES
 from cashvane.forecast.schemas import ForecastReport, RecurringItemsReport
 from cashvane.reports.balances import AccountWithConnection, calculate_balances, load_accounts
 from cashvane.reports.context import ReportContext
@@ -44,9 +45,16 @@ def create_forecast_report(context: ReportContext) -> ForecastReport:
     )
 
 
-def create_recurring_items_report(context: ReportContext) -> RecurringItemsReport:
+def create_recurring_items_report(
+    context: ReportContext, include_long_intervals: bool
+) -> RecurringItemsReport:
+    """Apps up to version 1.1.0 have no label for LONG_INTERVAL_FREQUENCIES, and do not ask."""
     accounts = load_accounts(context)
-    keyed_items = _load_keyed_items(context, accounts)
+    keyed_items = [
+        keyed
+        for keyed in _load_keyed_items(context, accounts)
+        if include_long_intervals or keyed.item.fit.frequency not in LONG_INTERVAL_FREQUENCIES
+    ]
     balances = calculate_balances(context, accounts)
     all_balances = balances.cash + balances.cards_owed
     items = [create_recurring_item(context, keyed) for keyed in keyed_items]

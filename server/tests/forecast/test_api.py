@@ -57,6 +57,11 @@ def dismissal_path(owner, checking):
     return f"/recurring-items/{list_items(owner)[0]['key']}/dismissal"
 
 
+@pytest.fixture
+def overdue_yearly_bill(owner, checking):
+    add_series(owner, checking, "HARTFORD", "-6000", ["2024-05-20", "2025-05-20"])
+
+
 def test_a_new_owner_has_no_forecast(owner):
     report = owner.get_json("/forecast")
 
@@ -111,6 +116,26 @@ def test_monthly_totals_convert_each_frequency(owner, checking):
     report = owner.get_json("/recurring-items")
 
     assert (report["monthly_bills"], report["monthly_income"]) == ("13000.00", "9000.00")
+
+
+@pytest.mark.usefixtures("overdue_yearly_bill")
+def test_a_yearly_bill_is_listed_only_on_request(owner):
+    default_report = owner.get_json("/recurring-items")
+    report = owner.get_json("/recurring-items", include_long_intervals=True)
+
+    assert (default_report["items"], default_report["monthly_bills"]) == ([], "0.00")
+    assert [item["frequency"] for item in report["items"]] == ["annual"]
+    assert report["monthly_bills"] == "500.00"
+
+
+@pytest.mark.usefixtures("overdue_yearly_bill")
+def test_dismissing_a_yearly_bill_removes_it_from_the_forecast(owner):
+    assert get_last_balance(owner) == "4000.00"
+    [item] = owner.get_json("/recurring-items", include_long_intervals=True)["items"]
+
+    owner.put(f"/recurring-items/{item['key']}/dismissal").raise_for_status()
+
+    assert get_last_balance(owner) == "10000.00"
 
 
 def test_transfers_to_savings_leave_cash_unchanged(owner, checking):

@@ -37,6 +37,38 @@ test('lists an item with its next date and amount', async () => {
   expect(screen.getByText('−$6,000.00')).toBeOnTheScreen();
 });
 
+test('requests the yearly and half-yearly items', async () => {
+  const { server } = await renderItem();
+  await screen.findByText('Gusto');
+
+  const [request] = server.getRequests('GET', '/recurring-items');
+
+  expect(request?.query).toEqual({ include_long_intervals: 'true' });
+});
+
+test.each([
+  ['semiannual', 'Every 6 months'],
+  ['annual', 'Yearly'],
+] as const)('labels the %s frequency', async (frequency, label) => {
+  await renderItem({ frequency });
+
+  expect(await screen.findByText(label)).toBeOnTheScreen();
+});
+
+test('shows the year of the next date of a yearly item', async () => {
+  await renderItem({ frequency: 'annual', next_date: '2027-06-04' });
+
+  expect(await screen.findByText('Next Jun 4, 2027')).toBeOnTheScreen();
+});
+
+test('shows the year of the last date of a yearly item', async () => {
+  await renderItem({ frequency: 'annual', last_date: '2025-06-19' });
+
+  await pressButton(/Gusto/);
+
+  expect(screen.getByText('Thu, Jun 19, 2025')).toBeOnTheScreen();
+});
+
 test('marks a price rise', async () => {
   await renderItem({ previous_amount: '-5500.00' });
 

@@ -23,6 +23,8 @@ export function RecurringItemDetails({
   const { t } = useTranslation();
   const { formatDate, formatMoney } = useFormat();
   const offlineReason = useOfflineReason();
+  const dateStyle =
+    item.frequency === 'annual' ? 'weekdayDate' : 'weekdayMonthDay';
   return (
     <View style={styles.details}>
       <View>
@@ -46,11 +48,11 @@ export function RecurringItemDetails({
         />
         <DetailRow
           label={t('forecast.recurring.details.nextDate')}
-          value={formatDate(item.next_date, 'weekdayMonthDay')}
+          value={formatDate(item.next_date, dateStyle)}
         />
         <DetailRow
           label={t('forecast.recurring.details.lastDate')}
-          value={formatDate(item.last_date, 'weekdayMonthDay')}
+          value={formatDate(item.last_date, dateStyle)}
         />
         <DetailRow
           label={t('forecast.recurring.details.account')}

@@ -27,7 +27,10 @@ export function RecurringItemRow({ item, currency, onPress }: Props) {
   const nextDateLabel = item.is_overdue
     ? t('forecast.recurring.overdue')
     : t('forecast.recurring.next', {
-        date: formatDate(item.next_date, 'monthDay'),
+        date: formatDate(
+          item.next_date,
+          item.frequency === 'annual' ? 'date' : 'monthDay',
+        ),
       });
   return (
     <ItemRow
