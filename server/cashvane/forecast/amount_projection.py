@@ -26,6 +26,8 @@ class SalesElasticity:
     standard_deviation: float
 
 
+# Regressing sales on the index that is fitted to them would amplify the index's own noise.
+SALES_ELASTICITY = SalesElasticity(1, 0)
 EVERYDAY_ELASTICITY = SalesElasticity(0.85, 0.35)
 RECURRING_ELASTICITY = SalesElasticity(0.5, 0.4)
 

@@ -40,6 +40,8 @@ class SalesIndex:
     days: Floats
     # 1 is the mean of the history.
     levels: Floats
+    # The inflow that the index is fitted to. None if the index is flat.
+    sales: Stream | None = None
 
     def get_levels(self, days: Floats) -> Floats:
         return np.interp(days, self.days, self.levels)
@@ -68,7 +70,7 @@ def fit_sales_index(
     future_baseline = _decay_unconfirmed_rise(baseline, 1 + usual_deviations)
     levels = np.concatenate([baseline[:week_count], future_baseline]) + excursions
     days = first_day + 7 * np.arange(len(levels))
-    return SalesIndex(days, np.maximum(levels, MIN_LEVEL))
+    return SalesIndex(days, np.maximum(levels, MIN_LEVEL), sales)
 
 
 def _decay_unconfirmed_rise(baseline: Floats, past_levels: Floats) -> Floats:

@@ -139,7 +139,7 @@ def _search_schedules(
         max_error = int(len(dates) * tolerance * max_mean_error_share)
         for schedule in _generate_schedules(frequency, dates):
             if best_fit:
-                max_error = min(max_error, best_fit.total_error - 1)
+                max_error = min(max_error, _get_max_error_to_replace(best_fit, schedule))
                 if max_error < 0:
                     return best_fit
             if not _exceeds_error(schedule, dates, tolerance, max_error):
@@ -147,6 +147,16 @@ def _search_schedules(
                 if fit and fit.total_error <= max_error:
                     best_fit = fit
     return best_fit
+
+
+def _get_max_error_to_replace(fit: ScheduleFit, schedule: Schedule) -> int:
+    """Late postings can favor an offset by chance, so it must halve the error."""
+    max_error = fit.total_error - 1
+    return max_error // 2 if _has_offset(schedule) and not _has_offset(fit.schedule) else max_error
+
+
+def _has_offset(schedule: Schedule | LunarNewYearSchedule) -> bool:
+    return isinstance(schedule, MonthlySchedule) and schedule.offset_days > 0
 
 
 def _exceeds_error(

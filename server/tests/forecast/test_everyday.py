@@ -188,6 +188,12 @@ def test_does_not_count_on_a_rare_invoice_in_the_next_days():
     assert project_daily_flow(invoices, 0, 2) == 0
 
 
+def test_does_not_expect_a_rare_purchase_in_the_next_days():
+    purchases = create_invoices(count=24, min_age_days=1, amount=-10_000)
+
+    assert project_daily_flow(purchases, 0, 2) == 0
+
+
 def test_irregular_income_that_stopped_is_not_projected():
     invoices = create_invoices(count=180, min_age_days=84)
 

@@ -221,6 +221,16 @@ def test_detects_a_bill_that_is_due_a_fixed_period_after_each_statement():
     assert next_dates == parse_dates("07-10 08-09")
 
 
+def test_two_late_payments_do_not_move_a_due_day():
+    dates = parse_dates("01-15 02-15 03-22 04-15 05-15")
+    dates = [date(2025, 10, 15), date(2025, 11, 15), date(2025, 12, 22), *dates]
+
+    (item,) = detect_items(create_entries("Supplier", dates, -900))
+
+    next_dates = [each.expected_date for each in item.list_occurrences(parse_date("07-31"))]
+    assert next_dates == parse_dates("06-15 07-15")
+
+
 def test_an_item_with_rows_far_in_the_future_has_a_next_date():
     (item,) = detect_items(create_entries("Rent", list_monthly_dates("11-02", 12), -5000))
 
