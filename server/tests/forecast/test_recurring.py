@@ -1,4 +1,4 @@
-from datetime import timedelta
+from datetime import date, timedelta
 from random import Random
 
 import pytest
