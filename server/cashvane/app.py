@@ -20,6 +20,7 @@ from cashvane.rules.router import router as rules_router
 from cashvane.runtime import Runtime
 from cashvane.statements.router import router as statements_router
 from cashvane.transactions.router import router as transactions_router
+from cashvane.version import VERSION
 
 # The statement upload routes override this limit.
 MAX_BODY_BYTES = 128 * 1024
@@ -48,7 +49,7 @@ def create_api() -> FastAPI:
     """Create the application without a Runtime, which is enough to generate its OpenAPI file."""
     app = FastAPI(
         title="Cashvane",
-        version="1.1.0",
+        version=VERSION,
         # The documentation pages load scripts from a third-party host.
         docs_url=None,
         redoc_url=None,

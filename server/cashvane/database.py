@@ -55,3 +55,14 @@ def lock_user_data(session: Session, user_id: UUID) -> None:
     # A separate statement, whose snapshot includes what the lock's previous holder committed.
     if session.exec(_USER_ID, params={"user_id": user_id}).first() is None:
         raise UserDeletedError
+
+
+def lock_user_row(session: Session, user_id: UUID) -> bool:
+    """Return whether the user exists, and block their deletion, but no writer, until commit."""
+    query = _USER_ID.with_for_update(read=True, key_share=True)
+    return session.exec(query, params={"user_id": user_id}).first() is not None
+
+
+def start_snapshot(session: Session) -> None:
+    """Begin a transaction in which every statement sees the same committed data."""
+    session.connection(execution_options={"isolation_level": "REPEATABLE READ"})

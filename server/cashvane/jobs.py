@@ -14,6 +14,7 @@ class JobName(StrEnum):
     SYNC_CONNECTION = "sync_connection"
     REVOKE_LINK = "revoke_link"
     RECLASSIFY_TRANSACTIONS = "reclassify_transactions"
+    REFRESH_FORECAST = "refresh_forecast"
     REFRESH_STATISTICS = "refresh_statistics"
     ENQUEUE_DUE_JOBS = "enqueue_due_jobs"
     DELETE_EXPIRED_ROWS = "delete_expired_rows"

@@ -10,6 +10,7 @@ from celery import Celery, signals
 
 from cashvane.categories.reclassification import continue_reclassification
 from cashvane.connections.revocations import revoke_link
+from cashvane.forecast.stored_results import refresh_forecast
 from cashvane.ingestion.statistics import refresh_statistics
 from cashvane.jobs import JobName
 from cashvane.runtime import Runtime
@@ -54,6 +55,9 @@ def create_worker(runtime: Runtime) -> Celery:
         celery,
         JobName.RECLASSIFY_TRANSACTIONS,
         lambda user_id: continue_reclassification(runtime, UUID(user_id)),
+    )
+    _register_job(
+        celery, JobName.REFRESH_FORECAST, lambda user_id: refresh_forecast(runtime, UUID(user_id))
     )
     _register_job(celery, JobName.REFRESH_STATISTICS, lambda: refresh_statistics(runtime))
     _register_job(celery, JobName.ENQUEUE_DUE_JOBS, lambda: enqueue_due_jobs(runtime))

@@ -1,6 +1,6 @@
 """Database sessions whose events and jobs are sent only after the commit."""
 
-from collections.abc import Iterator
+from collections.abc import Iterable, Iterator
 from contextlib import contextmanager
 from uuid import UUID
 
@@ -12,7 +12,8 @@ from sqlmodel import Session, col, update
 
 from cashvane.auth.models import User
 from cashvane.events.channels import get_event_channel
-from cashvane.events.schemas import ChangeEvent, Resource
+from cashvane.events.schemas import FORECAST_INPUTS, ChangeEvent, Resource
+from cashvane.jobs import JobName
 from cashvane.report_cache import get_report_cache_key
 from cashvane.runtime import Runtime
 
@@ -26,13 +27,19 @@ _INCREMENT_DATA_VERSION = (
 
 
 def record_change(session: Session, user_id: UUID, *resources: Resource) -> None:
-    """At commit, invalidate the user's cached reports and tell their devices to refetch."""
+    """At commit, invalidate the user's reports, refresh their forecast and notify their devices."""
     session.info.setdefault("changes", {}).setdefault(user_id, set()).update(resources)
 
 
 def enqueue_job(session: Session, task_name: str, *arguments: str) -> None:
     """Send the Celery task `task_name` after the commit."""
     session.info.setdefault("jobs", []).append((task_name, arguments))
+
+
+def publish_change(runtime: Runtime, user_id: UUID, resources: Iterable[Resource]) -> None:
+    """Tell the user's devices to refetch `resources` now. Writers use `record_change` instead."""
+    event = ChangeEvent(resources=sorted(resources))
+    runtime.redis.publish(get_event_channel(runtime.settings, user_id), event.model_dump_json())
 
 
 def create_session(runtime: Runtime) -> Session:
@@ -53,9 +60,9 @@ def commit_session(runtime: Runtime, session: Session) -> None:
         for user_id, resources in changes.items():
             # data_version already invalidated the reports; this erases those of deleted data.
             runtime.redis.delete(get_report_cache_key(runtime, user_id))
-            event = ChangeEvent(resources=sorted(resources))
-            channel = get_event_channel(runtime.settings, user_id)
-            runtime.redis.publish(channel, event.model_dump_json())
+            publish_change(runtime, user_id, resources)
+            if resources & FORECAST_INPUTS:
+                runtime.celery.send_task(JobName.REFRESH_FORECAST, [str(user_id)])
     except (BrokerError, RedisError):
         # The scheduler finds due work in PostgreSQL, and devices refetch when they reconnect.
         logger.warning("redis_unavailable", exc_info=True)

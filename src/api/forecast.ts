@@ -16,7 +16,7 @@ export type RecurringItemsReport =
   components['schemas']['RecurringItemsReport'];
 export type RecurringItem = components['schemas']['RecurringItemResponse'];
 
-export const FORECAST_RESOURCES: readonly Resource[] = [
+const FORECAST_RESOURCES: readonly Resource[] = [
   'accounts',
   'transactions',
   'profile',

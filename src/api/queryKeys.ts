@@ -4,7 +4,25 @@ import { waitWhileOnline } from './waitWhileOnline';
 
 /** The names that the server sends on /events when data changes. */
 export type Resource =
-  'profile' | 'accounts' | 'transactions' | 'categories' | 'rules' | 'planning';
+  | 'profile'
+  | 'accounts'
+  | 'transactions'
+  | 'categories'
+  | 'rules'
+  | 'planning'
+  | 'forecast';
+
+/**
+ * After a change, the server computes these queries in the background and then sends 'forecast'.
+ * They wait for that event until the timeout, because an earlier request would repeat the work.
+ */
+const FORECAST_QUERY_NAMES: unknown[] = ['forecast', 'recurringItems'];
+export const FORECAST_EVENT_TIMEOUT_MS = 1500;
+
+const forecastTimers = new WeakMap<
+  QueryClient,
+  ReturnType<typeof setTimeout>
+>();
 
 /**
  * Builds the key of a query that is refetched when any of `resources` changes.
@@ -22,6 +40,46 @@ export function hasParams(queryKey: QueryKey): boolean {
   return queryKey[2] !== undefined;
 }
 
+function isForecastQuery({ queryKey }: Query): boolean {
+  return FORECAST_QUERY_NAMES.includes(queryKey[0]);
+}
+
+function dependsOnAny(
+  { queryKey }: Query,
+  resources: readonly Resource[],
+): boolean {
+  const dependencies = queryKey[1];
+  return (
+    Array.isArray(dependencies) &&
+    resources.some(resource => dependencies.includes(resource))
+  );
+}
+
+export function cancelForecastRefetch(queryClient: QueryClient): void {
+  clearTimeout(forecastTimers.get(queryClient));
+}
+
+/** The timer outlives a 'forecast' event, which can be for an earlier change. */
+function deferForecastRefetch(
+  queryClient: QueryClient,
+  resources: readonly Resource[],
+): void {
+  const predicate = (query: Query) =>
+    isForecastQuery(query) && dependsOnAny(query, resources);
+  if (queryClient.getQueryCache().findAll({ predicate }).length === 0) {
+    return;
+  }
+  void queryClient.invalidateQueries({ predicate, refetchType: 'none' });
+  cancelForecastRefetch(queryClient);
+  forecastTimers.set(
+    queryClient,
+    setTimeout(
+      () => invalidateResources(queryClient, ['forecast']),
+      FORECAST_EVENT_TIMEOUT_MS,
+    ),
+  );
+}
+
 /**
  * Refetches the mounted queries that depend on `resources` and marks the others stale.
  * Resolves when the refetches end or the app goes offline.
@@ -30,17 +88,14 @@ export async function invalidateResources(
   queryClient: QueryClient,
   resources: readonly Resource[],
 ): Promise<void> {
-  function dependsOnResources({ queryKey }: Query): boolean {
-    const dependencies = queryKey[1];
-    return (
-      Array.isArray(dependencies) &&
-      resources.some(resource => dependencies.includes(resource))
-    );
+  const includesForecast = resources.includes('forecast');
+  if (!includesForecast) {
+    deferForecastRefetch(queryClient, resources);
   }
+  const predicate = (query: Query) =>
+    isForecastQuery(query) ? includesForecast : dependsOnAny(query, resources);
 
   // Invalidation reuses a first fetch in flight, whose reply may predate the change.
-  await queryClient.cancelQueries({ predicate: dependsOnResources });
-  await waitWhileOnline(
-    queryClient.invalidateQueries({ predicate: dependsOnResources }),
-  );
+  await queryClient.cancelQueries({ predicate });
+  await waitWhileOnline(queryClient.invalidateQueries({ predicate }));
 }

@@ -10,6 +10,11 @@ class Resource(StrEnum):
     CATEGORIES = "categories"
     RULES = "rules"
     PLANNING = "planning"
+    # The worker has stored a new forecast, following a change of one of FORECAST_INPUTS.
+    FORECAST = "forecast"
+
+
+FORECAST_INPUTS = {Resource.PROFILE, Resource.ACCOUNTS, Resource.TRANSACTIONS, Resource.PLANNING}
 
 
 class EventAuthentication(BaseModel):

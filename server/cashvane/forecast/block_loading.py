@@ -5,6 +5,7 @@ invalidate it.
 """
 
 from collections import defaultdict
+from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date
 from threading import Lock
@@ -16,8 +17,7 @@ from cachetools import LRUCache
 from cashvane.accounts.models import AccountType
 from cashvane.forecast import queries
 from cashvane.forecast.row_blocks import RowBlock, parse_row_block
-from cashvane.months import get_month
-from cashvane.reports.context import ReportContext
+from cashvane.reports.context import AnyRow, ReportContext
 
 # Per process. A row takes about 50 bytes.
 MAX_CACHED_ROW_COUNT = 1_000_000
@@ -51,12 +51,13 @@ _cache: LRUCache[AccountMonth, CachedBlock] = LRUCache(MAX_CACHED_ROW_COUNT, _ge
 _cache_lock = Lock()
 
 
-def load_histories(context: ReportContext, start_date: date) -> dict[UUID, AccountHistory]:
-    """Return the history of each of the user's accounts, from the month of start_date on."""
-    accounts = context.fetch_rows(queries.CHECKSUMS_QUERY, start_month=get_month(start_date))
+def load_histories(
+    context: ReportContext, checksum_rows: Sequence[AnyRow]
+) -> dict[UUID, AccountHistory]:
+    """Return the history of each account in checksum_rows, the result of CHECKSUMS_QUERY."""
     versions: dict[AccountMonth, Version] = {
         (account_id, month): (account_type, checksum)
-        for account_id, account_type, _, months, checksums in accounts
+        for account_id, account_type, _, months, checksums in checksum_rows
         for month, checksum in zip(months or (), checksums or (), strict=True)
     }
     blocks = _get_cached_blocks(versions)
@@ -68,7 +69,7 @@ def load_histories(context: ReportContext, start_date: date) -> dict[UUID, Accou
             blocks_by_account[key[0]].append(blocks[key])
     return {
         account.id: AccountHistory(account.first_date, blocks_by_account[account.id])
-        for account in accounts
+        for account in checksum_rows
     }
 
 

@@ -50,12 +50,6 @@ def compute_forecast(ledger: Ledger, dismissed_keys: Iterable[str], today: date)
     return Forecast(status, keyed_items, projection)
 
 
-def list_keyed_items(ledger: Ledger, dismissed_keys: Iterable[str], today: date) -> list[KeyedItem]:
-    """Return the items of compute_forecast without the cost of its projection."""
-    detection = detect_recurring_items(_get_current_ledger(ledger, today))
-    return apply_dismissals(detection.items, dismissed_keys)
-
-
 def _get_current_ledger(ledger: Ledger, today: date) -> Ledger:
     return mark_bank_holidays(attribute_card_payments(_drop_outdated_accounts(ledger, today)))
 

@@ -4,10 +4,11 @@ An item key is "<series digest>-<amount in hundredths>". One counterparty can ha
 so a stored key dismisses the item with the same digest whose amount is closest to the key's.
 """
 
-from collections.abc import Collection, Iterable, Mapping
+from collections.abc import Collection, Iterable, Mapping, Sequence
 from dataclasses import dataclass
 from hashlib import sha256
 from itertools import product
+from typing import Protocol
 
 from cashvane.forecast.recurring import RecurringItem
 from cashvane.forecast.schedule_fitting import ScheduleFit
@@ -27,6 +28,18 @@ class KeyedItem:
     key: str
     item: RecurringItem
     is_dismissed: bool
+
+    @property
+    def is_amount_fixed(self) -> bool:
+        return self.item.is_amount_fixed
+
+
+class Dismissible(Protocol):
+    @property
+    def key(self) -> str: ...
+
+    @property
+    def is_amount_fixed(self) -> bool: ...
 
 
 def apply_dismissals(items: list[RecurringItem], dismissed_keys: Iterable[str]) -> list[KeyedItem]:
@@ -71,15 +84,14 @@ def _build_digest(counterparty_key: str, is_income: bool, schedule_label: str) -
     return sha256(f"{counterparty_key}|{is_income}|{schedule_label}".encode()).hexdigest()[:16]
 
 
-def find_item_index(keyed_items: list[KeyedItem], key: str) -> int | None:
+def find_item_index(items: Sequence[Dismissible], key: str) -> int | None:
     """Return the index of the item that key identifies, or None if there is no such item."""
     digest, amount = _parse_key(key)
     distance_by_index: dict[int, int] = {}
-    for index, keyed_item in enumerate(keyed_items):
-        item_digest, item_amount = _parse_key(keyed_item.key)
+    for index, item in enumerate(items):
+        item_digest, item_amount = _parse_key(item.key)
         smaller, larger = sorted((amount, item_amount))
-        is_fixed = keyed_item.item.is_amount_fixed
-        max_drift = MAX_FIXED_AMOUNT_DRIFT if is_fixed else MAX_VARIABLE_AMOUNT_DRIFT
+        max_drift = MAX_FIXED_AMOUNT_DRIFT if item.is_amount_fixed else MAX_VARIABLE_AMOUNT_DRIFT
         if item_digest == digest and larger <= smaller * max_drift:
             distance_by_index[index] = larger - smaller
     return min(distance_by_index, key=distance_by_index.__getitem__, default=None)

@@ -1,43 +1,28 @@
 """Builds the forecast's Ledger from the database."""
 
 from collections.abc import Container, Iterator, Sequence
-from datetime import date, timedelta
+from datetime import date
 from decimal import Decimal
 from uuid import UUID
 
 import numpy as np
 
-from cashvane.accounts.models import Account, AccountType
+from cashvane.accounts.models import AccountType
 from cashvane.forecast.block_loading import load_histories
+from cashvane.forecast.inputs import ForecastInputs
 from cashvane.forecast.ledger import NO_ORDINARY_ROWS, Entry, Ledger, LedgerAccount, OrdinaryRows
-from cashvane.forecast.periods import LOOKBACK_DAYS, MAX_DATA_AGE_DAYS
 from cashvane.forecast.row_blocks import RowBlock
 from cashvane.reports.context import ReportContext
-from cashvane.reports.sources import Source
 from cashvane.statements.import_options import get_import_options
 
 
-def load_ledger(
-    context: ReportContext, accounts: Sequence[Account], sources: Sequence[Source]
-) -> Ledger:
+def load_ledger(context: ReportContext, inputs: ForecastInputs) -> Ledger:
     """Return the ledger of the open accounts whose currency has an exchange rate."""
-    rates = {
-        account.id: rate
-        for account in accounts
-        if not account.is_closed
-        and (rate := context.convert_amount(Decimal(1), account.currency).amount)
-    }
+    rates, start_date = inputs.rates, inputs.start_date
     if not rates:
         return Ledger([], [])
-    end_dates = {
-        account_id: min(source.data_end_date, context.today)
-        for source in sources
-        for account_id in source.account_ids
-    }
-    oldest_data_end = min(end_dates.get(account_id, context.today) for account_id in rates)
-    window_end = max(oldest_data_end, context.today - timedelta(MAX_DATA_AGE_DAYS))
-    start_date = window_end - timedelta(LOOKBACK_DAYS)
-    histories = load_histories(context, start_date)
+    accounts = [account for account, _ in inputs.accounts]
+    histories = load_histories(context, inputs.checksum_rows)
     ledger_accounts = [
         LedgerAccount(
             id=account.id,
@@ -48,7 +33,7 @@ def load_ledger(
                 histories[account.id].first_date or context.today,
                 account.effective_gap_end_date or date.min,
             ),
-            data_end=end_dates.get(account.id, context.today),
+            data_end=inputs.end_dates[account.id],
             last_statement_date=account.last_statement_date,
             payment_due_date=account.payment_due_date,
             currency=account.currency,

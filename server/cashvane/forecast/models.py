@@ -1,3 +1,4 @@
+from datetime import datetime
 from uuid import UUID
 
 from sqlmodel import Field
@@ -12,3 +13,16 @@ class RecurringDismissal(TableModel, table=True):
 
     user_id: UUID = Field(foreign_key="users.id", ondelete="CASCADE", primary_key=True)
     item_key: str = Field(primary_key=True)
+
+
+class StoredForecast(TableModel, table=True):
+    """The latest result that the worker computed; see `stored_results`."""
+
+    __tablename__ = "stored_forecasts"
+
+    user_id: UUID = Field(foreign_key="users.id", ondelete="CASCADE", primary_key=True)
+    # Of the inputs that result_json was computed from.
+    digest: str
+    result_json: str
+    # The end of the user's day, when the scheduler requests a new result.
+    expires_at: datetime = Field(index=True)

@@ -25,7 +25,7 @@ from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlmodel import col
 
 from cashvane.accounts.models import Account
-from cashvane.forecast.models import RecurringDismissal
+from cashvane.forecast.models import RecurringDismissal, StoredForecast
 from cashvane.reports.expressions import IS_OWN_ACCOUNT
 from cashvane.transactions.models import MonthlySum, Transaction
 
@@ -135,4 +135,9 @@ BLOCKS_QUERY = (
 
 DISMISSED_KEYS_QUERY = select(col(RecurringDismissal.item_key)).where(
     col(RecurringDismissal.user_id) == bindparam("user_id")
+)
+
+STORED_RESULT_QUERY = select(col(StoredForecast.result_json)).where(
+    col(StoredForecast.user_id) == bindparam("user_id"),
+    col(StoredForecast.digest) == bindparam("digest"),
 )

@@ -17,9 +17,9 @@ from cashvane.forecast.posting_table import build_posting_table
 from cashvane.forecast.schedule_fitting import FREQUENCY_LIMITS, ScheduleFit
 from cashvane.forecast.schedules import (
     LONG_INTERVAL_FREQUENCIES,
-    OCCURRENCES_PER_YEAR,
     MonthlySchedule,
     WeekendShift,
+    get_monthly_amount,
     shift_to_banking_day,
 )
 
@@ -54,7 +54,7 @@ class RecurringItem:
 
     @property
     def monthly_amount(self) -> Decimal:
-        return self.amount * OCCURRENCES_PER_YEAR[self.fit.frequency] / 12
+        return get_monthly_amount(self.amount, self.fit.frequency)
 
     def list_occurrences(self, end: date) -> list[Occurrence]:
         """Return the occurrences that have not posted by the account's data_end, up to end."""

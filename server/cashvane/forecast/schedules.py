@@ -5,6 +5,7 @@ from calendar import SATURDAY, monthrange
 from collections.abc import Container, Iterator, Sequence
 from dataclasses import dataclass
 from datetime import date, timedelta
+from decimal import Decimal
 from enum import IntEnum, StrEnum
 from functools import lru_cache
 
@@ -33,6 +34,10 @@ OCCURRENCES_PER_YEAR = {
     Frequency.SEMIANNUAL: 2,
     Frequency.ANNUAL: 1,
 }
+
+
+def get_monthly_amount(amount: Decimal, frequency: Frequency) -> Decimal:
+    return amount * OCCURRENCES_PER_YEAR[frequency] / 12
 
 
 class WeekendShift(IntEnum):

@@ -8,7 +8,7 @@ import {
   signInUser,
   type TestRuntime,
 } from '../../../dev/jest/testRuntime';
-import { createQueryKey } from '../../api/queryKeys';
+import { createQueryKey, FORECAST_EVENT_TIMEOUT_MS } from '../../api/queryKeys';
 
 const HOME_KEY = createQueryKey('home', ['accounts', 'transactions']);
 
@@ -72,6 +72,63 @@ test('restarts a first fetch that was in flight during the change', async () => 
   runtime.server.sendEvent(['accounts']);
 
   await waitForHomeData('new');
+});
+
+describe('the forecast', () => {
+  const FORECAST_KEY = createQueryKey('forecast', ['transactions']);
+  const fetchForecast = jest.fn();
+
+  beforeEach(async () => {
+    jest.useFakeTimers();
+    fetchForecast.mockReset().mockResolvedValue('forecast');
+    new QueryObserver(runtime.queryClient, {
+      queryKey: FORECAST_KEY,
+      staleTime: Infinity,
+      queryFn: fetchForecast,
+    }).subscribe(() => {});
+    await jest.advanceTimersByTimeAsync(0);
+    fetchForecast.mockClear();
+  });
+
+  afterEach(() => jest.useRealTimers());
+
+  test('is stale but not refetched while the server computes it', async () => {
+    runtime.server.sendEvent(['transactions']);
+
+    await jest.advanceTimersByTimeAsync(FORECAST_EVENT_TIMEOUT_MS - 1);
+
+    expect(runtime.queryClient.getQueryState(FORECAST_KEY)?.isInvalidated).toBe(
+      true,
+    );
+    expect(fetchForecast).not.toHaveBeenCalled();
+  });
+
+  test('is refetched when the server has computed it', async () => {
+    runtime.server.sendEvent(['transactions']);
+
+    runtime.server.sendEvent(['forecast']);
+
+    await jest.advanceTimersByTimeAsync(0);
+    expect(fetchForecast).toHaveBeenCalledTimes(1);
+  });
+
+  test('is refetched once after the timeout when no forecast event arrives', async () => {
+    runtime.server.sendEvent(['transactions']);
+    runtime.server.sendEvent(['transactions']);
+
+    await jest.advanceTimersByTimeAsync(FORECAST_EVENT_TIMEOUT_MS);
+
+    expect(fetchForecast).toHaveBeenCalledTimes(1);
+  });
+
+  test('is refetched again after the timeout, in case the event was for an earlier change', async () => {
+    runtime.server.sendEvent(['transactions']);
+    runtime.server.sendEvent(['forecast']);
+
+    await jest.advanceTimersByTimeAsync(FORECAST_EVENT_TIMEOUT_MS);
+
+    expect(fetchForecast).toHaveBeenCalledTimes(2);
+  });
 });
 
 test('reconnects after the socket drops', async () => {

@@ -1,5 +1,8 @@
 import { openEventStream } from '../../api/eventStream';
-import { invalidateResources } from '../../api/queryKeys';
+import {
+  cancelForecastRefetch,
+  invalidateResources,
+} from '../../api/queryKeys';
 import type { Stop } from '../../state/observeStore';
 import type { Runtime } from './createRuntime';
 
@@ -14,7 +17,7 @@ export function startLiveUpdates({
   if (token === null) {
     throw new Error('startLiveUpdates requires a session token.');
   }
-  return openEventStream({
+  const closeEventStream = openEventStream({
     apiUrl: config.apiUrl,
     token,
     onResourcesChanged: resources =>
@@ -22,4 +25,9 @@ export function startLiveUpdates({
     // The client's own handlers detect an ended session or an unreachable server.
     onDisconnected: () => api.GET('/profile').catch(() => {}),
   });
+  return () => {
+    closeEventStream();
+    // The first event of the next connection refetches everything.
+    cancelForecastRefetch(queryClient);
+  };
 }

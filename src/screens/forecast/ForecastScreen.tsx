@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { FORECAST_RESOURCES, useForecast } from '../../api/forecast';
+import { useForecast } from '../../api/forecast';
 import { useRefresh } from '../../api/useRefresh';
 import {
   HeaderFigure,
@@ -61,7 +61,7 @@ export function ForecastScreen() {
   );
 
   return (
-    <Screen header={header} onRefresh={useRefresh(FORECAST_RESOURCES)}>
+    <Screen header={header} onRefresh={useRefresh(['forecast'])}>
       <QueryView query={query} skeleton={SKELETON}>
         {report => (
           <>

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import {
-  FORECAST_RESOURCES,
   useRecurringItems,
   type RecurringItemsReport,
 } from '../../api/forecast';
@@ -67,7 +66,7 @@ export function RecurringItemsScreen() {
   );
 
   return (
-    <Screen header={header} onRefresh={useRefresh(FORECAST_RESOURCES)}>
+    <Screen header={header} onRefresh={useRefresh(['forecast'])}>
       <QueryView query={query} skeleton={SKELETON}>
         {report => (
           <>
