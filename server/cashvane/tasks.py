@@ -3,6 +3,7 @@
 import gc
 import logging
 from collections.abc import Callable
+from datetime import timedelta
 from uuid import UUID
 
 import structlog
@@ -42,14 +43,9 @@ def create_worker(runtime: Runtime) -> Celery:
         },
     )
 
-    def run_sync(connection_id: str) -> None:
-        retry_delay = sync_connection(runtime, UUID(connection_id))
-        if retry_delay is not None:
-            celery.send_task(
-                JobName.SYNC_CONNECTION, [connection_id], countdown=retry_delay.total_seconds()
-            )
-
-    _register_job(celery, JobName.SYNC_CONNECTION, run_sync)
+    _register_job(
+        celery, JobName.SYNC_CONNECTION, lambda row_id: sync_connection(runtime, UUID(row_id))
+    )
     _register_job(celery, JobName.REVOKE_LINK, lambda row_id: revoke_link(runtime, UUID(row_id)))
     _register_job(
         celery,
@@ -65,14 +61,17 @@ def create_worker(runtime: Runtime) -> Celery:
     return celery
 
 
-def _register_job(celery: Celery, name: JobName, job: Callable[..., None]) -> None:
+def _register_job(celery: Celery, name: JobName, job: Callable[..., timedelta | None]) -> None:
+    """`job` may return the delay after which it runs again."""
+
     @celery.task(name=name.value, shared=False)
     def run_job(*arguments: str) -> None:
         try:
-            job(*arguments)
+            if (retry_delay := job(*arguments)) is not None:
+                celery.send_task(name, arguments, countdown=retry_delay.total_seconds())
         except Exception:
             # Celery would log the exception's message, which can quote row values. The scheduler
-            # enqueues the job again.
+            # enqueues the job again, or for a forecast the next request does.
             logger.exception("job_failed", job=name.value, arguments=arguments)
 
 

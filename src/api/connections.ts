@@ -7,7 +7,7 @@ import { useRefresh } from './useRefresh';
 /** Returns a pull-to-refresh handler that starts a sync of every bank, then refetches. */
 export function useBankRefresh(): () => Promise<void> {
   const api = useApi();
-  const refetchResources = useRefresh(['accounts', 'transactions']);
+  const refetchResources = useRefresh(['accounts', 'transactions', 'forecast']);
   return async () => {
     await api.POST('/connections/refresh');
     await refetchResources();

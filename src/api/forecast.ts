@@ -3,6 +3,10 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useApi } from './ApiContext';
 import { unwrap } from './client';
 import {
+  FORECAST_QUERY_NAME,
+  RECURRING_ITEMS_QUERY_NAME,
+} from './forecastRefetch';
+import {
   createQueryKey,
   invalidateResources,
   type Resource,
@@ -24,14 +28,14 @@ const FORECAST_RESOURCES: readonly Resource[] = [
 ];
 
 const RECURRING_ITEMS_QUERY_KEY = createQueryKey(
-  'recurringItems',
+  RECURRING_ITEMS_QUERY_NAME,
   FORECAST_RESOURCES,
 );
 
 export function useForecast() {
   const api = useApi();
   return useQuery({
-    queryKey: createQueryKey('forecast', FORECAST_RESOURCES),
+    queryKey: createQueryKey(FORECAST_QUERY_NAME, FORECAST_RESOURCES),
     queryFn: ({ signal }) => unwrap(api.GET('/forecast', { signal })),
   });
 }

@@ -1,5 +1,6 @@
 import type { Query, QueryClient, QueryKey } from '@tanstack/react-query';
 
+import { isForecastQuery, scheduleForecastRefetch } from './forecastRefetch';
 import { waitWhileOnline } from './waitWhileOnline';
 
 /** The names that the server sends on /events when data changes. */
@@ -11,18 +12,6 @@ export type Resource =
   | 'rules'
   | 'planning'
   | 'forecast';
-
-/**
- * After a change, the server computes these queries in the background and then sends 'forecast'.
- * They wait for that event until the timeout, because an earlier request would repeat the work.
- */
-const FORECAST_QUERY_NAMES: unknown[] = ['forecast', 'recurringItems'];
-export const FORECAST_EVENT_TIMEOUT_MS = 1500;
-
-const forecastTimers = new WeakMap<
-  QueryClient,
-  ReturnType<typeof setTimeout>
->();
 
 /**
  * Builds the key of a query that is refetched when any of `resources` changes.
@@ -40,10 +29,6 @@ export function hasParams(queryKey: QueryKey): boolean {
   return queryKey[2] !== undefined;
 }
 
-function isForecastQuery({ queryKey }: Query): boolean {
-  return FORECAST_QUERY_NAMES.includes(queryKey[0]);
-}
-
 function dependsOnAny(
   { queryKey }: Query,
   resources: readonly Resource[],
@@ -55,47 +40,42 @@ function dependsOnAny(
   );
 }
 
-export function cancelForecastRefetch(queryClient: QueryClient): void {
-  clearTimeout(forecastTimers.get(queryClient));
-}
-
-/** The timer outlives a 'forecast' event, which can be for an earlier change. */
-function deferForecastRefetch(
-  queryClient: QueryClient,
-  resources: readonly Resource[],
-): void {
-  const predicate = (query: Query) =>
-    isForecastQuery(query) && dependsOnAny(query, resources);
-  if (queryClient.getQueryCache().findAll({ predicate }).length === 0) {
-    return;
-  }
-  void queryClient.invalidateQueries({ predicate, refetchType: 'none' });
-  cancelForecastRefetch(queryClient);
-  forecastTimers.set(
-    queryClient,
-    setTimeout(
-      () => invalidateResources(queryClient, ['forecast']),
-      FORECAST_EVENT_TIMEOUT_MS,
-    ),
-  );
-}
-
 /**
  * Refetches the mounted queries that depend on `resources` and marks the others stale.
+ * A forecast that is already shown waits for the 'forecast' resource; see forecastRefetch.ts.
  * Resolves when the refetches end or the app goes offline.
  */
 export async function invalidateResources(
   queryClient: QueryClient,
   resources: readonly Resource[],
 ): Promise<void> {
-  const includesForecast = resources.includes('forecast');
-  if (!includesForecast) {
-    deferForecastRefetch(queryClient, resources);
-  }
-  const predicate = (query: Query) =>
-    isForecastQuery(query) ? includesForecast : dependsOnAny(query, resources);
+  const isForecastReady = resources.includes('forecast');
+  const isAffected = (query: Query) =>
+    dependsOnAny(query, resources) ||
+    (isForecastReady && isForecastQuery(query));
+  const isDeferred = (query: Query) =>
+    !isForecastReady &&
+    isForecastQuery(query) &&
+    query.state.data !== undefined;
 
   // Invalidation reuses a first fetch in flight, whose reply may predate the change.
-  await queryClient.cancelQueries({ predicate });
-  await waitWhileOnline(queryClient.invalidateQueries({ predicate }));
+  await queryClient.cancelQueries({ predicate: isAffected });
+  void queryClient.invalidateQueries({
+    predicate: isAffected,
+    refetchType: 'none',
+  });
+  if (
+    queryClient
+      .getQueryCache()
+      .findAll({ type: 'active', predicate: isAffected })
+      .some(isDeferred)
+  ) {
+    scheduleForecastRefetch(queryClient);
+  }
+  await waitWhileOnline(
+    queryClient.refetchQueries({
+      type: 'active',
+      predicate: query => isAffected(query) && !isDeferred(query),
+    }),
+  );
 }

@@ -10,6 +10,7 @@ from cashvane.connections.models import Connection
 from cashvane.database import lock_user_data
 from cashvane.errors import ApiError, ErrorCode, NotFoundError
 from cashvane.events.schemas import Resource
+from cashvane.forecast.models import delete_stored_forecast
 from cashvane.transactions.models import MonthlySum
 from cashvane.transfers.service import match_transfers
 from cashvane.unit_of_work import record_change
@@ -73,4 +74,5 @@ def delete_imported_account(session: Session, user_id: UUID, account_id: UUID) -
     session.delete(account)
     session.flush()
     match_transfers(session, user_id)
+    delete_stored_forecast(session, user_id)
     record_change(session, user_id, Resource.ACCOUNTS, Resource.TRANSACTIONS)

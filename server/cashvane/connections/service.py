@@ -8,6 +8,7 @@ from cashvane.connections.revocations import queue_revocation
 from cashvane.database import lock_user_data
 from cashvane.errors import NotFoundError
 from cashvane.events.schemas import Resource
+from cashvane.forecast.models import delete_stored_forecast
 from cashvane.jobs import JobName
 from cashvane.merging.removal import detach_imported_rows
 from cashvane.runtime import Runtime
@@ -74,4 +75,5 @@ def delete_connection(
         .values(sync_cursor=None)
     )
     match_transfers(session, user_id)
+    delete_stored_forecast(session, user_id)
     record_change(session, user_id, Resource.ACCOUNTS, Resource.TRANSACTIONS)

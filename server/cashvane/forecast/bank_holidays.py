@@ -1,4 +1,4 @@
-"""Finds the upcoming public holidays on which a checking or savings account posts nothing."""
+"""Finds the public holidays on which a checking or savings account posts nothing."""
 
 from calendar import SATURDAY
 from dataclasses import replace
@@ -54,9 +54,7 @@ def _find_bank_holidays(ledger: Ledger, account: LedgerAccount) -> frozenset[dat
     has_rows = np.isin([day.toordinal() for day, _ in past_holidays], days)
     open_names = {name for _, name in compress(past_holidays, has_rows)}
     closed_names = {name for _, name in past_holidays} - open_names
-    return frozenset(
-        day for day, name in holidays if day > account.data_end and name in closed_names
-    )
+    return frozenset(day for day, name in holidays if name in closed_names)
 
 
 @lru_cache(maxsize=64)

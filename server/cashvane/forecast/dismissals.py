@@ -18,9 +18,14 @@ ITEM_KEY_PATTERN = r"^[0-9a-f]{16}-[0-9]{1,20}$"
 # A dismissal does not apply to an item whose amount differs by more than these factors.
 MAX_FIXED_AMOUNT_DRIFT = 1.1
 MAX_VARIABLE_AMOUNT_DRIFT = 1.5
-# One counterparty can have equal yearly bills in different months, so their digests name the month.
-ANNUAL_LABEL_BY_MONTH = {month: f"{Frequency.ANNUAL}|{month}" for month in range(1, 13)}
-SCHEDULE_LABELS = (*Frequency, *ANNUAL_LABEL_BY_MONTH.values())
+# One counterparty can have equal yearly bills, at least this far apart, so their digests name the
+# month and the part of it.
+ANNUAL_BUCKET_DAYS = 15
+ANNUAL_LABELS = {
+    (month, bucket): f"{Frequency.ANNUAL}|{month}|{bucket}"
+    for month, bucket in product(range(1, 13), range(3))
+}
+SCHEDULE_LABELS = (*Frequency, *ANNUAL_LABELS.values())
 
 
 @dataclass(frozen=True, slots=True)
@@ -76,7 +81,8 @@ def _build_key(item: RecurringItem) -> str:
 
 def _get_schedule_label(fit: ScheduleFit) -> str:
     if fit.frequency is Frequency.ANNUAL and isinstance(fit.schedule, MonthlySchedule):
-        return ANNUAL_LABEL_BY_MONTH[fit.schedule.anchor_month]
+        bucket = (fit.schedule.days_of_month[0] - 1) // ANNUAL_BUCKET_DAYS
+        return ANNUAL_LABELS[fit.schedule.anchor_month, bucket]
     return fit.frequency
 
 

@@ -44,7 +44,7 @@ def project_everyday_flows(
     days = np.arange(dates[0].toordinal(), end.toordinal() + 1)
     projections = [_project_stream(stream, days, sales_index) for stream in streams]
     amounts = np.sum([projection.amounts for projection in projections], axis=0)
-    amounts += _compute_median_corrections(projections)
+    amounts -= _compute_median_deductions(projections)
     flows = dict(zip(dates, round_to_hundredths(amounts), strict=True))
     for holiday in account.bank_holidays.intersection(dates):
         next_day = shift_to_banking_day(holiday, WeekendShift.NEXT_WEEKDAY, account.bank_holidays)
@@ -88,18 +88,18 @@ def _has_recent_shortfall(weekly_residuals: Floats) -> bool:
     return -float(residuals.mean()) > MIN_SHORTFALL_DEVIATION * standard_error
 
 
-def _compute_median_corrections(projections: list[StreamProjection]) -> Floats:
-    """Return the daily amounts that move the mean balance to the median.
+def _compute_median_deductions(projections: list[StreamProjection]) -> Floats:
+    """Return the daily amounts that lower the mean balance to the median, where that is lower.
 
-    A few large amounts skew the balance. The median of a sum of independent days is its mean minus
+    A few large inflows skew the balance. The median of a sum of independent days is its mean minus
     third_moment / (6 * variance), whatever their number (the Cornish-Fisher expansion). The
-    correction cannot exceed what the most skewed stream has contributed so far.
+    deduction cannot exceed what the most skewed inflow has contributed so far. A higher median is
+    not used: it would cancel ordinary purchases, and can hide a missed payroll.
     """
     variance = sum(projection.variance for projection in projections)
     third_moment = sum(projection.third_moment for projection in projections)
-    sign = np.sign(third_moment)
-    distance = abs(third_moment) / (6 * variance) if variance else 0
-    most_skewed = max(projections, key=lambda projection: sign * projection.third_moment)
-    limits = np.maximum(sign * most_skewed.amounts.cumsum(), 0)
-    corrections: Floats = -sign * np.diff(np.minimum(distance, limits), prepend=0)
-    return corrections
+    total_deduction = third_moment / (6 * variance) if third_moment > 0 else 0
+    most_skewed = max(projections, key=lambda projection: projection.third_moment)
+    limits = np.maximum(most_skewed.amounts.cumsum(), 0)
+    deductions: Floats = np.diff(np.minimum(total_deduction, limits), prepend=0)
+    return deductions

@@ -45,7 +45,7 @@ def list_extra_payments(postings: NDArray[np.void], series: Sequence[Series]) ->
         largest_bill = max(bills, key=lambda bill: median(bill.amounts_by_date.values()))
         is_extra[largest_bill.posting_indexes] = True
         payments = _sum_postings(postings, is_extra & ~is_one_time, is_evidence=True)
-        payments = list(_deduct_bill(payments, largest_bill))
+        payments = list(_generate_extra_payments(payments, largest_bill))
     else:
         payments = _sum_postings(postings, is_extra & ~is_one_time, is_evidence=True)
     return sorted(payments + one_time_payments, key=lambda payment: payment.posted_date)
@@ -67,7 +67,7 @@ def _sum_postings(
     ]
 
 
-def _deduct_bill(payments: list[ExtraPayment], bill: Series) -> Iterator[ExtraPayment]:
+def _generate_extra_payments(payments: list[ExtraPayment], bill: Series) -> Iterator[ExtraPayment]:
     """Yield the payments that settle no due date of bill, and the surplus of those that do."""
     min_amount = median(bill.amounts_by_date.values()) * 100 / MAX_UNDERPAYMENT_RATIO
     first_date = next(iter(bill.amounts_by_date))
@@ -85,12 +85,16 @@ def _deduct_bill(payments: list[ExtraPayment], bill: Series) -> Iterator[ExtraPa
     limits = FREQUENCY_LIMITS[bill.fit.frequency]
     max_gap = timedelta(limits.max_gap + limits.tolerance)
     for index, payment in enumerate(regular_payments):
-        usual = median_low(amounts[max(index - NEIGHBOR_COUNT, 0) : index + NEIGHBOR_COUNT + 1])
-        if payment.amount > usual * MIN_SURPLUS_RATIO:
-            # After a missed period, the surplus is that period's late payment.
-            gap = payment.posted_date - regular_payments[max(index - 1, 0)].posted_date
-            is_evidence = gap <= max_gap and payment.amount >= usual * MIN_EVIDENT_SURPLUS_RATIO
-            yield replace(payment, amount=payment.amount - usual, is_evidence=is_evidence)
+        neighbor_amounts = amounts[max(index - NEIGHBOR_COUNT, 0) : index + NEIGHBOR_COUNT + 1]
+        usual_amount = median_low(neighbor_amounts)
+        if payment.amount > usual_amount * MIN_SURPLUS_RATIO:
+            # Next to a missed period, the surplus is that period's late or early payment.
+            has_gap = any(
+                abs(adjacent.posted_date - payment.posted_date) > max_gap
+                for adjacent in regular_payments[max(index - 1, 0) : index + 2]
+            )
+            is_evidence = not has_gap and payment.amount >= usual_amount * MIN_EVIDENT_SURPLUS_RATIO
+            yield replace(payment, amount=payment.amount - usual_amount, is_evidence=is_evidence)
 
 
 def _select_regular_payments(

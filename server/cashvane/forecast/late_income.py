@@ -11,11 +11,19 @@ from statistics import fmean
 from cashvane.forecast.item_projection import ItemProjection
 from cashvane.forecast.recurring import OVERDUE_INCOME_DELAY, RecurringItem
 from cashvane.forecast.schedule_fitting import FREQUENCY_LIMITS
-from cashvane.forecast.schedules import OCCURRENCES_PER_YEAR, WeekendShift, shift_to_banking_day
+from cashvane.forecast.schedules import (
+    OCCURRENCES_PER_YEAR,
+    WeekendShift,
+    is_banking_day,
+    list_days,
+    shift_to_banking_day,
+)
 
 MAX_DELAY_COUNT = 24
 # A posting that precedes a due date by more than this is a late payment of the previous one.
 MAX_EARLY_DAYS = 6
+# A payment that misses only this many banking days is no evidence that its payer has left.
+GRACE_BANKING_DAY_COUNT = 2
 # Priors for a payer who is overdue.
 YEARLY_CHURN_RATE = 0.12
 MIN_LATE_PROBABILITY = 0.05
@@ -34,12 +42,10 @@ def compute_delay_corrections(projection: ItemProjection) -> dict[date, Decimal]
     if item.amount < 0:
         return corrections
     delay_counts = _count_past_delays(item)
-    retention = 1.0
+    retention = _estimate_retention(item, delay_counts)
     for occurrence, amount in projection.amounts.items():
         weights: Mapping[date, float]
         if occurrence.is_overdue:
-            overdue_days = (item.account.data_end - occurrence.due_date).days
-            retention *= _estimate_retention(item, delay_counts, overdue_days)
             weights = _weight_overdue_dates(item, delay_counts)
         else:
             arrival_counts = _count_arrival_dates(item, occurrence.expected_date, delay_counts)
@@ -68,24 +74,37 @@ def _count_past_delays(item: RecurringItem) -> Counter[int]:
 def _count_arrival_dates(
     item: RecurringItem, expected_date: date, delay_counts: Counter[int]
 ) -> Counter[date]:
-    """Apply each past delay to expected_date, and keep the dates after the account's data_end."""
+    """Apply each past delay to expected_date, and keep the dates that are still possible."""
     arrival_counts: Counter[date] = Counter()
     for delay, count in delay_counts.items():
         day = _get_posting_date(item, expected_date + timedelta(delay)) if delay else expected_date
-        if day > item.account.data_end:
+        if day >= item.account.data_end:
             arrival_counts[day] += count
     return arrival_counts
 
 
-def _estimate_retention(
-    item: RecurringItem, delay_counts: Counter[int], overdue_days: int
-) -> float:
-    """Return the probability that the payer is late and has not left (Bayes' rule)."""
+def _estimate_retention(item: RecurringItem, delay_counts: Counter[int]) -> float:
+    """Return the probability that the payer has not left (Bayes' rule)."""
+    overdue_days = _count_overdue_days(item)
+    if not overdue_days:
+        return 1
     late_share = len(_list_late_delays(delay_counts)) / delay_counts.total()
     tail_share = exp(-(overdue_days - 1) / _estimate_mean_delay(delay_counts))
     late_probability = max(late_share, MIN_LATE_PROBABILITY) * tail_share
     churn_probability = YEARLY_CHURN_RATE / OCCURRENCES_PER_YEAR[item.fit.frequency]
     return late_probability / (late_probability + churn_probability)
+
+
+def _count_overdue_days(item: RecurringItem) -> int:
+    """Count from the first unsettled due date, or return 0 within the grace period."""
+    data_end = item.account.data_end
+    due_dates = item.fit.schedule.list_dates(item.fit.last_due_date + timedelta(1), data_end)
+    # data_end is left out because the bank can still add rows to it.
+    past_days = list_days(due_dates[0], data_end - timedelta(1)) if due_dates else []
+    banking_days = [day for day in past_days if is_banking_day(day, item.account.bank_holidays)]
+    if len(banking_days) <= GRACE_BANKING_DAY_COUNT:
+        return 0
+    return (data_end - banking_days[0]).days
 
 
 def _weight_overdue_dates(item: RecurringItem, delay_counts: Counter[int]) -> dict[date, float]:

@@ -80,7 +80,7 @@ class LedgerAccount:
     payment_due_date: date | None = None
     # The account's own currency, which selects its holiday calendar.
     currency: str = "USD"
-    # The public holidays after data_end on which the account is expected to post nothing.
+    # The public holidays on which the account is expected to post nothing.
     bank_holidays: frozenset[date] = frozenset()
 
 

@@ -112,29 +112,32 @@ def _fit_calendar_schedule(payments: Sequence[ExtraPayment], frequency: Frequenc
 
 def _fit_lunar(payments: list[ExtraPayment]) -> LongIntervalPart | None:
     """Fit the last of payments and the others that shortly precede a Lunar New Year."""
-    leads = {
+    lead_days_by_payment = {
         payment: lead_days
         for payment in payments
         if (lead_days := find_lead_days(payment.posted_date, MAX_LUNAR_LEAD_DAYS)) is not None
     }
-    if payments[-1] not in leads or len(leads) < MIN_YEARLY_OCCURRENCE_COUNT:
+    if (
+        payments[-1] not in lead_days_by_payment
+        or len(lead_days_by_payment) < MIN_YEARLY_OCCURRENCE_COUNT
+    ):
         return None
-    previous, last = list(leads)[-MIN_YEARLY_OCCURRENCE_COUNT:]
-    previous_new_year = previous.posted_date + timedelta(leads[previous])
-    last_new_year = last.posted_date + timedelta(leads[last])
+    previous, last = list(lead_days_by_payment)[-MIN_YEARLY_OCCURRENCE_COUNT:]
+    previous_new_year = previous.posted_date + timedelta(lead_days_by_payment[previous])
+    last_new_year = last.posted_date + timedelta(lead_days_by_payment[last])
     if last_new_year.year != previous_new_year.year + 1:
         return None
     if _compute_amount_ratio([previous, last]) > MAX_LUNAR_AMOUNT_RATIO:
         return None
-    lead_days = max(leads[previous], leads[last])
+    lead_days = max(lead_days_by_payment[previous], lead_days_by_payment[last])
     fit = ScheduleFit(
         frequency=Frequency.ANNUAL,
         schedule=LunarNewYearSchedule(lead_days),
         last_due_date=last_new_year - timedelta(lead_days),
         unmatched_dates=frozenset(),
-        total_error=abs(leads[last] - leads[previous]),
+        total_error=abs(lead_days_by_payment[last] - lead_days_by_payment[previous]),
     )
-    return LongIntervalPart(fit, list(leads))
+    return LongIntervalPart(fit, list(lead_days_by_payment))
 
 
 def _compute_amount_ratio(payments: Sequence[ExtraPayment]) -> float:

@@ -19,7 +19,7 @@ from cashvane.forecast.schedule_fitting import ScheduleFit
 
 # Every extra payment that is within this factor of the largest must follow a schedule.
 ISOLATION_RATIO = 4
-# A payment that is not evidence settles a due date that is at most this far away.
+# A payment outside the fit settles a due date that is at most this far away.
 SETTLEMENT_PERIOD = timedelta(30)
 # Only counterparties with large outflows are searched, and they share keys with partition_postings.
 CACHED_COUNTERPARTY_COUNT = 4096
@@ -37,7 +37,7 @@ def partition_material_postings(
     ]
     if not bills:
         return series
-    bill_dates = {day for bill in bills for day in bill.amounts_by_date}
+    bill_dates = {day for bill in bills for day in (*bill.amounts_by_date, bill.last_date)}
     return [item if item.is_income else _drop_amounts(item, bill_dates) for item in series] + bills
 
 
@@ -57,7 +57,7 @@ def _find_long_interval_bills(
     largest_amount = max((payment.amount for payment in evidence), default=0)
     large_payments = [each for each in evidence if each.amount * ISOLATION_RATIO > largest_amount]
     parts = find_long_interval_parts(large_payments, observes_lunar_new_year)
-    other_payments = [payment for payment in payments if not payment.is_evidence]
+    other_payments = [payment for payment in payments if payment not in large_payments]
     return tuple(_create_series(part, other_payments) for part in parts)
 
 

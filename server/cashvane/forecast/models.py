@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlmodel import Field
+from sqlmodel import Field, Session, col, delete
 
 from cashvane.columns import TableModel
 
@@ -24,5 +24,9 @@ class StoredForecast(TableModel, table=True):
     # Of the inputs that result_json was computed from.
     digest: str
     result_json: str
-    # The end of the user's day, when the scheduler requests a new result.
+    # Shortly after the end of the user's day, when the scheduler requests a new result.
     expires_at: datetime = Field(index=True)
+
+
+def delete_stored_forecast(session: Session, user_id: UUID) -> None:
+    session.exec(delete(StoredForecast).where(col(StoredForecast.user_id) == user_id))

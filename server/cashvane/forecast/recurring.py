@@ -76,11 +76,12 @@ class RecurringItem:
 
     def _adjust_occurrence(self, occurrence: Occurrence) -> Occurrence:
         data_end, bank_holidays = self.account.data_end, self.account.bank_holidays
-        if occurrence.is_overdue and self.amount > 0:
-            return replace(occurrence, expected_date=data_end + OVERDUE_INCOME_DELAY)
         if occurrence.due_date in bank_holidays:
             day = shift_to_banking_day(occurrence.due_date, self.get_holiday_shift(), bank_holidays)
-            return replace(occurrence, expected_date=max(day, data_end))
+            is_overdue = occurrence.is_overdue and day < data_end
+            occurrence = Occurrence(occurrence.due_date, max(day, data_end), is_overdue)
+        if occurrence.is_overdue and self.amount > 0:
+            return replace(occurrence, expected_date=data_end + OVERDUE_INCOME_DELAY)
         return occurrence
 
 
@@ -96,11 +97,11 @@ def detect_recurring_items(ledger: Ledger) -> Detection:
     items: list[RecurringItem] = []
     is_in_series = np.zeros(len(table.postings), np.bool_)
     material_amount = table.compute_material_amount()
-    is_lunar = observes_lunar_new_year(account.currency for account in ledger.accounts)
+    has_lunar_new_year = observes_lunar_new_year(account.currency for account in ledger.accounts)
     candidates = table.generate_candidates(material_amount)
     for counterparty_key, row_indexes, postings, is_material in candidates:
         counterparty_series = (
-            partition_material_postings(postings, material_amount, is_lunar)
+            partition_material_postings(postings, material_amount, has_lunar_new_year)
             if is_material
             else partition_postings(postings)
         )

@@ -139,9 +139,11 @@ def _search_schedules(
         max_error = int(len(dates) * tolerance * max_mean_error_share)
         for schedule in _generate_schedules(frequency, dates):
             if best_fit:
-                max_error = min(max_error, _get_max_error_to_replace(best_fit, schedule))
+                max_error = min(max_error, best_fit.total_error - 1)
                 if max_error < 0:
                     return best_fit
+                if _is_chance_offset(schedule, best_fit, dates):
+                    continue
             if not _exceeds_error(schedule, dates, tolerance, max_error):
                 fit = _match_dates(frequency, schedule, dates, tolerance, min_on_time_share)
                 if fit and fit.total_error <= max_error:
@@ -149,14 +151,15 @@ def _search_schedules(
     return best_fit
 
 
-def _get_max_error_to_replace(fit: ScheduleFit, schedule: Schedule) -> int:
-    """Late postings can favor an offset by chance, so it must halve the error."""
-    max_error = fit.total_error - 1
-    return max_error // 2 if _has_offset(schedule) and not _has_offset(fit.schedule) else max_error
-
-
-def _has_offset(schedule: Schedule | LunarNewYearSchedule) -> bool:
-    return isinstance(schedule, MonthlySchedule) and schedule.offset_days > 0
+def _is_chance_offset(schedule: Schedule, best_fit: ScheduleFit, dates: Sequence[date]) -> bool:
+    """Late postings can lower an offset's error by chance, so it must match more dates exactly."""
+    if not (isinstance(schedule, MonthlySchedule) and schedule.offset_days):
+        return False
+    exact_count, best_exact_count = (
+        len(set(dates).intersection(each.list_dates(dates[0], dates[-1])))
+        for each in (schedule, best_fit.schedule)
+    )
+    return exact_count <= best_exact_count
 
 
 def _exceeds_error(

@@ -108,10 +108,14 @@ def list_days(start: date, end: date) -> list[date]:
     return [start + timedelta(offset) for offset in range((end - start).days + 1)]
 
 
+def is_banking_day(day: date, bank_holidays: Container[date]) -> bool:
+    return day.weekday() < SATURDAY and day not in bank_holidays
+
+
 def shift_to_banking_day(
     day: date, shift: WeekendShift, bank_holidays: Container[date] = ()
 ) -> date:
-    while shift is not WeekendShift.NONE and (day.weekday() >= SATURDAY or day in bank_holidays):
+    while shift is not WeekendShift.NONE and not is_banking_day(day, bank_holidays):
         day += timedelta(shift)
     return day
 

@@ -6,8 +6,7 @@ from cashvane.auth.service import delete_expired_records
 from cashvane.categories.models import PendingReclassification
 from cashvane.connections.linking import delete_expired_link_sessions
 from cashvane.connections.models import Connection, PendingRevocation
-from cashvane.forecast.models import StoredForecast
-from cashvane.forecast.stored_results import delete_expired_forecasts
+from cashvane.forecast.stored_results import renew_expired_forecasts
 from cashvane.ingestion.dropped_rows import delete_expired_dropped_rows
 from cashvane.jobs import JobName
 from cashvane.runtime import Runtime
@@ -27,7 +26,6 @@ def enqueue_due_jobs(runtime: Runtime) -> None:
             PendingReclassification.user_id,
             col(PendingReclassification.next_attempt_at),
         ),
-        (JobName.REFRESH_FORECAST, StoredForecast.user_id, col(StoredForecast.expires_at)),
     )
     now = runtime.clock()
     with open_session(runtime) as session:
@@ -35,6 +33,7 @@ def enqueue_due_jobs(runtime: Runtime) -> None:
             query = select(id_column).where(due_at <= now).order_by(due_at)
             for row_id in session.exec(query.limit(MAX_ENQUEUED_JOB_COUNT)):
                 enqueue_job(session, job_name, str(row_id))
+        renew_expired_forecasts(session, now)
 
 
 def delete_expired_rows(runtime: Runtime) -> None:
@@ -43,4 +42,3 @@ def delete_expired_rows(runtime: Runtime) -> None:
         delete_expired_link_sessions(session, now)
         delete_expired_records(session, now)
         delete_expired_dropped_rows(session, now)
-        delete_expired_forecasts(session, now)

@@ -40,6 +40,14 @@ def test_sales_of_a_bank_holiday_arrive_on_the_next_banking_day():
     assert (friday - thursday, round(monday - friday, -2)) == (0, 1000)
 
 
+def test_income_that_was_due_on_a_bank_holiday_is_not_overdue_on_the_next_banking_day():
+    payouts = create_entries("Platform", list_interval_dates("06-05", 14, 8), 6000)
+
+    forecast = compute_test_forecast(SALES + payouts, today=parse_date("06-22"))
+
+    assert list_events(forecast)[0] == ("06-22", 6000)
+
+
 def test_a_holiday_on_which_the_bank_posted_last_year_is_a_banking_day():
     sales = create_entries("Sales", WEEKDAYS, 500)
 

@@ -7,6 +7,7 @@ from tests.forecast.builders import (
     create_entries,
     get_balance,
     list_events,
+    list_interval_dates,
     list_monthly_dates,
 )
 
@@ -46,10 +47,18 @@ def test_income_due_today_from_a_punctual_client_counts_today():
     assert get_balance(forecast, "06-15") == 18_000
 
 
-def test_income_due_today_from_a_client_who_is_often_late_counts_as_late():
-    forecast = compute_test_forecast(create_payments(8000, [0, 0, 7, 0, 0, 7, 0, 0], "05-15"))
+def test_a_weekend_is_no_evidence_that_a_client_has_left():
+    three_months_of_income = 3 * 8000
 
-    assert [get_balance(forecast, day) for day in ("06-21", "06-22")] == [10_000, 18_000]
+    assert project_income("05-12", [0] * 8, "08-31") == pytest.approx(three_months_of_income, abs=1)
+
+
+def test_a_weekly_payer_stays_discounted_after_the_missed_payment_is_skipped():
+    payments = create_entries("Platform", list_interval_dates("06-02", 7, 30), 1000)
+
+    forecast = compute_test_forecast(payments)
+
+    assert 10_500 < get_balance(forecast, "06-16") < 10_950
 
 
 def test_overdue_income_does_not_count_today():
@@ -59,7 +68,7 @@ def test_overdue_income_does_not_count_today():
 
 
 def test_about_half_of_recently_overdue_income_counts_within_a_week():
-    assert project_income("05-11", [0] * 8, "06-22") == pytest.approx(4000, rel=0.1)
+    assert project_income("05-10", [0] * 8, "06-22") == pytest.approx(4000, rel=0.1)
 
 
 def test_a_client_who_is_three_weeks_overdue_has_probably_left():

@@ -100,6 +100,7 @@ def test_a_paid_yearly_bill_is_next_due_in_a_year():
         pytest.param("2026-06-01", -6000, {}, id="early"),
         pytest.param("2026-06-15", -11_000, {}, id="larger amount"),
         pytest.param("2026-06-15", -2000, {}, id="smaller amount"),
+        pytest.param("2026-06-15", -1500, {}, id="a quarter of the amount"),
         pytest.param("2026-06-01", -9000, {"kind": EntryKind.ONE_TIME}, id="one-time"),
     ],
 )
@@ -247,6 +248,28 @@ def test_a_smaller_bonus_that_is_paid_with_wages_settles_the_due_date():
     amounts = {"2024-12-05": -25_000, "2025-12-05": -25_000, "2026-12-05": -16_000}
 
     assert list_bills(create_wages(today, amounts), today) == [("2027-12-03", -15_000)]
+
+
+def test_a_smaller_bonus_that_is_paid_with_wages_does_not_raise_them():
+    today = date(2026, 12, 7)
+    amounts = {"2024-12-05": -25_000, "2025-12-05": -25_000, "2026-12-05": -16_000}
+
+    forecast = compute_windowed_forecast(create_wages(today, amounts), today)
+
+    assert {amount for _, amount in list_events(forecast)} == {-10_000}
+
+
+def test_a_month_that_is_prepaid_each_year_is_not_a_yearly_bill():
+    today = date(2026, 11, 16)
+    entries = create_wages(today, {"2024-12-05": -20_000, "2025-12-05": -20_000})
+
+    assert list_bills([entry for entry in entries if entry.posted_date.month != 1], today) == []
+
+
+def test_equal_yearly_bills_in_one_month_have_different_keys():
+    entries = create_payments("2024-07-02 2024-07-29 2025-07-02 2025-07-29")
+
+    assert len({keyed.key for keyed in compute_windowed_forecast(entries).items}) == 2
 
 
 def test_rows_beyond_the_lunar_calendar_are_ignored():

@@ -1,6 +1,7 @@
 import { QueryObserver } from '@tanstack/react-query';
 import { waitFor } from '@testing-library/react-native';
 
+import { createDeferred } from '../../../dev/jest/createDeferred';
 import { setAppState } from '../../../dev/jest/device';
 import { FakeWebSocket } from '../../../dev/jest/FakeWebSocket';
 import {
@@ -8,7 +9,8 @@ import {
   signInUser,
   type TestRuntime,
 } from '../../../dev/jest/testRuntime';
-import { createQueryKey, FORECAST_EVENT_TIMEOUT_MS } from '../../api/queryKeys';
+import { FORECAST_EVENT_TIMEOUT_MS } from '../../api/forecastRefetch';
+import { createQueryKey } from '../../api/queryKeys';
 
 const HOME_KEY = createQueryKey('home', ['accounts', 'transactions']);
 
@@ -121,13 +123,36 @@ describe('the forecast', () => {
     expect(fetchForecast).toHaveBeenCalledTimes(1);
   });
 
-  test('is refetched again after the timeout, in case the event was for an earlier change', async () => {
+  test('is not refetched again at the timeout', async () => {
     runtime.server.sendEvent(['transactions']);
     runtime.server.sendEvent(['forecast']);
 
     await jest.advanceTimersByTimeAsync(FORECAST_EVENT_TIMEOUT_MS);
 
-    expect(fetchForecast).toHaveBeenCalledTimes(2);
+    expect(fetchForecast).toHaveBeenCalledTimes(1);
+  });
+
+  test('is refetched at the timeout although changes continue', async () => {
+    runtime.server.sendEvent(['transactions']);
+    await jest.advanceTimersByTimeAsync(FORECAST_EVENT_TIMEOUT_MS - 1);
+    runtime.server.sendEvent(['transactions']);
+
+    await jest.advanceTimersByTimeAsync(1);
+
+    expect(fetchForecast).toHaveBeenCalledTimes(1);
+  });
+
+  test('ignores a reply that was requested before the change', async () => {
+    const reply = createDeferred();
+    fetchForecast.mockReturnValueOnce(reply.promise.then(() => 'outdated'));
+    runtime.server.sendEvent(['forecast']);
+    await jest.advanceTimersByTimeAsync(0);
+
+    runtime.server.sendEvent(['transactions']);
+    reply.resolve();
+
+    await jest.advanceTimersByTimeAsync(0);
+    expect(runtime.queryClient.getQueryData(FORECAST_KEY)).toBe('forecast');
   });
 });
 

@@ -1,8 +1,6 @@
 import { openEventStream } from '../../api/eventStream';
-import {
-  cancelForecastRefetch,
-  invalidateResources,
-} from '../../api/queryKeys';
+import { cancelForecastRefetch } from '../../api/forecastRefetch';
+import { invalidateResources } from '../../api/queryKeys';
 import type { Stop } from '../../state/observeStore';
 import type { Runtime } from './createRuntime';
 
@@ -27,7 +25,7 @@ export function startLiveUpdates({
   });
   return () => {
     closeEventStream();
-    // The first event of the next connection refetches everything.
+    // The forecast stays stale, so it is refetched on returning to the foreground or online.
     cancelForecastRefetch(queryClient);
   };
 }
