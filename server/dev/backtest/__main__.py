@@ -6,7 +6,7 @@ from statistics import fmean
 from dev.backtest.business_kinds import BUSINESS_KINDS
 from dev.backtest.evaluation import BusinessResult, compute_pooled_ratio, evaluate_business
 
-SEED_RANGES = {"tuning": range(384), "held-out": range(1000, 1080)}
+SEED_RANGES = {"tuning": range(384), "held-out": range(1000, 1080), "large": range(2000, 2400)}
 COLUMNS = [
     "Kind",
     "Businesses",
