@@ -20,7 +20,7 @@ from cashvane.forecast.row_blocks import RowBlock, parse_row_block
 from cashvane.reports.context import AnyRow, ReportContext
 
 # Per process. A row takes about 50 bytes.
-MAX_CACHED_ROW_COUNT = 1_000_000
+MAX_CACHED_ROW_COUNT = 300_000
 # The fixed size of a block, in rows.
 BLOCK_OVERHEAD_ROW_COUNT = 20
 
