@@ -61,6 +61,31 @@ test('shortfall with long values', async ({
   await capture('price-rise');
 });
 
+test('yearly bills', async ({ app, capture, createOwner, page, t }) => {
+  const pressButton = (name: string) =>
+    page.getByRole('button', { name }).last().click();
+  const account = { ...buildShortfallAccount(), balance: '90000.00' };
+  account.transactions?.push(
+    ...[345, 710].map(age => buildCharge('THE HARTFORD', age, '-12400.00')),
+    ...[140, 322, 505].map(age =>
+      buildCharge('OAK PROPERTIES', age, '-36000.00'),
+    ),
+  );
+  const owner = await createOwner();
+  await owner.linkBank({ accounts: [account] });
+  await app.launch(owner);
+  await pressButton(t('forecast.entry.title'));
+  await expect(page.getByText(t('forecast.upcoming.title'))).toBeVisible();
+  await capture('yearly-overview', { height: 1100 });
+
+  await pressButton(t('forecast.recurring.title'));
+  await page.getByText(t('forecast.recurring.frequency.semiannual')).waitFor();
+  await capture('yearly-recurring', { height: 900 });
+
+  await pressButton(t('forecast.recurring.frequency.annual'));
+  await capture('yearly-item');
+});
+
 test('nothing recurring', async ({ app, capture, createOwner, page, t }) => {
   const owner = await createOwner();
   const transactions = [buildCharge('COSTCO', 100), buildCharge('STAPLES', 3)];

@@ -64,7 +64,8 @@ def commit_session(runtime: Runtime, session: Session) -> None:
             if resources & FORECAST_INPUTS:
                 runtime.celery.send_task(JobName.REFRESH_FORECAST, [str(user_id)])
     except (BrokerError, RedisError):
-        # The scheduler finds due work in PostgreSQL, and devices refetch when they reconnect.
+        # The scheduler finds due work in PostgreSQL, a request computes a missing forecast, and
+        # devices refetch when they reconnect.
         logger.warning("redis_unavailable", exc_info=True)
 
 

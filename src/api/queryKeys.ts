@@ -64,12 +64,10 @@ export async function invalidateResources(
     predicate: isAffected,
     refetchType: 'none',
   });
-  if (
-    queryClient
-      .getQueryCache()
-      .findAll({ type: 'active', predicate: isAffected })
-      .some(isDeferred)
-  ) {
+  const mountedQueries = queryClient
+    .getQueryCache()
+    .findAll({ type: 'active', predicate: isAffected });
+  if (mountedQueries.some(isDeferred)) {
     scheduleForecastRefetch(queryClient);
   }
   await waitWhileOnline(

@@ -12,18 +12,16 @@ from typing import Protocol
 
 from cashvane.forecast.recurring import RecurringItem
 from cashvane.forecast.schedule_fitting import ScheduleFit
-from cashvane.forecast.schedules import Frequency, MonthlySchedule
+from cashvane.forecast.schedules import LAST_DAY_OF_MONTH, Frequency, MonthlySchedule
 
 ITEM_KEY_PATTERN = r"^[0-9a-f]{16}-[0-9]{1,20}$"
 # A dismissal does not apply to an item whose amount differs by more than these factors.
 MAX_FIXED_AMOUNT_DRIFT = 1.1
 MAX_VARIABLE_AMOUNT_DRIFT = 1.5
-# One counterparty can have equal yearly bills, at least this far apart, so their digests name the
-# month and the part of it.
-ANNUAL_BUCKET_DAYS = 15
+# One counterparty can have equal yearly bills, so their digests name the month and the day.
 ANNUAL_LABELS = {
-    (month, bucket): f"{Frequency.ANNUAL}|{month}|{bucket}"
-    for month, bucket in product(range(1, 13), range(3))
+    (month, day): f"{Frequency.ANNUAL}|{month}|{day}"
+    for month, day in product(range(1, 13), range(1, LAST_DAY_OF_MONTH + 1))
 }
 SCHEDULE_LABELS = (*Frequency, *ANNUAL_LABELS.values())
 
@@ -81,8 +79,7 @@ def _build_key(item: RecurringItem) -> str:
 
 def _get_schedule_label(fit: ScheduleFit) -> str:
     if fit.frequency is Frequency.ANNUAL and isinstance(fit.schedule, MonthlySchedule):
-        bucket = (fit.schedule.days_of_month[0] - 1) // ANNUAL_BUCKET_DAYS
-        return ANNUAL_LABELS[fit.schedule.anchor_month, bucket]
+        return ANNUAL_LABELS[fit.schedule.anchor_month, fit.schedule.days_of_month[0]]
     return fit.frequency
 
 

@@ -6,6 +6,13 @@ import pytest
 from cashvane.accounts.models import AccountType
 from cashvane.forecast import posting_table
 from cashvane.rates.table import RateTable
+from tests.forecast.api_helpers import (
+    MONTHLY_DATES,
+    add_series,
+    get_last_balance,
+    get_projection,
+    list_items,
+)
 from tests.forecast.builders import (
     TODAY,
     list_interval_dates,
@@ -13,13 +20,6 @@ from tests.forecast.builders import (
     parse_date,
     parse_dates,
 )
-
-MONTHLY_DATES = list_monthly_dates("05-25", 4)
-
-
-def add_series(owner, account, description, amount, dates=MONTHLY_DATES, **columns):
-    for index, day in enumerate(dates):
-        owner.add_transaction(description.format(1040 + index), amount, day, account, **columns)
 
 
 def add_transfers(owner, source, target, amount):
@@ -32,34 +32,6 @@ def add_transfers(owner, source, target, amount):
         )
         debit.transfer_pair_id = credit.id
         owner.add_rows(debit)
-
-
-def get_projection(owner):
-    return owner.get_json("/forecast")["projection"]
-
-
-def get_last_balance(owner):
-    return get_projection(owner)["points"][-1]["balance"]
-
-
-def list_items(owner):
-    return owner.get_json("/recurring-items")["items"]
-
-
-@pytest.fixture
-def checking(owner):
-    return owner.add_account("10000")
-
-
-@pytest.fixture
-def dismissal_path(owner, checking):
-    add_series(owner, checking, "OAK PROPERTIES", "-3000")
-    return f"/recurring-items/{list_items(owner)[0]['key']}/dismissal"
-
-
-@pytest.fixture
-def overdue_yearly_bill(owner, checking):
-    add_series(owner, checking, "HARTFORD", "-6000", ["2024-05-20", "2025-05-20"])
 
 
 def test_a_new_owner_has_no_forecast(owner):
@@ -99,43 +71,6 @@ def test_warns_when_cash_goes_below_zero_within_thirty_days(
     expected_date = TODAY + timedelta(day_count)
     assert projection["first_negative_point"]["date"] == str(expected_date)
     assert projection["has_low_cash_warning"] is has_warning
-
-
-def test_rent_paid_by_numbered_checks_is_one_item(owner, checking):
-    add_series(owner, checking, "CHECK {}", "-2400")
-
-    [item] = list_items(owner)
-
-    assert (item["name"], item["amount"], item["next_date"]) == ("Check", "-2400.00", "2026-06-25")
-
-
-def test_monthly_totals_convert_each_frequency(owner, checking):
-    add_series(owner, checking, "GUSTO", "-6000", list_interval_dates("06-05", 14, 3))
-    add_series(owner, checking, "NORTHWIND", "9000")
-
-    report = owner.get_json("/recurring-items")
-
-    assert (report["monthly_bills"], report["monthly_income"]) == ("13000.00", "9000.00")
-
-
-@pytest.mark.usefixtures("overdue_yearly_bill")
-def test_a_yearly_bill_is_listed_only_on_request(owner):
-    default_report = owner.get_json("/recurring-items")
-    report = owner.get_json("/recurring-items", include_long_intervals=True)
-
-    assert (default_report["items"], default_report["monthly_bills"]) == ([], "0.00")
-    assert [item["frequency"] for item in report["items"]] == ["annual"]
-    assert report["monthly_bills"] == "500.00"
-
-
-@pytest.mark.usefixtures("overdue_yearly_bill")
-def test_dismissing_a_yearly_bill_removes_it_from_the_forecast(owner):
-    assert get_last_balance(owner) == "4000.00"
-    [item] = owner.get_json("/recurring-items", include_long_intervals=True)["items"]
-
-    owner.put(f"/recurring-items/{item['key']}/dismissal").raise_for_status()
-
-    assert get_last_balance(owner) == "10000.00"
 
 
 def test_transfers_to_savings_leave_cash_unchanged(owner, checking):
@@ -274,40 +209,6 @@ def test_converts_at_the_last_known_rate_and_omits_a_currency_without_one(owner,
 
     assert (report["is_approximate"], report["omitted_currencies"]) == (True, ["JPY"])
     assert get_last_balance(owner) == "7000.00"
-
-
-def test_dismissing_an_item_removes_it_from_the_forecast(owner, dismissal_path):
-    assert get_last_balance(owner) == "1000.00"
-
-    owner.put(dismissal_path).raise_for_status()
-
-    assert get_last_balance(owner) == "10000.00"
-    assert list_items(owner)[0]["is_dismissed"]
-
-
-def test_one_restore_undoes_a_repeated_dismissal(owner, dismissal_path):
-    owner.put(dismissal_path).raise_for_status()
-    owner.put(dismissal_path).raise_for_status()
-
-    owner.delete(dismissal_path).raise_for_status()
-
-    assert get_last_balance(owner) == "1000.00"
-
-
-def test_another_user_cannot_dismiss_an_item(other_owner, dismissal_path):
-    assert other_owner.put(dismissal_path).status_code == 404
-
-
-def test_another_user_cannot_restore_an_item(owner, other_owner, dismissal_path):
-    owner.put(dismissal_path).raise_for_status()
-
-    other_owner.delete(dismissal_path).raise_for_status()
-
-    assert list_items(owner)[0]["is_dismissed"]
-
-
-def test_a_malformed_key_is_refused(owner):
-    assert owner.put("/recurring-items/rent/dismissal").json()["code"] == "invalid_request"
 
 
 @pytest.mark.parametrize("path", ["/forecast", "/recurring-items"])
