@@ -129,6 +129,7 @@ test('repeats the client id when the owner retries', async () => {
   pressButton('Save');
   await waitFor(() => expect(getClientIds(server)).toHaveLength(1));
   await act(async () => server.dropConnections());
+  await screen.findByText(/Check your connection/);
   server.reply('POST', '/planned-items', OVEN);
 
   pressButton('Save');
