@@ -25,6 +25,8 @@ def create_celery(settings: Settings) -> Celery:
     celery.conf.update(
         # A request must not wait for Redis: the scheduler enqueues a job that could not be sent.
         broker_transport_options={
+            # With it, Celery 5.7 exits if Redis stops while a job is unacknowledged.
+            "ack_emulation": False,
             "global_keyprefix": settings.redis_key_prefix,
             "max_retries": 0,
             "socket_timeout": BROKER_TIMEOUT_SECONDS,

@@ -74,6 +74,18 @@ def block_sync_before_commit(stack, stack_owner):
         yield connection
 
 
+def create_stack_celery(stack):
+    settings = Settings(
+        **{
+            name: stack.environment[name.upper()] for name in ("secret_key", "token_encryption_key")
+        },
+        database_url=stack.database_url,
+        redis_url=stack.environment["REDIS_URL"],
+        redis_key_prefix=stack.redis_key_prefix,
+    )
+    return create_celery(settings)
+
+
 def test_sync_is_repeated_after_its_worker_is_killed(stack, stack_owner):
     with block_sync_before_commit(stack, stack_owner):
         for worker in stack.workers:
@@ -95,17 +107,9 @@ def test_sync_is_repeated_after_every_database_connection_is_dropped(stack, stac
 
 def test_duplicate_jobs_on_two_workers_read_the_bank_once(stack, create_stack_owner):
     stack_owner, other_owner = create_stack_owner(), create_stack_owner()
-    settings = Settings(
-        **{
-            name: stack.environment[name.upper()] for name in ("secret_key", "token_encryption_key")
-        },
-        database_url=stack.database_url,
-        redis_url=stack.environment["REDIS_URL"],
-        redis_key_prefix=stack.redis_key_prefix,
-    )
     stack_owner.start_blocked_sync()
 
-    with create_celery(settings) as celery:
+    with create_stack_celery(stack) as celery:
         for _ in range(10):
             celery.send_task(JobName.SYNC_CONNECTION, [str(stack_owner.connection_id)])
     # This job is queued behind the duplicates.
@@ -138,6 +142,23 @@ def test_api_works_without_redis_and_the_sync_runs_when_it_returns(stack_owner, 
         redis_server.start()
 
     stack_owner.assert_sync_completes()
+
+
+def test_worker_survives_a_redis_outage_while_it_holds_a_delayed_job(
+    stack, stack_owner, redis_server
+):
+    with create_stack_celery(stack) as celery:
+        celery.send_task(JobName.REFRESH_FORECAST, [str(uuid4())], countdown=600)
+    # The queue is first in, first out, so a worker holds the delayed job once this sync ends.
+    stack_owner.request_refresh()
+    stack_owner.assert_sync_completes()
+
+    redis_server.kill()
+    redis_server.start()
+
+    stack_owner.request_refresh()
+    stack_owner.assert_sync_completes()
+    stack.raise_if_any_exited()
 
 
 def test_websocket_asks_for_a_reconnection_when_redis_stops(stack, stack_owner, redis_server):
