@@ -4,18 +4,13 @@ from tests.bank_link.support import ScriptedBank
 from tests.fixtures.bank import serve_app
 
 
-@pytest.fixture(scope="session")
-def scripted_bank_server():
+@pytest.fixture
+def scripted_bank():
+    """A server per test, because a request that one test cancels can arrive during the next."""
     bank = ScriptedBank()
     with serve_app(bank.app) as port:
         bank.url = f"http://127.0.0.1:{port}"
         yield bank
-
-
-@pytest.fixture
-def scripted_bank(scripted_bank_server):
-    scripted_bank_server.reset()
-    return scripted_bank_server
 
 
 @pytest.fixture(params=["fake-bank", "second-bank"], ids=["v6", "v5"])

@@ -89,9 +89,6 @@ class ScriptedBank:
         self.url = ""
         self.app = FastAPI()
         self.app.add_route("/{path:path}", self._serve, methods=["GET", "POST"])
-        self.reset()
-
-    def reset(self):
         self.requests = []
         self._replies = {
             ACCOUNTS_PATH: [{"accounts": [{"accountId": "a1"}]}],
